@@ -1,0 +1,4 @@
+// SCAFFOLD (compose)
+import type { LocationDevice } from '@/device/location';
+
+export const browserLocation: LocationDevice = {};

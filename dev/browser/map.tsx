@@ -1,0 +1,4 @@
+// SCAFFOLD (geo)
+import type { MapDevice } from '@/device/map';
+
+export const browserMap: MapDevice = {};

@@ -1,0 +1,4 @@
+// SCAFFOLD (media)
+import type { MediaDevice } from '@/device/media';
+
+export const browserMedia: MediaDevice = {};

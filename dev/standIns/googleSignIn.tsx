@@ -1,0 +1,4 @@
+// SCAFFOLD (accounts)
+import type { GoogleSignIn } from '@/device/googleSignIn';
+
+export const googleSignInStandIn: GoogleSignIn = {};

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { countryCodeSchema, createTextSchema, interestSchema, type Interest } from '../common';
+
+export const USERNAME_MIN_LENGTH = 3;
+export const USERNAME_MAX_LENGTH = 20;
+export const BIO_MAX_LENGTH = 160;
+
+export const usernameSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(USERNAME_MIN_LENGTH, `Use at least ${USERNAME_MIN_LENGTH} characters.`)
+  .max(USERNAME_MAX_LENGTH, `Use at most ${USERNAME_MAX_LENGTH} characters.`)
+  .regex(/^[a-z0-9_]*$/, 'Use only letters a to z, numbers and _.');
+
+export const profileSchema = z.object({
+  username: usernameSchema,
+  bio: createTextSchema({ max: BIO_MAX_LENGTH }),
+  homeCountry: countryCodeSchema,
+  interests: z.array(interestSchema).min(1, 'Choose at least one interest.'),
+});
+
+/** `users/{uid}` after onboarding. The server-written fields are absent until a function sets them. */
+export interface User {
+  id: string;
+  authId: string;
+  username: string;
+  bio: string;
+  avatarMediaId: string | null;
+  homeCountry: string;
+  interests: Interest[];
+  createdAt: number;
+  role?: 'traveler' | 'moderator';
+  status?: 'active' | 'suspended' | 'deleted';
+  followerCount?: number;
+  followingCount?: number;
+}
+
+/** The part of a user that insights and lists embed. */
+export type UserSummary = Pick<User, 'id' | 'username' | 'avatarMediaId'>;
+
+export function isActiveUser(user: Pick<User, 'status'>): boolean {
+  return (user.status ?? 'active') === 'active';
+}
+
+export function toUserSummary({ id, username, avatarMediaId }: UserSummary): UserSummary {
+  return { id, username, avatarMediaId: avatarMediaId ?? null };
+}

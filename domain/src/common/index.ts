@@ -1,0 +1,7 @@
+export * from './calendarDates';
+export * from './callableContract';
+export * from './categories';
+export * from './collections';
+export * from './coordinates';
+export * from './identifiers';
+export * from './text';

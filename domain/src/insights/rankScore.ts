@@ -1,0 +1,9 @@
+export const RANK_HALF_LIFE_MS = 14 * 24 * 60 * 60 * 1000;
+
+/**
+ * The logarithm of the feed score, less a term that is equal for all insights at any instant.
+ * It therefore changes only when `saveCount` does.
+ */
+export function computeRankScore(createdAt: number, saveCount: number): number {
+  return (createdAt * Math.LN2) / RANK_HALF_LIFE_MS + Math.log1p(Math.log1p(saveCount));
+}

@@ -1,0 +1,28 @@
+import type { CitySummary } from '../geo';
+
+export type PhotoStatus = 'uploading' | 'ready' | 'failed' | 'needsLocation';
+
+/** `photos/{photoId}` */
+export interface Photo {
+  id: string;
+  ownerId: string;
+  tripId: string | null;
+  mediaId: string;
+  /** Wall-clock time where the photo was taken, `2026-05-01T09:30:00`. Determines trip dates. */
+  localDateTime: string | null;
+  /** The instant, in epoch milliseconds. Determines order and the gap between trips. */
+  takenAt: number | null;
+  /** Rounded to 2 decimals. */
+  lat: number | null;
+  lng: number | null;
+  countryCode: string | null;
+  cityId: string | null;
+  city: CitySummary | null;
+  /** True when the owner chose the city, which geocoding then never overwrites. */
+  isCityCorrected: boolean;
+  /** Equal for two imports of one photo, also after resizing or removal of GPS data. */
+  fingerprint: string;
+  caption: string;
+  status: PhotoStatus;
+  createdAt: number;
+}

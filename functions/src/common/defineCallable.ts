@@ -1,0 +1,76 @@
+import {
+  isActiveUser,
+  type CallableContract,
+  type CallableOutput,
+  type ParsedRequest,
+  type User,
+} from '@wayleaf/domain';
+import {
+  onCall,
+  type CallableFunction,
+  type CallableOptions,
+  type CallableRequest,
+} from 'firebase-functions/https';
+
+import { createCallableError } from './errors';
+import { fetchEntity } from './firestore';
+import { enforceRateLimit } from './rateLimit';
+
+interface CallerOptions extends CallableOptions {
+  requiresModerator?: boolean;
+  /** Set for the calls that a suspended user keeps, such as export and account deletion. */
+  allowsSuspendedUser?: boolean;
+}
+
+export function parseRequest<Contract extends CallableContract>(
+  contract: Contract,
+  data: unknown,
+): ParsedRequest<Contract> {
+  const result = contract.request.safeParse(data);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  const field = issue.path.join('.') || 'request';
+  const reason = issue.message.slice(0, 200);
+  throw createCallableError('invalid-argument', `${contract.name}: invalid ${field}: ${reason}`, {
+    field,
+  });
+}
+
+async function fetchAuthorizedUser(uid: string, options: CallerOptions): Promise<User> {
+  const user = await fetchEntity<User>(`users/${uid}`);
+  if (!user?.username) {
+    throw createCallableError('failed-precondition', `User ${uid} has not completed onboarding.`, {
+      userMessage: 'Finish setting up your profile first.',
+    });
+  }
+  if (!isActiveUser(user) && !(user.status === 'suspended' && options.allowsSuspendedUser)) {
+    throw createCallableError('permission-denied', `User ${uid} has status=${user.status}.`, {
+      userMessage: `This account has been ${user.status}.`,
+    });
+  }
+  if (options.requiresModerator && user.role !== 'moderator') {
+    throw createCallableError('permission-denied', `User ${uid} does not have role=moderator.`);
+  }
+  return user;
+}
+
+/** Serves `contract` to onboarded users. The request is validated before any read or write. */
+export function defineCallable<Contract extends CallableContract>(
+  contract: Contract,
+  handleRequest: (
+    request: ParsedRequest<Contract>,
+    user: User,
+    call: CallableRequest,
+  ) => Promise<CallableOutput<Contract>>,
+  options: CallerOptions = {},
+): CallableFunction<unknown, Promise<CallableOutput<Contract>>> {
+  return onCall(options, async (call) => {
+    if (!call.auth) {
+      throw createCallableError('unauthenticated', `${contract.name} requires an ID token.`);
+    }
+    const request = parseRequest(contract, call.data);
+    const user = await fetchAuthorizedUser(call.auth.uid, options);
+    await enforceRateLimit(user.id, contract.name, contract.rateLimit);
+    return handleRequest(request, user, call);
+  });
+}

@@ -1,0 +1,2 @@
+// SCAFFOLD (tooling): the production entry.
+export {};

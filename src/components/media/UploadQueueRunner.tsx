@@ -1,0 +1,6 @@
+// SCAFFOLD (media)
+import type { ReactElement } from 'react';
+
+export function UploadQueueRunner(): ReactElement | null {
+  return null;
+}

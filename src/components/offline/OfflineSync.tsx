@@ -1,0 +1,6 @@
+// SCAFFOLD (accountData)
+import type { ReactElement } from 'react';
+
+export function OfflineSync(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,2 @@
+// SCAFFOLD (ui)
+export interface DatePickerDevice {}

@@ -1,0 +1,2 @@
+// SCAFFOLD (accounts)
+export interface GoogleSignIn {}

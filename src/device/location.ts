@@ -1,0 +1,2 @@
+// SCAFFOLD (compose)
+export interface LocationDevice {}

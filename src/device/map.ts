@@ -1,0 +1,2 @@
+// SCAFFOLD (geo)
+export interface MapDevice {}

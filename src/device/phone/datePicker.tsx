@@ -1,0 +1,4 @@
+// SCAFFOLD (ui)
+import type { DatePickerDevice } from '@/device/datePicker';
+
+export const phoneDatePicker: DatePickerDevice = {};

@@ -1,0 +1,4 @@
+// SCAFFOLD (photoImport)
+import type { PhotoLibrary } from '@/device/photoLibrary';
+
+export const phonePhotoLibrary: PhotoLibrary = {};

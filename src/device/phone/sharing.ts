@@ -1,0 +1,4 @@
+// SCAFFOLD (ui)
+import type { SharingDevice } from '@/device/sharing';
+
+export const phoneSharing: SharingDevice = {};

@@ -1,0 +1,2 @@
+// SCAFFOLD (photoImport)
+export interface PhotoLibrary {}

@@ -1,0 +1,6 @@
+// SCAFFOLD (ui)
+import { DefaultTheme, type Theme } from '@react-navigation/native';
+
+export function useNavigationTheme(): Theme {
+  return DefaultTheme;
+}

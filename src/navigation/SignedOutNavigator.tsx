@@ -1,0 +1,6 @@
+// SCAFFOLD (accounts)
+import type { ReactElement } from 'react';
+
+export function SignedOutNavigator(): ReactElement | null {
+  return null;
+}

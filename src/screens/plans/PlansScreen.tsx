@@ -1,0 +1,7 @@
+// SCAFFOLD (plans)
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+
+export function PlansScreen(): ReactElement {
+  return <Text>Plans screen</Text>;
+}

@@ -1,0 +1,2 @@
+// SCAFFOLD (media)
+export interface MediaStore {}

@@ -1,0 +1,8 @@
+// SCAFFOLD (media)
+import { createSlice } from '@reduxjs/toolkit';
+
+export const uploadQueueSlice = createSlice({
+  name: 'uploadQueue',
+  initialState: {},
+  reducers: {},
+});

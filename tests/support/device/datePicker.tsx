@@ -1,0 +1,4 @@
+// SCAFFOLD (ui)
+export function createTestDatePicker() {
+  return {};
+}

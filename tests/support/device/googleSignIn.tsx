@@ -1,0 +1,4 @@
+// SCAFFOLD (accounts)
+export function createTestGoogleSignIn() {
+  return {};
+}

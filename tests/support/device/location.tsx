@@ -1,0 +1,4 @@
+// SCAFFOLD (compose)
+export function createTestLocation() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD (geo)
+export function createTestMap() {
+  return {};
+}

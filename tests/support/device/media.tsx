@@ -1,0 +1,4 @@
+// SCAFFOLD (media)
+export function createTestMedia() {
+  return {};
+}

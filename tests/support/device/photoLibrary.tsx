@@ -1,0 +1,4 @@
+// SCAFFOLD (photoImport)
+export function createTestPhotoLibrary() {
+  return {};
+}
