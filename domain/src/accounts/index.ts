@@ -1,1 +1,3 @@
+export * from './credentials';
+export * from './emailCode';
 export * from './user';

@@ -12,7 +12,9 @@ export const usernameSchema = z
   .toLowerCase()
   .min(USERNAME_MIN_LENGTH, `Use at least ${USERNAME_MIN_LENGTH} characters.`)
   .max(USERNAME_MAX_LENGTH, `Use at most ${USERNAME_MAX_LENGTH} characters.`)
-  .regex(/^[a-z0-9_]*$/, 'Use only letters a to z, numbers and _.');
+  .regex(/^[a-z0-9_]*$/, 'Use only letters a to z, numbers and _.')
+  // A username is a document id, and Firestore reserves ids of this form.
+  .regex(/^(?!__.*__$)/, "A username can't both start and end with two underscores.");
 
 export const profileSchema = z.object({
   username: usernameSchema,
@@ -20,6 +22,8 @@ export const profileSchema = z.object({
   homeCountry: countryCodeSchema,
   interests: z.array(interestSchema).min(1, 'Choose at least one interest.'),
 });
+
+export type Profile = z.infer<typeof profileSchema>;
 
 /** `users/{uid}` after onboarding. The server-written fields are absent until a function sets them. */
 export interface User {
@@ -31,6 +35,9 @@ export interface User {
   homeCountry: string;
   interests: Interest[];
   createdAt: number;
+  termsAcceptedAt?: number;
+  /** Epoch seconds. An ID token with an earlier `auth_time` belongs to a revoked session. */
+  sessionsValidAfter?: number;
   role?: 'traveler' | 'moderator';
   status?: 'active' | 'suspended' | 'deleted';
   followerCount?: number;
@@ -46,4 +53,9 @@ export function isActiveUser(user: Pick<User, 'status'>): boolean {
 
 export function toUserSummary({ id, username, avatarMediaId }: UserSummary): UserSummary {
   return { id, username, avatarMediaId: avatarMediaId ?? null };
+}
+
+/** `authTime` is the ID token's `auth_time` claim, in epoch seconds. */
+export function isRevokedSession(user: Pick<User, 'sessionsValidAfter'>, authTime: number): boolean {
+  return authTime < (user.sessionsValidAfter ?? 0);
 }

@@ -1,1 +1,2 @@
-export {};
+export { sendEmailCode } from './sendEmailCode';
+export { verifyEmailCode } from './verifyEmailCode';
