@@ -1,1 +1,2 @@
-export {};
+export * from './computeTravelStats';
+export * from './travelStats';

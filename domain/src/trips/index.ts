@@ -1,2 +1,3 @@
 export * from './photo';
 export * from './trip';
+export * from './tripSummary';

@@ -1,4 +1,9 @@
-import type { CitySummary } from '../geo';
+import { createTextSchema, roundCoordinate, type CalendarDate } from '../common';
+import { toCitySummary, type CitySummary } from '../geo';
+
+export const PHOTO_CAPTION_MAX_LENGTH = 500;
+
+export const photoCaptionSchema = createTextSchema({ max: PHOTO_CAPTION_MAX_LENGTH });
 
 export type PhotoStatus = 'uploading' | 'ready' | 'failed' | 'needsLocation';
 
@@ -25,4 +30,24 @@ export interface Photo {
   caption: string;
   status: PhotoStatus;
   createdAt: number;
+}
+
+export type PhotoLocation = Pick<
+  Photo,
+  'lat' | 'lng' | 'countryCode' | 'cityId' | 'city' | 'isCityCorrected'
+>;
+
+export function getPhotoDate({ localDateTime }: Pick<Photo, 'localDateTime'>): CalendarDate | null {
+  return localDateTime?.slice(0, 10) ?? null;
+}
+
+/** The location fields of a photo that its owner assigns to `city`. */
+export function toCorrectedPhotoLocation(city: CitySummary): PhotoLocation {
+  return {
+    ...roundCoordinate(city),
+    countryCode: city.countryCode,
+    cityId: city.id,
+    city: toCitySummary(city),
+    isCityCorrected: true,
+  };
 }

@@ -1,1 +1,1 @@
-export {};
+export { updateStatsOnTripWrite } from './updateStatsOnTripWrite';

@@ -1,1 +1,1 @@
-export {};
+export { unassignPhotosOnTripDelete } from './unassignPhotosOnTripDelete';

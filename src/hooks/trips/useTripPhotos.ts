@@ -1,16 +1,12 @@
-// SCAFFOLD (trips)
 import type { Photo, Trip } from '@wayleaf/domain';
-import type { PagedQuery } from '@/hooks/common/usePagedQuery';
 
-/** A trip's photos, oldest first. Mirrored. Query resource: 'photos'. */
-export function useTripPhotos(_trip: Pick<Trip, 'id' | 'ownerId'>): PagedQuery<Photo> {
-  return {
-    data: [],
-    error: null,
-    hasNextPage: false,
-    isFetchingNextPage: false,
-    isFetchNextPageError: false,
-    loadNextPage() {},
-    refetch: async () => null,
-  };
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { usePagedQuery, type PagedQuery } from '@/hooks/common/usePagedQuery';
+
+import { getPhotosQueryOptions } from './tripQueries';
+
+/** A trip's photos, oldest first. */
+export function useTripPhotos({ id, ownerId }: Pick<Trip, 'id' | 'ownerId'>): PagedQuery<Photo> {
+  const { backend } = useDependencies();
+  return usePagedQuery(getPhotosQueryOptions(backend, { ownerId, tripId: id }));
 }

@@ -1,0 +1,136 @@
+import {
+  deriveTripSummary,
+  manualRouteSchema,
+  sanitizeTripCities,
+  tripTitleSchema,
+  type CalendarDate,
+  type ManualRoute,
+  type SummarizedPhoto,
+  type Trip,
+} from '@wayleaf/domain';
+import {
+  collection,
+  deleteDoc,
+  deleteField,
+  doc,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+  type DocumentData,
+  type DocumentReference,
+} from 'firebase/firestore';
+
+import type { Backend } from '@/services/common/backend';
+import {
+  fetchDocument,
+  fetchPage,
+  watchDocument,
+  type Page,
+  type PageCursor,
+  type Subscribe,
+} from '@/services/common/documents';
+import { getErrorCode } from '@/services/common/errors';
+import { sendRequest } from '@/services/common/request';
+
+export const TRIP_PAGE_SIZE = 20;
+
+export type NewTrip = Pick<Trip, 'id' | 'ownerId' | 'title' | 'visibility' | 'manualRoute'>;
+export type TripChanges = Partial<
+  Pick<Trip, 'title' | 'visibility' | 'story' | 'coverPhotoId' | 'coverMediaId'>
+>;
+
+export function getTripReference({ firestore }: Backend, tripId: string): DocumentReference {
+  return doc(firestore, 'trips', tripId);
+}
+
+/** Null for a deleted, private or hidden trip, which the rules refuse alike. */
+export async function fetchTrip(backend: Backend, tripId: string): Promise<Trip | null> {
+  try {
+    const trip = await fetchDocument<Trip>(getTripReference(backend, tripId));
+    return trip && sanitizeTripCities(trip);
+  } catch (error) {
+    if (getErrorCode(error) === 'permission-denied') return null;
+    throw error;
+  }
+}
+
+export function watchTrip(backend: Backend, tripId: string): Subscribe<Trip | null> {
+  const subscribe = watchDocument<Trip>(getTripReference(backend, tripId));
+  return (onData, onError) =>
+    subscribe((trip) => onData(trip && sanitizeTripCities(trip)), onError);
+}
+
+/** Newest first. Another user's list contains only public, visible trips. */
+export async function fetchTripPage(
+  { auth, firestore }: Backend,
+  ownerId: string,
+  cursor: PageCursor | null,
+): Promise<Page<Trip>> {
+  const publicFilters = [
+    where('visibility', '==', 'public'),
+    where('moderationStatus', '==', 'visible'),
+  ];
+  const tripsQuery = query(
+    collection(firestore, 'trips'),
+    where('ownerId', '==', ownerId),
+    ...(auth.currentUser?.uid === ownerId ? [] : publicFilters),
+  );
+  const page = await fetchPage<Trip>(tripsQuery, {
+    orderField: 'startDate',
+    direction: 'desc',
+    pageSize: TRIP_PAGE_SIZE,
+    cursor,
+  });
+  return { ...page, items: page.items.map(sanitizeTripCities) };
+}
+
+export function toTripDocument(trip: NewTrip, photos: readonly SummarizedPhoto[]): DocumentData {
+  const manualRoute = manualRouteSchema.optional().parse(trip.manualRoute);
+  return {
+    ownerId: trip.ownerId,
+    title: tripTitleSchema.parse(trip.title),
+    visibility: trip.visibility,
+    manualRoute,
+    ...deriveTripSummary(photos, { manualRoute }),
+    moderationStatus: 'visible',
+    story: '',
+    dayStories: {},
+    createdAt: serverTimestamp(),
+    updatedAt: serverTimestamp(),
+  };
+}
+
+/** Saves a trip without photos. Safe to repeat with the same `id`. */
+export function createManualTrip(
+  backend: Backend,
+  trip: NewTrip & { manualRoute: ManualRoute },
+): Promise<void> {
+  return sendRequest(() => setDoc(getTripReference(backend, trip.id), toTripDocument(trip, [])));
+}
+
+function writeTripFields(backend: Backend, tripId: string, fields: DocumentData): Promise<void> {
+  return sendRequest(() =>
+    updateDoc(getTripReference(backend, tripId), { ...fields, updatedAt: serverTimestamp() }),
+  );
+}
+
+export function updateTrip(backend: Backend, tripId: string, changes: TripChanges): Promise<void> {
+  return writeTripFields(backend, tripId, changes);
+}
+
+/** An empty `story` removes the day's entry. */
+export function updateDayStory(
+  backend: Backend,
+  tripId: string,
+  date: CalendarDate,
+  story: string,
+): Promise<void> {
+  return writeTripFields(backend, tripId, { [`dayStories.${date}`]: story || deleteField() });
+}
+
+/** A function then moves the trip's photos to the unassigned ones. */
+export function deleteTrip(backend: Backend, tripId: string): Promise<void> {
+  return sendRequest(() => deleteDoc(getTripReference(backend, tripId)));
+}
