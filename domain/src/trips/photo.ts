@@ -27,6 +27,8 @@ export interface Photo {
   isCityCorrected: boolean;
   /** Equal for two imports of one photo, also after resizing or removal of GPS data. */
   fingerprint: string;
+  /** Distinguishes burst shots that share a fingerprint. */
+  fileSignature?: string;
   caption: string;
   status: PhotoStatus;
   createdAt: number;
