@@ -40,7 +40,9 @@ function createSmtpServer(onMessage: (message: CaughtMessage) => void): SMTPServ
 function createInboxServer(messages: CaughtMessage[]): Server {
   return createServer((request, response) => {
     const recipient = new URLSearchParams(request.url?.split('?')[1]).get('to');
-    const matches = messages.filter(({ recipients }) => !recipient || recipients.includes(recipient));
+    const matches = messages.filter(
+      ({ recipients }) => !recipient || recipients.includes(recipient),
+    );
     response.writeHead(200, { 'Content-Type': 'application/json' });
     response.end(JSON.stringify(matches));
   });

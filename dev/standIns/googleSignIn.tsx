@@ -1,4 +1,71 @@
-// SCAFFOLD (accounts)
+import { createRef, useImperativeHandle, useState, type ReactElement } from 'react';
+import { Modal, Pressable, Text, View } from 'react-native';
+
 import type { GoogleSignIn } from '@/device/googleSignIn';
 
-export const googleSignInStandIn: GoogleSignIn = {};
+import { TEST_LOGINS } from '../testLogins';
+import { createGoogleIdToken } from './googleIdToken';
+
+const ACCOUNT_EMAILS = [TEST_LOGINS.traveler.email, TEST_LOGINS.newUser.email, 'sam@example.test'];
+
+const chooserRef = createRef<GoogleSignIn>();
+
+export const googleSignInStandIn: GoogleSignIn = {
+  requestIdToken() {
+    if (!chooserRef.current) throw new Error('GoogleAccountChooser is not mounted.');
+    return chooserRef.current.requestIdToken();
+  },
+};
+
+interface PendingRequest {
+  resolve: (idToken: string | null) => void;
+  reject: (error: Error) => void;
+}
+
+function ChooserRow({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-12 justify-center border-t border-gray-200 px-5 active:bg-gray-100"
+    >
+      <Text className="text-base text-gray-900">{label}</Text>
+    </Pressable>
+  );
+}
+
+/** Replaces Google's own page, so it does not use the app's theme. Mount it beside the app. */
+export function GoogleAccountChooser(): ReactElement | null {
+  const [request, setRequest] = useState<PendingRequest | null>(null);
+  useImperativeHandle(chooserRef, () => ({
+    requestIdToken: () =>
+      new Promise<string | null>((resolve, reject) => setRequest({ resolve, reject })).finally(() =>
+        setRequest(null),
+      ),
+  }));
+  if (!request) return null;
+
+  return (
+    <Modal transparent animationType="fade" onRequestClose={() => request.resolve(null)}>
+      <View className="flex-1 justify-center bg-black/50 p-6">
+        <View className="overflow-hidden rounded-2xl bg-white">
+          <Text role="heading" className="p-5 text-lg text-gray-900">
+            Choose a test Google account
+          </Text>
+          {ACCOUNT_EMAILS.map((email) => (
+            <ChooserRow
+              key={email}
+              label={email}
+              onPress={() => request.resolve(createGoogleIdToken(email))}
+            />
+          ))}
+          <ChooserRow
+            label="Simulate a failure"
+            onPress={() => request.reject(new Error('Simulated Google sign-in failure.'))}
+          />
+          <ChooserRow label="Cancel" onPress={() => request.resolve(null)} />
+        </View>
+      </View>
+    </Modal>
+  );
+}

@@ -1,2 +1,4 @@
-// SCAFFOLD (accounts)
-export interface GoogleSignIn {}
+export interface GoogleSignIn {
+  /** Lets the user choose a Google account. Resolves to its ID token, or null when cancelled. */
+  requestIdToken(): Promise<string | null>;
+}

@@ -56,6 +56,9 @@ export function toUserSummary({ id, username, avatarMediaId }: UserSummary): Use
 }
 
 /** `authTime` is the ID token's `auth_time` claim, in epoch seconds. */
-export function isRevokedSession(user: Pick<User, 'sessionsValidAfter'>, authTime: number): boolean {
+export function isRevokedSession(
+  user: Pick<User, 'sessionsValidAfter'>,
+  authTime: number,
+): boolean {
   return authTime < (user.sessionsValidAfter ?? 0);
 }

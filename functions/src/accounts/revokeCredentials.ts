@@ -14,7 +14,9 @@ async function recordSessionRevocation(uid: string, sessionsValidAfter: number):
       firestore.doc(`accountDeletions/${uid}`),
     );
     if (deletion.exists) return;
-    const initialFields = user.exists ? {} : { authId: uid, createdAt: FieldValue.serverTimestamp() };
+    const initialFields = user.exists
+      ? {}
+      : { authId: uid, createdAt: FieldValue.serverTimestamp() };
     transaction.set(userReference, { ...initialFields, sessionsValidAfter }, { merge: true });
   });
 }

@@ -1,4 +1,4 @@
-// SCAFFOLD (accounts)
+/** The user cancels, unless a test sets another result on the mock. */
 export function createTestGoogleSignIn() {
-  return {};
+  return { requestIdToken: jest.fn(async () => null) };
 }
