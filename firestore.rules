@@ -6,12 +6,19 @@ service cloud.firestore {
       return request.auth != null;
     }
 
-    function isUser(uid) {
-      return isSignedIn() && request.auth.uid == uid;
-    }
-
     function getUserPath(uid) {
       return /databases/$(database)/documents/users/$(uid);
+    }
+
+    // An ID token outlives the revocation of its session by up to an hour.
+    function isRevokedSession(uid) {
+      return exists(getUserPath(uid))
+        && request.auth.token.get('auth_time', 0)
+          < get(getUserPath(uid)).data.get('sessionsValidAfter', 0);
+    }
+
+    function isUser(uid) {
+      return isSignedIn() && request.auth.uid == uid && !isRevokedSession(uid);
     }
 
     // An ID token outlives a suspension or deletion by up to an hour, so writes check the record.
@@ -60,8 +67,207 @@ service cloud.firestore {
         && value.split('/')[1] == request.auth.uid;
     }
 
+    function getUsernamePath(username) {
+      return /databases/$(database)/documents/usernames/$(username);
+    }
+
     match /users/{uid} {
+      function getProfileFields() {
+        return ['username', 'bio', 'avatarMediaId', 'homeCountry', 'interests', 'termsAcceptedAt'];
+      }
+
+      function isInterestList(interests) {
+        return interests is list
+          && interests.size() >= 1
+          && interests.size() == interests.toSet().size()
+          && interests.hasOnly(['food', 'nightlife', 'hiddenGems', 'outdoors', 'cafes', 'art', 'localEvents']);
+      }
+
+      // The user holds the claim on the new username and no longer holds the previous one.
+      function hasValidUsername(user, previous) {
+        return user.username == previous.get('username', '')
+          || (getAfter(getUsernamePath(user.username)).data.uid == uid
+            && (!('username' in previous) || !existsAfter(getUsernamePath(previous.username))));
+      }
+
+      function isValidProfile(user, previous) {
+        return user.username.matches('[a-z0-9_]{3,20}')
+          && hasValidUsername(user, previous)
+          && isText(user.get('bio', ''), 0, 160)
+          && (user.get('avatarMediaId', null) == null || isOwnMediaId(user.avatarMediaId, 'public'))
+          && isCountryCode(user.homeCountry)
+          && isInterestList(user.interests)
+          && user.get('termsAcceptedAt', null) in [previous.get('termsAcceptedAt', null), request.time];
+      }
+
       allow read: if isSignedIn();
+
+      // The first sign-in creates the record without a profile, and onboarding completes it.
+      allow create: if isUser(uid)
+        && !exists(/databases/$(database)/documents/accountDeletions/$(uid))
+        && request.resource.data.keys().hasOnly(getProfileFields().concat(['authId', 'createdAt']))
+        && request.resource.data.authId == uid
+        && request.resource.data.createdAt == request.time
+        && (!request.resource.data.keys().hasAny(getProfileFields())
+          || isValidProfile(request.resource.data, {}));
+
+      allow update: if isActiveUser(uid)
+        && changesOnly(getProfileFields())
+        && isValidProfile(request.resource.data, resource.data);
+    }
+
+    // No update is allowed, so the second of two concurrent claims fails.
+    match /usernames/{username} {
+      function getUsernameAfterWrite() {
+        return getAfter(getUserPath(request.auth.uid)).data.username;
+      }
+
+      allow get: if isSignedIn();
+
+      allow create: if isUser(request.resource.data.uid)
+        && request.resource.data.keys().hasOnly(['uid'])
+        && getUsernameAfterWrite() == username;
+
+      allow delete: if isUser(resource.data.uid) && getUsernameAfterWrite() != username;
+    }
+
+    match /cities/{cityId} {
+      allow get: if isSignedIn();
+    }
+
+    match /cityGuides/{cityId} {
+      allow get: if isSignedIn();
+    }
+
+    // A suspended or deleted traveler's trips, photos and stats disappear for everyone else.
+    function canReadTravelsOf(ownerId) {
+      return isSignedIn() && get(getUserPath(ownerId)).data.get('status', 'active') == 'active';
+    }
+
+    function isPublicTrip(trip) {
+      return trip.visibility == 'public' && trip.moderationStatus == 'visible';
+    }
+
+    // A repeated save writes the whole document again, so it may also renew `createdAt`.
+    function hasValidCreationTime() {
+      return request.resource.data.createdAt == request.time
+        || request.resource.data.createdAt == resource.data.createdAt;
+    }
+
+    match /users/{uid}/stats/{audience} {
+      allow get: if isUser(uid) || (audience == 'public' && canReadTravelsOf(uid));
+    }
+
+    match /trips/{tripId} {
+      // `timestamp.date` fails for a day that does not exist.
+      function isTripDate(value) {
+        return isCalendarDate(value)
+          && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])) is timestamp;
+      }
+
+      function hasValidRoute(route) {
+        return isTripDate(route.startDate)
+          && isTripDate(route.endDate)
+          && route.startDate <= route.endDate
+          && route.cities is list
+          && route.cities.size() <= 500;
+      }
+
+      function hasValidStories(trip) {
+        return isText(trip.story, 0, 5000)
+          && trip.dayStories is map
+          && trip.dayStories.keys().join('').matches('([0-9]{4}-[0-9]{2}-[0-9]{2})*')
+          && trip.dayStories.values().join('').size() <= 100000;
+      }
+
+      function isValidTrip(trip) {
+        return trip.keys().hasOnly([
+            'ownerId', 'title', 'startDate', 'endDate', 'countryCodes', 'cityIds', 'cities',
+            'manualRoute', 'coverPhotoId', 'coverMediaId', 'photoCount', 'visibility',
+            'moderationStatus', 'story', 'dayStories', 'createdAt', 'updatedAt'
+          ])
+          && isActiveUser(trip.ownerId)
+          && isText(trip.title, 1, 60)
+          && hasValidRoute(trip)
+          && (!('manualRoute' in trip)
+            || (trip.manualRoute.keys().hasOnly(['startDate', 'endDate', 'cities'])
+              && hasValidRoute(trip.manualRoute)))
+          && trip.countryCodes is list
+          && trip.countryCodes.join(',').matches('([A-Z]{2}(,[A-Z]{2}){0,249})?')
+          && trip.cityIds is list
+          && trip.cityIds.size() <= 500
+          && (trip.coverPhotoId == null || isText(trip.coverPhotoId, 1, 128))
+          && (trip.coverMediaId == null || isOwnMediaId(trip.coverMediaId, 'private'))
+          && trip.photoCount is int
+          && trip.photoCount >= 0
+          && trip.photoCount <= 1000000
+          && trip.visibility in ['public', 'private']
+          && hasValidStories(trip)
+          && hasValidCreationTime()
+          && trip.updatedAt is timestamp;
+      }
+
+      allow read: if isUser(resource.data.ownerId)
+        || (isPublicTrip(resource.data) && canReadTravelsOf(resource.data.ownerId));
+      allow create: if isValidTrip(request.resource.data)
+        && request.resource.data.moderationStatus == 'visible';
+      allow update: if isUser(resource.data.ownerId)
+        && isValidTrip(request.resource.data)
+        && request.resource.data.moderationStatus == resource.data.moderationStatus;
+      // Deleting a missing document is allowed, so that a retry succeeds.
+      allow delete: if isSignedIn() && (resource == null || isUser(resource.data.ownerId));
+    }
+
+    match /photos/{photoId} {
+      function isRoundedDegrees(value) {
+        return math.abs(value * 100.0 - math.round(value * 100.0)) < 0.000001;
+      }
+
+      function hasValidLocation(photo) {
+        return ((photo.lat == null && photo.lng == null)
+            || (isCoordinate(photo.lat, photo.lng)
+              && isRoundedDegrees(photo.lat)
+              && isRoundedDegrees(photo.lng)))
+          && (photo.countryCode == null || isCountryCode(photo.countryCode))
+          && ((photo.city == null && photo.cityId == null)
+            || (isCitySummary(photo.city) && photo.cityId == photo.city.id))
+          && photo.isCityCorrected is bool;
+      }
+
+      function isValidPhoto(photo) {
+        return photo.keys().hasOnly([
+            'ownerId', 'tripId', 'mediaId', 'localDateTime', 'takenAt', 'lat', 'lng', 'countryCode',
+            'cityId', 'city', 'isCityCorrected', 'fingerprint', 'fileSignature', 'caption', 'status',
+            'createdAt'
+          ])
+          && isActiveUser(photo.ownerId)
+          && (photo.tripId == null || photo.tripId.matches('[A-Za-z0-9_-]{1,128}'))
+          && isOwnMediaId(photo.mediaId, 'private')
+          && (photo.localDateTime == null
+            || photo.localDateTime.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}:[0-9]{2}'))
+          && (photo.takenAt == null || photo.takenAt is number)
+          && hasValidLocation(photo)
+          && isText(photo.fingerprint, 1, 300)
+          && isText(photo.get('fileSignature', ''), 0, 100)
+          && isText(photo.caption, 0, 500)
+          && photo.status in ['uploading', 'ready', 'failed', 'needsLocation']
+          && hasValidCreationTime();
+      }
+
+      // The trip is checked on read, because a check on write would exceed a batch's 20 rule reads.
+      // Requiring one owner makes a photo that names another user's trip id no part of that trip.
+      function isInPublicTrip(photo) {
+        let trip = get(/databases/$(database)/documents/trips/$(photo.tripId)).data;
+        return trip.ownerId == photo.ownerId && isPublicTrip(trip);
+      }
+
+      allow read: if isUser(resource.data.ownerId)
+        || (canReadTravelsOf(resource.data.ownerId) && isInPublicTrip(resource.data));
+      allow create: if isValidPhoto(request.resource.data);
+      allow update: if isUser(resource.data.ownerId)
+        && isValidPhoto(request.resource.data)
+        && request.resource.data.mediaId == resource.data.mediaId;
+      allow delete: if isSignedIn() && (resource == null || isUser(resource.data.ownerId));
     }
   }
 }

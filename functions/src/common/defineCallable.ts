@@ -1,5 +1,6 @@
 import {
   isActiveUser,
+  isRevokedSession,
   type CallableContract,
   type CallableOutput,
   type ParsedRequest,
@@ -70,6 +71,9 @@ export function defineCallable<Contract extends CallableContract>(
     }
     const request = parseRequest(contract, call.data);
     const user = await fetchAuthorizedUser(call.auth.uid, options);
+    if (isRevokedSession(user, call.auth.token.auth_time)) {
+      throw createCallableError('unauthenticated', `The session of user ${user.id} was revoked.`);
+    }
     await enforceRateLimit(user.id, contract.name, contract.rateLimit);
     return handleRequest(request, user, call);
   });

@@ -1,0 +1,15 @@
+import type { Preview } from '../../tests/support/preview';
+
+/** One screen in one state. Each file in `scenes/` exports `scenes: Scene[]`. */
+export interface Scene {
+  /** Kebab-case; names the image file. */
+  name: string;
+  /** Defaults to the well-travelled login; null stays signed out. */
+  login?: { email: string } | null;
+  /** The route to open, as `navigate` takes it. */
+  route?: [name: string, params?: object];
+  /** Runs after the route has opened: waits for the content, opens a sheet, types text. */
+  prepare?: (preview: Preview) => Promise<unknown>;
+  /** Set on one scene of a screen that loads data, to add its loading, error and offline states. */
+  hasNetworkStates?: boolean;
+}
