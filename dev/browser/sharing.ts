@@ -1,4 +1,28 @@
-// SCAFFOLD (ui)
+import { captureRef } from 'react-native-view-shot';
+
+import { showToast } from '@/components/ui';
 import type { SharingDevice } from '@/device/sharing';
 
-export const browserSharing: SharingDevice = {};
+function downloadFile(uri: string, fileName: string): void {
+  Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+}
+
+async function openUrl(url: string): Promise<void> {
+  window.open(url, '_blank', 'noopener');
+}
+
+/** Copies links to the clipboard and downloads files, in place of the system share sheet. */
+export const browserSharing: SharingDevice = {
+  async shareLink({ url }) {
+    await navigator.clipboard.writeText(url);
+    showToast('Link copied');
+  },
+  shareFile: async (uri, mimeType) => downloadFile(uri, `wayleaf.${mimeType.split('/')[1]}`),
+  shareTextFile: async (fileName, mimeType, text) =>
+    downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName),
+  captureView: (viewRef, size) =>
+    captureRef(viewRef, { format: 'png', result: 'data-uri', ...size }),
+  openUrl,
+  openInMaps: ({ lat, lng }) =>
+    openUrl(`https://www.google.com/maps/search/?api=1&query=${lat},${lng}`),
+};

@@ -1,7 +1,55 @@
-// SCAFFOLD (ui)
-import type { PropsWithChildren, ReactElement } from 'react';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CrashScreen } from './CrashScreen';
+import { ThemedStatusBar } from './ThemedStatusBar';
+import { ThemeProvider } from './ThemeProvider';
+import { ToastHost } from './ToastHost';
+
+const FONTS = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  Inter_800ExtraBold,
+  ...Ionicons.font,
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Keeps the splash screen until the fonts have loaded. After a failure, system fonts are used. */
+function FontGate({ children }: PropsWithChildren): ReactElement | null {
+  const [isLoaded, error] = useFonts(FONTS);
+  const isReady = isLoaded || !!error;
+  useEffect(() => {
+    if (isReady) void SplashScreen.hideAsync();
+  }, [isReady]);
+  return isReady ? <>{children}</> : null;
+}
 
 export function UiProvider({ children }: PropsWithChildren): ReactElement {
-  return <GestureHandlerRootView>{children}</GestureHandlerRootView>;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ThemeProvider>
+            <FontGate>
+              <ThemedStatusBar />
+              <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+              <ToastHost />
+            </FontGate>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }

@@ -1,4 +1,10 @@
-// SCAFFOLD (ui)
 export function createTestSharing() {
-  return {};
+  return {
+    shareLink: jest.fn().mockResolvedValue(undefined),
+    shareFile: jest.fn().mockResolvedValue(undefined),
+    shareTextFile: jest.fn().mockResolvedValue(undefined),
+    captureView: jest.fn().mockResolvedValue('file:///cache/capture.png'),
+    openUrl: jest.fn().mockResolvedValue(undefined),
+    openInMaps: jest.fn().mockResolvedValue(undefined),
+  };
 }

@@ -1,0 +1,115 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BottomBar } from './BottomBar';
+import { ConfirmDialog, DISCARD_PROMPT } from './ConfirmDialog';
+import { IconButton } from './IconButton';
+import { SheetModal } from './SheetModal';
+import { Text } from './Text';
+
+export interface SheetProps extends PropsWithChildren {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  footer?: ReactNode;
+  size?: 'content' | 'full';
+  /** False when the children of a full sheet bring their own list. */
+  isScrollable?: boolean;
+  /** Asks before closing. */
+  hasUnsavedChanges?: boolean;
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  footer,
+  size = 'content',
+  isScrollable = true,
+  hasUnsavedChanges = false,
+  children,
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const requestClose = (): void => (hasUnsavedChanges ? setIsConfirming(true) : onClose());
+
+  const handleBackPress = useEffectEvent(() => {
+    requestClose();
+    return true;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  const header = (
+    <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5">
+      <Text role="heading" variant="cardTitle" numberOfLines={2} className="flex-1">
+        {title}
+      </Text>
+      <IconButton icon="close" label="Close" onPress={requestClose} />
+    </View>
+  );
+  const dialogProps = {
+    role: 'dialog',
+    'aria-modal': true,
+    'aria-label': title,
+    onAccessibilityEscape: requestClose,
+  } as const;
+
+  return (
+    <>
+      <SheetModal
+        isFullHeight={size === 'full'}
+        isDismissible={!hasUnsavedChanges}
+        isContentDraggable={isScrollable}
+        onDismiss={onClose}
+      >
+        {size === 'content' ? (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View {...dialogProps} style={{ paddingBottom: bottom + 16 }}>
+              {header}
+              <View className="gap-3 px-4">
+                {children}
+                {!!footer && <View className="gap-2 pt-1">{footer}</View>}
+              </View>
+            </View>
+          </BottomSheetScrollView>
+        ) : (
+          <View {...dialogProps} className="flex-1">
+            {header}
+            {isScrollable ? (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View className="gap-3 px-4" style={{ paddingBottom: bottom + 16 }}>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            ) : (
+              <View className="flex-1">{children}</View>
+            )}
+            {!!footer && <BottomBar>{footer}</BottomBar>}
+          </View>
+        )}
+      </SheetModal>
+      <ConfirmDialog
+        {...DISCARD_PROMPT}
+        isOpen={isConfirming}
+        onConfirm={onClose}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+/** A bottom sheet whose children are mounted only while it is open. */
+export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
