@@ -1,1 +1,1 @@
-export {};
+export { getCityGuide } from './getCityGuide';

@@ -1,7 +1,10 @@
-// SCAFFOLD (guides)
 import type { Sight } from '@wayleaf/domain';
 
+import { useCityGuide } from './useCityGuide';
+
+const NO_SIGHTS: Sight[] = [];
+
 /** The guide's sights for the city, for place search; empty while loading. */
-export function useCitySights(_cityId: string | null): Sight[] {
-  return [];
+export function useCitySights(cityId: string | null): Sight[] {
+  return useCityGuide(cityId).data?.sights ?? NO_SIGHTS;
 }
