@@ -1,0 +1,58 @@
+import type { SeedInsight } from '../types';
+
+export const BARCELONA_INSIGHTS: SeedInsight[] = [
+  {
+    id: 'insight-63',
+    authorId: 'giulia',
+    category: 'art',
+    place: { name: 'Sagrada Família', lat: 41.4036, lng: 2.1744 },
+    rating: 5,
+    fileNames: [
+      'barcelona-stained-glass.jpg',
+      'barcelona-sagrada-familia.jpg',
+      'barcelona-rooftop-mosaic.jpg',
+    ],
+    title: 'Book the late afternoon for the red windows',
+    body: 'The east side is blue and green, the west is fire. Two hours before sunset the whole nave turns orange. Sit down for ten minutes and watch it move.',
+  },
+  {
+    id: 'insight-64',
+    authorId: 'maya',
+    category: 'food',
+    place: { name: 'Mercat de Santa Caterina', lat: 41.3864, lng: 2.1782 },
+    rating: 4,
+    fileNames: ['fruit-market-stall.jpg'],
+    title: 'The market under the rainbow roof',
+    body: 'It has all the produce of the Boqueria and room to move. Sit at Bar Joan for the set lunch, then buy flat peaches for the walk to the beach.',
+  },
+  {
+    id: 'insight-65',
+    authorId: 'tomas',
+    category: 'localEvents',
+    place: { name: 'Festa Major de Gràcia', lat: 41.4003, lng: 2.1575 },
+    rating: 5,
+    fileNames: ['open-air-concert.jpg'],
+    title: 'A week in August when streets compete',
+    body: 'Neighbours spend all year turning their streets into jungles and oceans out of recycled bottles. See them in the morning, and come back for the free concerts.',
+  },
+  {
+    id: 'insight-66',
+    authorId: 'priya',
+    category: 'cafes',
+    place: { name: 'Nomad Coffee', lat: 41.3891, lng: 2.1767 },
+    rating: 5,
+    fileNames: ['cafe-latte-art.jpg'],
+    title: 'Espresso in a passage full of plants',
+    body: 'Passatge Sert is easy to miss and worth finding. Order the same bean as espresso and as filter, and ask the barista what to look for.',
+  },
+  {
+    id: 'insight-67',
+    authorId: 'tomas',
+    category: 'nightlife',
+    place: { name: 'Sala Apolo', lat: 41.3744, lng: 2.1696 },
+    rating: 4,
+    fileNames: ['club-light-show.jpg'],
+    title: 'An old dance hall with a sprung floor',
+    body: 'Red lamps, wooden balconies and a warm, even sound. Concerts start early and the club takes over after midnight. The metro runs all night on Saturdays.',
+  },
+];

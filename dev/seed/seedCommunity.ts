@@ -1,0 +1,14 @@
+import { seedInsights } from './insights';
+import { seedFollows, seedTravelers } from './travelers';
+import { seedTrips } from './trips';
+
+/**
+ * Fills the local backend with a community. Ids are deterministic, so a second run overwrites the
+ * first. Triggers compute the stats, follow counts and feeds.
+ */
+export async function seedCommunity(now = new Date()): Promise<void> {
+  await seedTravelers(now);
+  const trips = await seedTrips(now);
+  await seedInsights(trips, now);
+  await seedFollows(now);
+}
