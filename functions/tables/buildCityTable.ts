@@ -30,7 +30,8 @@ function hashInputs(): string {
 function createRegionLookup(): (place: Place) => string | null {
   const regions: { code: string; name: string }[] = JSON.parse(readFileSync(REGIONS_PATH, 'utf8'));
   const namesByCode = new Map(regions.map(({ code, name }) => [code, name]));
-  return ({ countryCode, adminCodes }) => namesByCode.get(`${countryCode}.${adminCodes[0]}`) ?? null;
+  return ({ countryCode, adminCodes }) =>
+    namesByCode.get(`${countryCode}.${adminCodes[0]}`) ?? null;
 }
 
 function encodeTextColumn(name: string, texts: string[]): TableFiles {
@@ -68,6 +69,7 @@ async function buildTableFiles(): Promise<TableFiles> {
     'lat.bin': CITY_COLUMNS.lat.from(places, ({ lat }) => lat),
     'lng.bin': CITY_COLUMNS.lng.from(places, ({ lng }) => lng),
     'population.bin': CITY_COLUMNS.population.from(places, ({ population }) => population),
+    'nameCount.bin': CITY_COLUMNS.nameCount.from(places, (place) => place.alternateNames.length),
     'cityRow.bin': CITY_COLUMNS.cityRow.from(assignCityRows(places, spatialIndex)),
     ...encodeTextColumn('name', names),
     ...encodeAreas(areas),

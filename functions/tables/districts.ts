@@ -17,6 +17,9 @@ const DIVISION_REACH = 1.2;
 const CORE_REACH = 0.6;
 /** A division is the city itself if this share of its places lies within `DIVISION_REACH`. */
 const MIN_COMPACT_SHARE = 0.6;
+/** A county around a large city holds independent towns, such as Santa Monica. */
+const MIN_COMPACT_SHARE_IN_US = 0.9;
+const MIN_METROPOLIS_POPULATION = 3_000_000;
 
 const getDivisionKey = ({ countryCode, adminCodes }: Place, level: number): string =>
   [countryCode, ...adminCodes.slice(0, level)].join('.');
@@ -30,11 +33,12 @@ function hasConflictingDivision(place: Place, city: Place): boolean {
 /** The level of the widest division that consists of `city` alone, such as Greater London. */
 function findCityLevel(city: Place, divisions: Map<string, Place[]>[]): number | undefined {
   const reachKm = getUrbanRadiusKm(city.population) * DIVISION_REACH;
+  const minShare = city.countryCode === 'US' ? MIN_COMPACT_SHARE_IN_US : MIN_COMPACT_SHARE;
   return ADMIN_LEVELS.find((level) => {
     if (!city.adminCodes[level - 1]) return false;
     const members = divisions[level - 1].get(getDivisionKey(city, level)) ?? [];
     const nearCount = members.filter((member) => getDistanceKm(member, city) <= reachKm).length;
-    return nearCount >= members.length * MIN_COMPACT_SHARE;
+    return nearCount >= members.length * minShare;
   });
 }
 
@@ -45,10 +49,13 @@ function isDistrictOf(place: Place, city: Place, cityLevel: number | undefined):
     return distanceKm <= Math.max(MIN_SECTION_DISTANCE_KM, radiusKm * SECTION_REACH);
   }
   if (city.population < MIN_CITY_POPULATION) return false;
+  const isOtherMunicipality = hasConflictingDivision(place, city);
   if (cityLevel && getDivisionKey(place, cityLevel) === getDivisionKey(city, cityLevel)) {
-    return distanceKm <= radiusKm * DIVISION_REACH;
+    // Only a city-state or a metropolis consists of several municipalities.
+    const hasBoroughs = cityLevel === 1 || city.population >= MIN_METROPOLIS_POPULATION;
+    return distanceKm <= radiusKm * DIVISION_REACH && (hasBoroughs || !isOtherMunicipality);
   }
-  return distanceKm <= radiusKm * CORE_REACH && !hasConflictingDivision(place, city);
+  return distanceKm <= radiusKm * CORE_REACH && !isOtherMunicipality;
 }
 
 /**

@@ -27,7 +27,8 @@ function listPlaceEntries(place: Place, row: number, region: string | null): Sea
   addNames([place.name, place.asciiName], NAME_TYPE.primary);
   addNames(place.alternateNames, NAME_TYPE.alternate);
   // A search for "Bali" or "Tuscany" offers the region's seat.
-  if (region && place.featureCode === REGION_SEAT_FEATURE_CODE) addNames([region], NAME_TYPE.region);
+  if (region && place.featureCode === REGION_SEAT_FEATURE_CODE)
+    addNames([region], NAME_TYPE.region);
   return [...typeByName].map(([name, nameType]) => ({ name, row, nameType }));
 }
 

@@ -6,7 +6,7 @@ import {
   type City,
 } from '@wayleaf/domain';
 
-import { cityRows, getArea, getCity, populations } from './cityTable';
+import { cityRows, getArea, getCity, nameCounts, populations } from './cityTable';
 import { findLowerBound, readNumberColumn, readTextColumn } from './tableFiles';
 import { NAME_TYPE, SEARCH_COLUMNS, type Area } from './tableFormat';
 
@@ -17,7 +17,7 @@ interface Match {
   score: number;
 }
 
-/** Added to log10 of the population, so 1 point outweighs a city ten times the size. */
+/** Added to the logarithmic prominence, so 1 point outweighs a city ten times the size. */
 const BONUS_BY_NAME_TYPE: Record<number, { exact: number; prefix: number }> = {
   [NAME_TYPE.primary]: { exact: 2, prefix: 0 },
   [NAME_TYPE.alternate]: { exact: 1, prefix: -2 },
@@ -37,6 +37,11 @@ const countryNamesByCode = new Map(
 const findFirstEntry = (name: string): number =>
   findLowerBound(searchNames.length, (index) => searchNames.getText(index) >= name);
 
+function getProminence(row: number): number {
+  const penalty = cityRows[row] === row ? 0 : DISTRICT_PENALTY;
+  return Math.log10((populations[row] + 100) * Math.sqrt(nameCounts[row])) - penalty;
+}
+
 function listPrefixMatches(prefix: string): Match[] {
   const start = findFirstEntry(prefix);
   const exactEnd = findFirstEntry(`${prefix}\u0000`);
@@ -44,8 +49,7 @@ function listPrefixMatches(prefix: string): Match[] {
     const index = start + offset;
     const [row, nameType, isExact] = [searchRows[index], nameTypes[index], index < exactEnd];
     const bonus = BONUS_BY_NAME_TYPE[nameType][isExact ? 'exact' : 'prefix'];
-    const penalty = cityRows[row] === row ? 0 : DISTRICT_PENALTY;
-    return { row, nameType, isExact, score: Math.log10(populations[row] + 100) + bonus - penalty };
+    return { row, nameType, isExact, score: getProminence(row) + bonus };
   });
 }
 

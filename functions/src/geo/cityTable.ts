@@ -20,6 +20,7 @@ const names = readTextColumn('name');
 const areas: Area[] = JSON.parse(readTableFile('areas.json').toString());
 
 export const populations = readNumberColumn('population', CITY_COLUMNS.population);
+export const nameCounts = readNumberColumn('nameCount', CITY_COLUMNS.nameCount);
 export const cityRows = readNumberColumn('cityRow', CITY_COLUMNS.cityRow);
 
 const roundDegrees = (degrees: number): number => Number(degrees.toFixed(4));

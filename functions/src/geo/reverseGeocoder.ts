@@ -6,7 +6,7 @@ import {
 } from '@wayleaf/domain';
 import KDBush from 'kdbush';
 
-import { cityRows, getArea, getCity, getCoordinate, populations } from './cityTable';
+import { cityRows, getArea, getCity, getCoordinate, nameCounts, populations } from './cityTable';
 import { findCountryCodeByBorders } from './countryBorders';
 import { findRowsAround } from './spatialIndex';
 import { readTableFile } from './tableFiles';
@@ -23,6 +23,9 @@ const COASTAL_DISTANCE_KM = 25;
 const BORDER_TOWN_DISTANCE_KM = 3;
 /** Covers the rounding of a coordinate to 2 decimals and an imprecise town centre. */
 const TOWN_CENTER_RADIUS_KM = 1;
+const ROUNDING_ERROR_KM = 0.5;
+const WELL_KNOWN_NAME_COUNT = 40;
+const RENOWN_EXPONENT = 0.25;
 const DISTRICT_RADIUS_KM = 3;
 /** How far beyond its built-up area a town still gives its name to a coordinate. */
 const OUTSKIRTS_KM = 8;
@@ -63,6 +66,12 @@ function findCountryCode(coordinate: Coordinate, nearest?: NearbyPlace): string 
   return isInNearestTown || !borderCode ? getArea(nearest.row).countryCode : borderCode;
 }
 
+/** Grows with a town's size and renown, and falls with its distance. */
+function getAttraction(place: NearbyPlace): number {
+  const renown = Math.min(nameCounts[place.row], WELL_KNOWN_NAME_COUNT) ** RENOWN_EXPONENT;
+  return (getRadiusKm(place) * renown) / (place.distanceKm + ROUNDING_ERROR_KM);
+}
+
 /** `places` are those of one country, nearest first. */
 function selectCityRow(places: NearbyPlace[]): number | null {
   const [nearest] = places;
@@ -74,7 +83,7 @@ function selectCityRow(places: NearbyPlace[]): number | null {
   );
   const centeredTowns = towns.filter(({ distanceKm }) => distanceKm <= TOWN_CENTER_RADIUS_KM);
   const [best] = (centeredTowns.length > 0 ? centeredTowns : towns).sort(
-    (a, b) => a.distanceKm / getRadiusKm(a) - b.distanceKm / getRadiusKm(b),
+    (a, b) => getAttraction(b) - getAttraction(a),
   );
   return best?.row ?? null;
 }

@@ -6,6 +6,8 @@ export const CITY_COLUMNS = {
   lat: Float32Array,
   lng: Float32Array,
   population: Uint32Array,
+  /** The number of alternate names, which tells a well-known town from its neighbours. */
+  nameCount: Uint16Array,
   /** The row of the city that a district belongs to; otherwise the row itself. */
   cityRow: Uint32Array,
   /** Index into `areas.json`. */

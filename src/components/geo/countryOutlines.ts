@@ -23,3 +23,6 @@ export function getCountryPolygons(countryCode: string): OutlinePolygon[] {
   polygonsByCode.set(countryCode, polygons);
   return polygons;
 }
+
+/** In a view narrower than this, the outlines visibly miss the real coasts and borders. */
+export const MIN_OUTLINE_LNG_DELTA = 3;

@@ -59,7 +59,10 @@ export function projectNearCenter(viewport: Viewport, { lat, lng }: Coordinate):
   return projectCoordinate(viewport, { lat, lng: unwrapLongitude(lng, viewport.center.lng) });
 }
 
-export function unprojectPoint({ center, scale, width, height }: Viewport, point: Point): Coordinate {
+export function unprojectPoint(
+  { center, scale, width, height }: Viewport,
+  point: Point,
+): Coordinate {
   return {
     lat: toLatitude(toMercatorY(center.lat) - (point.y - height / 2) / scale),
     lng: wrapLongitude(center.lng + (point.x - width / 2) / scale),

@@ -1,6 +1,134 @@
-// SCAFFOLD (geo)
-import type { MapDevice } from '@/device/map';
+import type { MapRegion } from '@wayleaf/domain';
+import { memo, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import NativeMapView, { Polygon, Polyline, type Details, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
-export function createPhoneMap(_provider: 'google' | undefined): MapDevice {
-  return {};
+import { getCountryPolygons, MIN_OUTLINE_LNG_DELTA } from '@/components/geo/countryOutlines';
+import type { MapDevice, MapViewProps } from '@/device/map';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
+import { useThemeScheme } from '@/hooks/ui/useThemeScheme';
+
+import { fromLatLng, fromNativeRegion, toLatLng, toNativeRegion } from './mapConversions';
+import { createMapStyle } from './mapStyle';
+import { PhoneMarker } from './PhoneMarker';
+
+/** `undefined` is the platform's own map, which Expo Go on iOS needs. */
+type MapProvider = 'google' | undefined;
+
+const ANIMATION_DURATION_MS = 450;
+/** 40% opacity, as the suffix of a hexadecimal colour. */
+const SHADING_ALPHA = '66';
+
+const ShadedCountry = memo(function ShadedCountry({ countryCode }: { countryCode: string }) {
+  const { brand } = useThemeColors();
+  return getCountryPolygons(countryCode).map(([outerRing, ...holes], index) => (
+    <Polygon
+      key={index}
+      coordinates={outerRing.map(toLatLng)}
+      holes={holes.map((hole) => hole.map(toLatLng))}
+      fillColor={brand + SHADING_ALPHA}
+      strokeColor={brand}
+      strokeWidth={1}
+    />
+  ));
+});
+
+function PhoneMapView({
+  provider,
+  ref,
+  accessibilityLabel,
+  initialRegion,
+  markers = [],
+  route = [],
+  shadedCountryCodes = [],
+  isInteractive = true,
+  showsUserLocation = false,
+  onRegionChange,
+  onPress,
+}: MapViewProps & { provider: MapProvider }): ReactElement {
+  const colors = useThemeColors();
+  const scheme = useThemeScheme();
+  const isMotionReduced = useReducedMotion();
+  const mapRef = useRef<NativeMapView>(null);
+  const isReady = useRef(false);
+  const pendingRegion = useRef<MapRegion | null>(null);
+  const hasDragged = useRef(false);
+  const [isZoomedOut, setIsZoomedOut] = useState(initialRegion.lngDelta >= MIN_OUTLINE_LNG_DELTA);
+
+  function animateToRegion(region: MapRegion): void {
+    // The native map drops camera commands until it is ready.
+    if (!isReady.current) pendingRegion.current = region;
+    else {
+      const durationMs = isMotionReduced ? 0 : ANIMATION_DURATION_MS;
+      mapRef.current?.animateToRegion(toNativeRegion(region), durationMs);
+    }
+  }
+  useImperativeHandle(ref, () => ({ animateToRegion }));
+
+  function handleMapReady(): void {
+    isReady.current = true;
+    if (pendingRegion.current) animateToRegion(pendingRegion.current);
+    pendingRegion.current = null;
+  }
+
+  function handleRegionChange(nativeRegion: Region, details?: Details): void {
+    const region = fromNativeRegion(nativeRegion);
+    // Apple Maps does not report `isGesture`.
+    const isGesture = details?.isGesture === true || hasDragged.current;
+    hasDragged.current = false;
+    setIsZoomedOut(region.lngDelta >= MIN_OUTLINE_LNG_DELTA);
+    onRegionChange?.(region, { isGesture });
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill} pointerEvents={isInteractive ? 'auto' : 'none'}>
+      <NativeMapView
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        provider={provider}
+        accessibilityLabel={accessibilityLabel}
+        initialRegion={toNativeRegion(initialRegion)}
+        customMapStyle={createMapStyle(colors)}
+        userInterfaceStyle={scheme}
+        showsUserLocation={showsUserLocation}
+        showsMyLocationButton={false}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={handleMapReady}
+        onPanDrag={() => (hasDragged.current = true)}
+        onRegionChangeComplete={handleRegionChange}
+        onPress={({ nativeEvent }) => {
+          if (nativeEvent.action !== 'marker-press') onPress?.(fromLatLng(nativeEvent.coordinate));
+        }}
+        onPoiClick={({ nativeEvent }) => onPress?.(fromLatLng(nativeEvent.coordinate))}
+      >
+        {isZoomedOut &&
+          shadedCountryCodes.map((code) => <ShadedCountry key={code} countryCode={code} />)}
+        {route.length > 1 && (
+          // A geodesic leg takes the shorter way around the world on every provider.
+          <Polyline
+            coordinates={route.map(toLatLng)}
+            geodesic
+            strokeColor={colors.primary}
+            strokeWidth={3}
+          />
+        )}
+        {markers.map((marker) => (
+          <PhoneMarker
+            key={JSON.stringify([marker.id, marker.appearance, marker.isSelected])}
+            marker={marker}
+          />
+        ))}
+      </NativeMapView>
+    </View>
+  );
+}
+
+export function createPhoneMap(provider: MapProvider): MapDevice {
+  return { MapView: (props) => <PhoneMapView {...props} provider={provider} /> };
 }

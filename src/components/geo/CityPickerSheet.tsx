@@ -1,0 +1,112 @@
+import { MAX_CITY_QUERY_LENGTH, type City, type CitySummary } from '@wayleaf/domain';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState, ErrorState, ListSkeleton, SearchField, Sheet, Text } from '@/components/ui';
+import { useCitySearch } from '@/hooks/geo/useCitySearch';
+
+import { CityRow } from './CityRow';
+import { GeoNamesCredit } from './GeoNamesCredit';
+
+interface CityListProps<Suggestion> {
+  onSelect: (city: City | NoInfer<Suggestion>) => void;
+  /** Shown until the user types. */
+  suggestions?: readonly Suggestion[];
+  suggestionsTitle?: string;
+}
+
+interface CityPickerSheetProps<Suggestion> extends CityListProps<Suggestion> {
+  isOpen: boolean;
+  onClose: () => void;
+  title?: string;
+}
+
+function CityResults<Suggestion extends CitySummary>({
+  text,
+  onSelect,
+  suggestions = [],
+  suggestionsTitle = 'Suggestions',
+}: CityListProps<Suggestion> & { text: string }): ReactElement {
+  const { cities, isActive, isSearching, error, retry } = useCitySearch(text);
+  const renderRow = (city: City | Suggestion): ReactElement => (
+    <CityRow key={city.id} city={city} onPress={() => onSelect(city)} />
+  );
+
+  if (error) return <ErrorState error={error} onRetry={retry} />;
+  if (cities.length > 0) return <View aria-busy={isSearching}>{cities.map(renderRow)}</View>;
+  if (isSearching) return <ListSkeleton rowCount={5} />;
+  if (isActive) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="No cities found"
+        message="Check the spelling, or try the nearest larger town."
+      />
+    );
+  }
+  if (suggestions.length === 0) {
+    return (
+      <EmptyState
+        icon="earth-outline"
+        title="Find any city or town"
+        message="Type its name in any language. Add the country to narrow it down."
+      />
+    );
+  }
+  return (
+    <View>
+      <Text role="heading" variant="label" tone="muted" className="px-4 py-2">
+        {suggestionsTitle}
+      </Text>
+      {suggestions.map(renderRow)}
+    </View>
+  );
+}
+
+function CityPicker<Suggestion extends CitySummary>(
+  props: CityListProps<Suggestion>,
+): ReactElement {
+  const [text, setText] = useState('');
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <>
+      <SearchField
+        label="Search cities"
+        value={text}
+        onChangeText={setText}
+        maxLength={MAX_CITY_QUERY_LENGTH}
+        autoFocus={!props.suggestions?.length}
+        className="mx-4 mb-2"
+      />
+      <KeyboardAwareScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom }}
+      >
+        <CityResults {...props} text={text} />
+        <GeoNamesCredit />
+      </KeyboardAwareScrollView>
+    </>
+  );
+}
+
+export function CityPickerSheet<Suggestion extends CitySummary = City>({
+  isOpen,
+  onClose,
+  onSelect,
+  title = 'Choose a city',
+  ...listProps
+}: CityPickerSheetProps<Suggestion>): ReactElement {
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} size="full" isScrollable={false}>
+      <CityPicker
+        {...listProps}
+        onSelect={(city) => {
+          onSelect(city);
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}
