@@ -40,6 +40,8 @@ export interface CountryGuide {
   /** Null when the country has no written text. */
   entrySource: { officialUrl: string; writtenOn: CalendarDate } | null;
   emergencyNumbers: EmergencyNumber[];
+  /** Names the services without a number; null when every service has one. */
+  emergencyNotice: string | null;
   /** The English name of the language of `phrases`; null when `phrases` is empty. */
   phraseLanguage: string | null;
   phrases: Phrase[];

@@ -15,6 +15,7 @@ import {
   describeElectricity,
   describeEmergencyNumbers,
   describeLanguages,
+  describeMissingEmergencyNumbers,
   listEmergencyNumbers,
 } from './factSentences';
 import {
@@ -65,6 +66,7 @@ export function composeCountryGuide(
       ? { officialUrl: content.entry.officialUrl, writtenOn: content.writtenOn }
       : null,
     emergencyNumbers: listEmergencyNumbers(facts),
+    emergencyNotice: describeMissingEmergencyNumbers(facts),
     phraseLanguage: phrasebook?.languageName ?? null,
     phrases: phrasebook?.phrases ?? [],
     exchangeRates,

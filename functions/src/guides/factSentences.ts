@@ -20,14 +20,16 @@ export function listEmergencyNumbers({ emergency }: CountryFacts): EmergencyNumb
     : numbers;
 }
 
+export function describeMissingEmergencyNumbers({ emergency }: CountryFacts): string | null {
+  const missingServices = SERVICES.filter((service) => !emergency[service]);
+  if (missingServices.length === 0) return null;
+  const services = disjunctionList.format(missingServices);
+  return `We have no confirmed ${services} number, so ask when you arrive.`;
+}
+
 export function describeEmergencyNumbers(facts: CountryFacts): string {
   const sentences = listEmergencyNumbers(facts).map(({ label, number }) => `${label}: ${number}.`);
-  const missingServices = SERVICES.filter((service) => !facts.emergency[service]);
-  if (missingServices.length > 0) {
-    const services = disjunctionList.format(missingServices);
-    sentences.push(`We have no confirmed ${services} number, so ask when you arrive.`);
-  }
-  return sentences.join(' ');
+  return [...sentences, describeMissingEmergencyNumbers(facts)].filter(Boolean).join(' ');
 }
 
 export function describeElectricity({ plugTypes, voltages }: CountryFacts): string {

@@ -1,0 +1,74 @@
+import type { Page } from 'playwright-core';
+
+import type { Preview } from '../../../tests/support/preview';
+import type { Scene } from '../scene';
+
+const TOKYO: Scene['route'] = ['CityGuide', { cityId: '1850147' }];
+const LISBON: Scene['route'] = ['CityGuide', { cityId: '2267057' }];
+const NAIROBI: Scene['route'] = ['CityGuide', { cityId: '184745' }];
+const HANOI: Scene['route'] = ['CityGuide', { cityId: '1581130' }];
+const GUIDES_TAB: Scene['route'] = ['Tabs', { screen: 'Guides' }];
+
+const pressButton = (page: Page, name: string): Promise<void> =>
+  page.getByRole('button', { name, exact: true }).click();
+
+const scrollToText = (page: Page, text: string): Promise<void> =>
+  page
+    .getByText(text, { exact: true })
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
+export const scenes: Scene[] = [
+  { name: 'tab', route: GUIDES_TAB },
+  {
+    name: 'tab-search',
+    route: GUIDES_TAB,
+    async prepare({ page }: Preview): Promise<void> {
+      await pressButton(page, 'Search for a city');
+      await page.getByRole('searchbox', { name: 'Search cities' }).fill('san');
+      await page.getByText('San Francisco', { exact: true }).first().waitFor();
+    },
+  },
+  { name: 'city', route: TOKYO, hasNetworkStates: true },
+  {
+    name: 'city-phrases',
+    route: TOKYO,
+    async prepare({ page }: Preview): Promise<void> {
+      await pressButton(page, 'Phrases');
+      await scrollToText(page, 'Yes');
+    },
+  },
+  {
+    name: 'city-entry',
+    route: LISBON,
+    async prepare({ page }: Preview): Promise<void> {
+      await pressButton(page, 'Entry requirements');
+      await pressButton(page, 'Emergency');
+      await scrollToText(page, 'Open the official page');
+    },
+  },
+  { name: 'city-sights', route: LISBON, prepare: ({ page }) => scrollToText(page, 'Sights') },
+  {
+    name: 'city-facts-only',
+    route: NAIROBI,
+    async prepare({ page }: Preview): Promise<void> {
+      await pressButton(page, 'Good to know');
+      await scrollToText(page, 'Local tips');
+    },
+  },
+  {
+    name: 'city-own-rate',
+    route: HANOI,
+    async prepare({ page }: Preview): Promise<void> {
+      await page.getByLabel('Amount in VND').fill('12,500,000');
+      await pressButton(page, 'Use my own rate');
+    },
+  },
+  {
+    name: 'phrase',
+    route: TOKYO,
+    async prepare({ page }: Preview): Promise<void> {
+      await pressButton(page, 'Phrases');
+      await page.getByRole('button', { name: 'Where is the station?' }).click();
+    },
+  },
+];

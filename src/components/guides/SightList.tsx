@@ -1,0 +1,58 @@
+import { toCitySummary, toSightPlace, type CityGuide } from '@wayleaf/domain';
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SaveToPlanButton } from '@/components/plans/SaveToPlanButton';
+import {
+  Badge,
+  Banner,
+  Card,
+  CATEGORY_ICONS,
+  Divider,
+  ListRow,
+  SectionHeader,
+} from '@/components/ui';
+
+export function SightList({ guide: { city, sights } }: { guide: CityGuide }): ReactElement {
+  if (sights.length === 0) {
+    return (
+      <Banner
+        accent="neutral"
+        icon="information-circle-outline"
+        message={`We haven't written about ${city.name}'s sights, neighbourhoods or local transport yet. The sections above cover the country.`}
+      />
+    );
+  }
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center gap-2">
+        <SectionHeader title="Sights" className="flex-1" />
+        <View>
+          <Badge label="From the Wayleaf guide" icon="book-outline" accent="primary" />
+        </View>
+      </View>
+      <Card isPadded={false}>
+        {sights.map((sight, index) => (
+          <Fragment key={sight.id}>
+            {index > 0 && <Divider />}
+            <ListRow
+              icon={CATEGORY_ICONS[sight.category]}
+              accent={sight.category}
+              title={sight.name}
+              subtitle={sight.description}
+              isPadded={false}
+              className="py-1 pl-3.5 pr-1"
+              trailing={
+                <SaveToPlanButton
+                  variant="icon"
+                  place={toSightPlace(sight)}
+                  city={toCitySummary(city)}
+                />
+              }
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  );
+}
