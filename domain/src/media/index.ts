@@ -1,1 +1,5 @@
-export {};
+export * from './contracts';
+export * from './imageEncoding';
+export * from './mediaFile';
+export * from './mediaId';
+export * from './videoLocation';

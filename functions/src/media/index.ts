@@ -1,1 +1,3 @@
-export {};
+export { copyMedia, removeMedia, signMediaDownloads, signMediaUpload } from './callables';
+export { sweepMedia } from './sweep';
+export { removeDeletedPhotoMedia, removeReplacedAvatar } from './triggers';

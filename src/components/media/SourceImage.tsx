@@ -1,0 +1,70 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Artwork } from '@/components/ui';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import type { MediaImageSource } from '@/services/media/imageSource';
+
+const TRANSITION_MS = 150;
+
+export interface ImageFrameProps {
+  className?: string;
+  style?: StyleProp<ViewStyle>;
+  contentFit?: ImageContentFit;
+  /** Omit for a decorative image. */
+  accessibilityLabel?: string;
+  /** Replaces the default artwork, which shows when there is no image or it cannot be loaded. */
+  fallback?: ReactNode;
+}
+
+interface SourceImageProps extends ImageFrameProps {
+  /** Identifies the picture, whose `source` may change while it is displayed. */
+  imageKey: string | null;
+  /** Undefined while it is being resolved; null when there is none. */
+  source: MediaImageSource | null | undefined;
+}
+
+export function SourceImage({
+  imageKey,
+  source,
+  className = '',
+  style,
+  contentFit = 'cover',
+  accessibilityLabel,
+  fallback,
+}: SourceImageProps): ReactElement {
+  const [failedRequest, setFailedRequest] = useState<string | null>(null);
+  // An image that failed to load is requested again when the connection changes.
+  const request = `${useIsOnline()} ${source?.uri}`;
+  const isUnavailable = source === null || failedRequest === request;
+
+  return (
+    <View
+      className={`overflow-hidden ${contentFit === 'cover' ? 'bg-fill' : ''} ${className}`}
+      style={style}
+      {...(accessibilityLabel
+        ? { accessible: true, role: 'img', 'aria-label': accessibilityLabel }
+        : { 'aria-hidden': true })}
+    >
+      {isUnavailable && (
+        <View style={StyleSheet.absoluteFill}>
+          {fallback ?? <Artwork seed={imageKey ?? ''} className="flex-1" />}
+        </View>
+      )}
+      {source && !isUnavailable && (
+        <Image
+          testID="media-image"
+          source={{ uri: source.uri, cacheKey: source.cacheKey }}
+          recyclingKey={imageKey}
+          cachePolicy={source.cacheKey ? 'memory-disk' : 'memory'}
+          contentFit={contentFit}
+          transition={TRANSITION_MS}
+          style={StyleSheet.absoluteFill}
+          accessibilityLabel=""
+          onError={() => setFailedRequest(request)}
+        />
+      )}
+    </View>
+  );
+}
