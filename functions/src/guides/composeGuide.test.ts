@@ -19,6 +19,8 @@ test.each([
   ['Brussels', 'BE', 'French'],
   ['Antwerp', 'BE', 'Dutch'],
   ['Hong Kong', 'HK', 'Cantonese'],
+  ['Beijing', 'CN', 'Mandarin'],
+  ['Taipei', 'TW', 'Taiwanese Mandarin'],
   ['Rio de Janeiro', 'BR', 'Brazilian Portuguese'],
   ['Chennai', 'IN', null],
 ])('selects the phrase language of %s', async (name, countryCode, expected) => {

@@ -11,7 +11,10 @@ export interface Phrasebook {
 
 const ENGLISH_CODE = 'en';
 /** CLDR names these after the script or the macrolanguage, but travelers ask for the spoken form. */
-const SPOKEN_NAME_BY_CODE: Record<string, string> = { zh: 'Mandarin', 'zh-Hant': 'Mandarin' };
+const SPOKEN_NAME_BY_CODE: Record<string, string> = {
+  zh: 'Mandarin',
+  'zh-Hant': 'Taiwanese Mandarin',
+};
 
 const languageNames = new Intl.DisplayNames('en', { type: 'language' });
 

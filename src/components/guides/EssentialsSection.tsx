@@ -15,7 +15,7 @@ export function EssentialsSection({ guide }: { guide: CityGuide }): ReactElement
     {
       icon: 'time-outline',
       title: 'Local time',
-      text: `${localTime} · ${city.timeZone.replace(/_/g, ' ')}`,
+      text: localTime && `${localTime} · ${city.timeZone.replace(/_/g, ' ')}`,
     },
   ] as const;
   return (

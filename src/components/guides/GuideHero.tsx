@@ -17,11 +17,16 @@ export function GuideHero({ city, insights }: GuideHeroProps): ReactElement {
   const { id, name, countryCode, timeZone } = city;
   const localTime = useLocalTime(timeZone);
   const photo = insights.flatMap(({ media }) => media).find(({ type }) => type === 'photo');
+  const details = [
+    `${getCountryFlag(countryCode)} ${getCountryName(countryCode)}`,
+    localTime && `${localTime} local time`,
+    'Available offline',
+  ];
   return (
     <HeroHeader
       height={HERO_HEIGHT}
       title={name}
-      subtitle={`${getCountryFlag(countryCode)} ${getCountryName(countryCode)} · ${localTime} local time · Available offline`}
+      subtitle={details.filter(Boolean).join(' · ')}
       cover={
         <MediaImage
           mediaId={photo?.mediaId ?? null}
