@@ -1,1 +1,12 @@
-export {};
+export * from './draftPhoto';
+export * from './duplicates';
+export * from './fingerprint';
+export * from './grouping';
+export * from './importDraft';
+export * from './journeys';
+export * from './photoEdits';
+export * from './photoMetadata';
+export * from './proposalEdits';
+export * from './proposals';
+export * from './suggestions';
+export * from './tripNames';

@@ -1,4 +1,1 @@
-// SCAFFOLD (photoImport)
-export function createTestPhotoLibrary() {
-  return {};
-}
+export { createMemoryPhotoLibrary as createTestPhotoLibrary } from '../../../dev/standIns/memoryPhotoLibrary';

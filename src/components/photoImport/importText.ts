@@ -1,0 +1,43 @@
+import {
+  formatDateRange,
+  formatQuantity,
+  getCountryFlag,
+  getDestinationTrip,
+  listKeptPhotos,
+  listKeptProposals,
+  type DateRange,
+  type ImportDraft,
+  type MissingField,
+} from '@wayleaf/domain';
+
+const MAX_FLAG_COUNT = 4;
+
+export const MISSING_FIELD_TITLES: Record<MissingField, string> = {
+  location: 'Needs location',
+  date: 'Needs date',
+};
+
+/** Returns "🇵🇹 May 1 – 6, 2026 · 38 photos". */
+export function formatTripDetails(
+  countryCodes: readonly string[],
+  { startDate, endDate }: DateRange,
+  photoCount: number,
+): string {
+  const flags = countryCodes.slice(0, MAX_FLAG_COUNT).map(getCountryFlag).join(' ');
+  return `${flags} ${formatDateRange(startDate, endDate)} · ${formatQuantity(photoCount, 'photo')}`;
+}
+
+export function formatReviewHeading(draft: ImportDraft): string {
+  const tripCount = listKeptProposals(draft).length;
+  if (tripCount === 0)
+    return draft.incompletePhotos.length > 0 ? 'Almost there' : 'Nothing new to add';
+  if (draft.targetTrip) return `Add to ${draft.targetTrip.title}`;
+  return `We found ${formatQuantity(tripCount, 'trip')}`;
+}
+
+export function formatSaveLabel(draft: ImportDraft): string {
+  const proposals = listKeptProposals(draft);
+  return proposals.every((proposal) => getDestinationTrip(draft, proposal))
+    ? `Add ${formatQuantity(listKeptPhotos(draft).length, 'photo')}`
+    : `Save ${formatQuantity(proposals.length, 'trip')}`;
+}
