@@ -1,24 +1,24 @@
 import { createRef, useImperativeHandle, useState, type ReactElement } from 'react';
 import { Modal, Pressable, Text, View } from 'react-native';
 
-import type { GoogleSignIn } from '@/device/googleSignIn';
+import type { GoogleAuthorization, GoogleSignIn } from '@/device/googleSignIn';
 
 import { TEST_LOGINS } from '../testLogins';
-import { createGoogleIdToken } from './googleIdToken';
+import { createGoogleAuthorization } from './googleIdToken';
 
 const ACCOUNT_EMAILS = [TEST_LOGINS.traveler.email, TEST_LOGINS.newUser.email, 'sam@example.test'];
 
 const chooserRef = createRef<GoogleSignIn>();
 
 export const googleSignInStandIn: GoogleSignIn = {
-  requestIdToken() {
+  authorize() {
     if (!chooserRef.current) throw new Error('GoogleAccountChooser is not mounted.');
-    return chooserRef.current.requestIdToken();
+    return chooserRef.current.authorize();
   },
 };
 
 interface PendingRequest {
-  resolve: (idToken: string | null) => void;
+  resolve: (authorization: GoogleAuthorization | null) => void;
   reject: (error: Error) => void;
 }
 
@@ -27,9 +27,9 @@ function ChooserRow({ label, onPress }: { label: string; onPress: () => void }):
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-h-12 justify-center border-t border-gray-200 px-5 active:bg-gray-100"
+      className="min-h-12 justify-center border-t border-[gainsboro] px-5 active:opacity-60"
     >
-      <Text className="text-base text-gray-900">{label}</Text>
+      <Text className="text-base">{label}</Text>
     </Pressable>
   );
 }
@@ -38,25 +38,25 @@ function ChooserRow({ label, onPress }: { label: string; onPress: () => void }):
 export function GoogleAccountChooser(): ReactElement | null {
   const [request, setRequest] = useState<PendingRequest | null>(null);
   useImperativeHandle(chooserRef, () => ({
-    requestIdToken: () =>
-      new Promise<string | null>((resolve, reject) => setRequest({ resolve, reject })).finally(() =>
-        setRequest(null),
-      ),
+    authorize: () =>
+      new Promise<GoogleAuthorization | null>((resolve, reject) =>
+        setRequest({ resolve, reject }),
+      ).finally(() => setRequest(null)),
   }));
   if (!request) return null;
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={() => request.resolve(null)}>
-      <View className="flex-1 justify-center bg-black/50 p-6">
-        <View className="overflow-hidden rounded-2xl bg-white">
-          <Text role="heading" className="p-5 text-lg text-gray-900">
+    <Modal transparent aria-label="Google accounts" onRequestClose={() => request.resolve(null)}>
+      <View className="flex-1 justify-center bg-[#0008] p-6">
+        <View className="overflow-hidden rounded-2xl bg-[#fff]">
+          <Text role="heading" className="p-5 text-lg">
             Choose a test Google account
           </Text>
           {ACCOUNT_EMAILS.map((email) => (
             <ChooserRow
               key={email}
               label={email}
-              onPress={() => request.resolve(createGoogleIdToken(email))}
+              onPress={() => request.resolve(createGoogleAuthorization(email))}
             />
           ))}
           <ChooserRow

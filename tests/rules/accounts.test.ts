@@ -137,6 +137,14 @@ describe('updating a user', () => {
     await assertFails(updateOwner({ bio: 'Hello' }));
   });
 
+  it('refuses an owner whose session was revoked', async () => {
+    const sessionsValidAfter = Math.floor(Date.now() / 1000) + 60;
+    await seedDocuments({
+      'users/owner': { authId: 'owner', username: 'owner', ...PROFILE, sessionsValidAfter },
+    });
+    await assertFails(updateOwner({ bio: 'Hello' }));
+  });
+
   it.each(['owner', 'other', null])('refuses deletion by uid=%s', (uid) =>
     assertFails(deleteDoc(getReference(uid, 'users/owner'))),
   );

@@ -24,7 +24,8 @@ it("exchanges the code for an ID token with the platform's client and the PKCE v
   setRedirectQuery('state=state-1&code=code-1');
   requestAsync.mockResolvedValue({ access_token: 'access-1', id_token: 'id-1' });
 
-  expect(await google.requestIdToken()).toBe('id-1');
+  const authorization = await google.authorize();
+  expect(await authorization.fetchIdToken()).toBe('id-1');
   expect(requestAsync.mock.lastCall[1].body).toMatchObject({
     client_id: `${Platform.OS}-id`,
     redirect_uri: `app.${Platform.OS}:/oauthredirect`,
@@ -35,21 +36,22 @@ it("exchanges the code for an ID token with the platform's client and the PKCE v
 
 it.each(['cancel', 'dismiss'])('returns null when the browser reports %s', async (type) => {
   openAuthSessionAsync.mockResolvedValue({ type });
-  expect(await google.requestIdToken()).toBeNull();
+  expect(await google.authorize()).toBeNull();
 });
 
 it('returns null when the user declines consent', async () => {
   setRedirectQuery('state=state-1&error=access_denied');
-  expect(await google.requestIdToken()).toBeNull();
+  expect(await google.authorize()).toBeNull();
 });
 
 it('rejects a redirect with another state', async () => {
   setRedirectQuery('state=state-2&code=code-1');
-  await expect(google.requestIdToken()).rejects.toThrow('code=state_mismatch');
+  await expect(google.authorize()).rejects.toThrow('code=state_mismatch');
 });
 
 it('rejects when the code exchange fails', async () => {
   setRedirectQuery('state=state-1&code=code-1');
   requestAsync.mockResolvedValue({ error: 'invalid_grant' });
-  await expect(google.requestIdToken()).rejects.toMatchObject({ code: 'invalid_grant' });
+  const authorization = await google.authorize();
+  await expect(authorization.fetchIdToken()).rejects.toMatchObject({ code: 'invalid_grant' });
 });

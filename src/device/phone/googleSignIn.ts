@@ -4,18 +4,10 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import type { GoogleSignIn } from '@/device/googleSignIn';
-import { AppError } from '@/services/common/errors';
-import { sendRequest } from '@/services/common/request';
 
 export interface GoogleClientIds {
   iosClientId: string;
   androidClientId: string;
-}
-
-function createGoogleError(reason: string): AppError {
-  return new AppError('google-sign-in', `Google sign-in failed: ${reason}.`, {
-    userMessage: "Google couldn't sign you in. Try again, or use your email.",
-  });
 }
 
 /** Uses the authorization code flow with PKCE, which Google requires of installed apps. */
@@ -27,7 +19,7 @@ export function createPhoneGoogleSignIn(clientIds: GoogleClientIds): GoogleSignI
   const redirectUri = `${applicationId}:/oauthredirect`;
 
   return {
-    async requestIdToken() {
+    async authorize() {
       const request = new AuthRequest({
         clientId,
         redirectUri,
@@ -36,19 +28,19 @@ export function createPhoneGoogleSignIn(clientIds: GoogleClientIds): GoogleSignI
       });
       const result = await request.promptAsync(discovery);
       if (result.type === 'error' && result.error?.code !== 'access_denied') {
-        throw createGoogleError(`code=${result.error?.code}`);
+        throw new Error(`Google authorization failed with code=${result.error?.code}.`);
       }
       if (result.type !== 'success') return null;
 
       const extraParams = { code_verifier: request.codeVerifier ?? '' };
-      const { idToken } = await sendRequest(() =>
-        exchangeCodeAsync(
-          { clientId, redirectUri, code: result.params.code, extraParams },
-          discovery,
-        ),
-      );
-      if (!idToken) throw createGoogleError('the token response has no id_token');
-      return idToken;
+      const exchange = { clientId, redirectUri, code: result.params.code, extraParams };
+      return {
+        async fetchIdToken() {
+          const { idToken } = await exchangeCodeAsync(exchange, discovery);
+          if (!idToken) throw new Error("Google's token response has no id_token.");
+          return idToken;
+        },
+      };
     },
   };
 }

@@ -10,8 +10,10 @@ import {
 } from 'firebase/auth';
 
 import type { Backend } from '@/services/common/backend';
-import { AppError } from '@/services/common/errors';
+import { AppError, getErrorCode } from '@/services/common/errors';
 import { sendRequest } from '@/services/common/request';
+
+const WRONG_PASSWORD_CODES = ['auth/wrong-password', 'auth/invalid-credential'];
 
 export interface SignInDetails {
   email: string;
@@ -56,7 +58,14 @@ export async function reauthenticateWithPassword(
   password: string,
 ): Promise<void> {
   const credential = EmailAuthProvider.credential(getSignInDetails(backend).email, password);
-  await sendRequest(() => reauthenticateWithCredential(getAuthUser(backend), credential));
+  try {
+    await sendRequest(() => reauthenticateWithCredential(getAuthUser(backend), credential));
+  } catch (error) {
+    if (!WRONG_PASSWORD_CODES.includes(getErrorCode(error))) throw error;
+    throw new AppError('wrong-password', 'Reauthentication refused the password.', {
+      userMessage: "That password isn't right.",
+    });
+  }
 }
 
 export async function reauthenticateWithGoogle(backend: Backend, idToken: string): Promise<void> {

@@ -1,4 +1,4 @@
 /** The user cancels, unless a test sets another result on the mock. */
 export function createTestGoogleSignIn() {
-  return { requestIdToken: jest.fn(async () => null) };
+  return { authorize: jest.fn(async () => null) };
 }

@@ -1,0 +1,12 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import type { PasswordCredentials } from '@wayleaf/domain';
+
+import { signUpWithPassword } from '@/services/accounts/signIn';
+
+import { useBackendMutation } from './useBackendMutation';
+import { useSendVerificationEmail } from './useSendVerificationEmail';
+
+export function useSignUp(): UseMutationResult<void, Error, PasswordCredentials> {
+  const verificationEmail = useSendVerificationEmail();
+  return useBackendMutation(signUpWithPassword, () => verificationEmail.mutate());
+}

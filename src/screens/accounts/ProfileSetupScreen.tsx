@@ -1,0 +1,46 @@
+import { findCountry } from '@wayleaf/domain';
+import { useLocales } from 'expo-localization';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FormIntroduction } from '@/components/accounts/FormIntroduction';
+import { HomeCountryField } from '@/components/accounts/HomeCountryField';
+import { InterestsField } from '@/components/accounts/InterestsField';
+import { LegalLinks } from '@/components/accounts/LegalLinks';
+import { OnboardingProgress } from '@/components/accounts/OnboardingProgress';
+import { UsernameField } from '@/components/accounts/UsernameField';
+import { Button, FormScreen, Text } from '@/components/ui';
+import { useProfileForm } from '@/hooks/accounts/useProfileForm';
+import { useSignOut } from '@/hooks/accounts/useSignOut';
+
+export function ProfileSetupScreen(): ReactElement {
+  const [{ regionCode }] = useLocales();
+  const signOut = useSignOut();
+  const homeCountry = findCountry(regionCode ?? '')?.code ?? '';
+  const { control, isSaving, submitForm } = useProfileForm({
+    defaultValues: { username: '', bio: '', homeCountry, interests: [] },
+  });
+
+  return (
+    <FormScreen
+      footer={
+        <>
+          <Text variant="caption" tone="muted" className="text-center">
+            Continuing accepts our terms and privacy notice.
+          </Text>
+          <Button label="Continue" isLoading={isSaving} onPress={submitForm} />
+        </>
+      }
+    >
+      <OnboardingProgress stepNumber={1} />
+      <FormIntroduction title="Set up your profile" message="This shapes your map and your feed." />
+      <UsernameField control={control} />
+      <HomeCountryField control={control} />
+      <InterestsField control={control} />
+      <View>
+        <LegalLinks />
+        <Button label="Use another account" variant="text" size="medium" onPress={signOut} />
+      </View>
+    </FormScreen>
+  );
+}
