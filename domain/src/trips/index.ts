@@ -1,3 +1,4 @@
 export * from './photo';
 export * from './trip';
+export * from './tripStories';
 export * from './tripSummary';

@@ -28,6 +28,11 @@ function comparePhotos(first: SummarizedPhoto, second: SummarizedPhoto): number 
   return (first.takenAt ?? 0) - (second.takenAt ?? 0) || (first.id < second.id ? -1 : 1);
 }
 
+/** The cities of `route` in the order of their first visits. */
+export function listDistinctCities(route: readonly CitySummary[]): CitySummary[] {
+  return [...new Map(route.map((city) => [city.id, city])).values()];
+}
+
 function buildRoute(manualCities: CitySummary[], photos: SummarizedPhoto[]): CitySummary[] {
   const manualCityIds = new Set(manualCities.map((city) => city.id));
   const photoCities = photos.flatMap(({ city }) =>
@@ -37,9 +42,8 @@ function buildRoute(manualCities: CitySummary[], photos: SummarizedPhoto[]): Cit
     .filter((city, index, cities) => city.id !== cities[index - 1]?.id)
     .map(toCitySummary);
   if (route.length <= TRIP_ROUTE_MAX_LENGTH) return route;
-  // Return visits go first, so that every city still counts in the stats.
-  const firstVisits = [...new Map(route.map((city) => [city.id, city])).values()];
-  return firstVisits.slice(0, TRIP_ROUTE_MAX_LENGTH);
+  // Return visits are dropped first, so that every city still counts in the stats.
+  return listDistinctCities(route).slice(0, TRIP_ROUTE_MAX_LENGTH);
 }
 
 /**

@@ -1,7 +1,101 @@
-// SCAFFOLD (stats)
+import { useNavigation } from '@react-navigation/native';
+import {
+  formatQuantity,
+  getCountryFlag,
+  getCountryName,
+  getWorldSharePercent,
+  type TravelStats,
+} from '@wayleaf/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { WorldOverview } from '@/components/geo/WorldOverview';
+import { ExpandMark } from '@/components/trips/ExpandMark';
+import { Card, QueryState, Skeleton, StatTile, Text, Touchable } from '@/components/ui';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useStats } from '@/hooks/stats/useStats';
+
+const TILES = [
+  { list: 'countries', label: 'Countries', total: 'countryCount' },
+  { list: 'cities', label: 'Cities', total: 'cityCount' },
+  { list: 'trips', label: 'Trips', total: 'tripCount' },
+  { list: 'photos', label: 'Photos', total: 'photoCount' },
+] as const;
+
+const listCountryCodes = (stats?: TravelStats): string[] =>
+  stats?.countries.map((country) => country.countryCode) ?? [];
+
+function CommonCountries({ stats }: { stats: TravelStats }): ReactElement | null {
+  const ownCountryCodes = new Set(listCountryCodes(useStats(useAccount().uid).data));
+  const commonCodes = listCountryCodes(stats).filter((code) => ownCountryCodes.has(code));
+  if (commonCodes.length === 0) return null;
+  return (
+    <Card variant="tinted">
+      <Text variant="label" tone="onPrimaryTint">
+        {`${formatQuantity(commonCodes.length, 'country', 'countries')} in common`}
+      </Text>
+      <Text variant="secondary" tone="body" numberOfLines={3}>
+        {commonCodes
+          .map((code) => `${getCountryFlag(code)}\u00a0${getCountryName(code)}`)
+          .join('   ')}
+      </Text>
+    </Card>
+  );
+}
+
+function OverviewCard({ userId, stats }: { userId: string; stats: TravelStats }): ReactElement {
+  const navigation = useNavigation();
+  const countryCodes = listCountryCodes(stats);
+  const sharePercent = getWorldSharePercent(countryCodes);
+  const shareText = `${sharePercent}% of the world`;
+  return (
+    <Touchable
+      aria-label={`Open the travel map, ${shareText}`}
+      className="overflow-hidden rounded-2xl bg-map-overview py-1.5"
+      onPress={() => navigation.navigate('TravelMap', { userId })}
+    >
+      <WorldOverview countryCodes={countryCodes} cities={stats.cities} />
+      {sharePercent > 0 && (
+        <View className="absolute bottom-2.5 left-2.5 rounded-full bg-surface px-2.5 py-1">
+          <Text variant="badge">{shareText}</Text>
+        </View>
+      )}
+      <ExpandMark />
+    </Touchable>
+  );
+}
 
 /** A profile's world overview, stats tiles and countries in common. */
-export function ProfileStats(_props: { userId: string }): ReactElement | null {
-  return null;
+export function ProfileStats({ userId }: { userId: string }): ReactElement {
+  const navigation = useNavigation();
+  const { uid } = useAccount();
+  return (
+    <QueryState
+      query={useStats(userId)}
+      hasBanner={false}
+      skeleton={
+        <View className="gap-3">
+          <Skeleton shape="card" className="aspect-[2.05]" />
+          <Skeleton shape="card" className="h-[60px]" />
+        </View>
+      }
+    >
+      {(stats) => (
+        <View className="gap-3">
+          <OverviewCard userId={userId} stats={stats} />
+          <View className="flex-row gap-2">
+            {TILES.map(({ list, label, total }) => (
+              <StatTile
+                key={list}
+                value={stats.totals[total]}
+                label={label}
+                onPress={() => navigation.navigate('StatsDetail', { userId, list })}
+              />
+            ))}
+          </View>
+          {userId !== uid && <CommonCountries stats={stats} />}
+        </View>
+      )}
+    </QueryState>
+  );
 }

@@ -1,7 +1,17 @@
-// SCAFFOLD (trips)
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Profile } from '@/components/trips/Profile';
+import { Screen } from '@/components/ui';
+import { useCurrentUser } from '@/hooks/accounts/useCurrentUser';
 
 export function ProfileScreen(): ReactElement {
-  return <Text>Profile screen</Text>;
+  const { top } = useSafeAreaInsets();
+  return (
+    <Screen>
+      <View className="bg-surface" style={{ height: top }} />
+      <Profile user={useCurrentUser()} />
+    </Screen>
+  );
 }

@@ -1,7 +1,29 @@
-// SCAFFOLD (trips)
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
 
-export function TripDetailScreen(): ReactElement {
-  return <Text>TripDetail screen</Text>;
+import { BlockedUserNotice } from '@/components/trips/BlockedUserNotice';
+import { TripJournal } from '@/components/trips/TripJournal';
+import { TripSkeleton, TripUnavailable } from '@/components/trips/TripStates';
+import { HeroScreen, QueryState } from '@/components/ui';
+import { useBlockedUserIds } from '@/hooks/social/useBlockedUserIds';
+import { useTrip } from '@/hooks/trips/useTrip';
+import type { ScreenProps } from '@/navigation/types';
+
+export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactElement {
+  const query = useTrip(route.params.tripId);
+  const blockedUserIds = useBlockedUserIds();
+  const trip = query.data;
+
+  if (trip && !blockedUserIds.has(trip.ownerId)) return <TripJournal key={trip.id} trip={trip} />;
+  return (
+    <HeroScreen title="Trip" background="surface">
+      <QueryState
+        query={query}
+        hasBanner={false}
+        skeleton={<TripSkeleton />}
+        empty={<TripUnavailable />}
+      >
+        {() => <BlockedUserNotice />}
+      </QueryState>
+    </HeroScreen>
+  );
 }

@@ -9,14 +9,16 @@ import {
   where,
   type DocumentReference,
   type Query,
+  type Unsubscribe,
 } from 'firebase/firestore';
 
 import type { Backend } from '@/services/common/backend';
-import { fetchPage, type Page, type PageCursor } from '@/services/common/documents';
+import { fetchPage, watchDocuments, type Page, type PageCursor } from '@/services/common/documents';
 import { sendRequest } from '@/services/common/request';
 
 export const PHOTO_PAGE_SIZE = 60;
 const BULK_PAGE_SIZE = 500;
+const UNASSIGN_TIMEOUT_MS = 60_000;
 
 /** The photos of one trip, or with a null `tripId` the owner's unassigned photos. */
 export type PhotoGroup = Pick<Photo, 'ownerId' | 'tripId'>;
@@ -36,6 +38,20 @@ function createGroupQuery({ firestore }: Backend, { ownerId, tripId }: PhotoGrou
 /** Selects at most one photo, which tells whether the group is empty. */
 export function createFirstPhotoQuery(backend: Backend, group: PhotoGroup): Query {
   return query(createGroupQuery(backend, group), orderBy('takenAt'), limit(1));
+}
+
+export async function waitUntilGroupIsEmpty(backend: Backend, group: PhotoGroup): Promise<void> {
+  const subscribe = watchDocuments<Photo>(createFirstPhotoQuery(backend, group));
+  let unsubscribe: Unsubscribe | undefined;
+  const watchGroup = (): Promise<void> =>
+    new Promise((resolve, reject) => {
+      unsubscribe = subscribe((photos) => photos.length === 0 && resolve(), reject);
+    });
+  try {
+    await sendRequest(watchGroup, UNASSIGN_TIMEOUT_MS);
+  } finally {
+    unsubscribe?.();
+  }
 }
 
 /** Oldest first. */

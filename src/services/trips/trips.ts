@@ -3,8 +3,9 @@ import {
   manualRouteSchema,
   sanitizeTripCities,
   tripTitleSchema,
-  type CalendarDate,
+  WHOLE_TRIP,
   type ManualRoute,
+  type StoryDraft,
   type SummarizedPhoto,
   type Trip,
 } from '@wayleaf/domain';
@@ -38,7 +39,7 @@ export const TRIP_PAGE_SIZE = 20;
 
 export type NewTrip = Pick<Trip, 'id' | 'ownerId' | 'title' | 'visibility' | 'manualRoute'>;
 export type TripChanges = Partial<
-  Pick<Trip, 'title' | 'visibility' | 'story' | 'coverPhotoId' | 'coverMediaId'>
+  Pick<Trip, 'title' | 'visibility' | 'coverPhotoId' | 'coverMediaId'>
 >;
 
 export function getTripReference({ firestore }: Backend, tripId: string): DocumentReference {
@@ -120,14 +121,12 @@ export function updateTrip(backend: Backend, tripId: string, changes: TripChange
   return writeTripFields(backend, tripId, changes);
 }
 
-/** An empty `story` removes the day's entry. */
-export function updateDayStory(
-  backend: Backend,
-  tripId: string,
-  date: CalendarDate,
-  story: string,
-): Promise<void> {
-  return writeTripFields(backend, tripId, { [`dayStories.${date}`]: story || deleteField() });
+/** Writes only the sections in `draft`. Empty text removes a day's entry. */
+export function updateStories(backend: Backend, tripId: string, draft: StoryDraft): Promise<void> {
+  const fields = Object.entries(draft).map(([section, text]) =>
+    section === WHOLE_TRIP ? ['story', text] : [`dayStories.${section}`, text || deleteField()],
+  );
+  return writeTripFields(backend, tripId, Object.fromEntries(fields));
 }
 
 /** A function then moves the trip's photos to the unassigned ones. */
