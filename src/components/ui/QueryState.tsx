@@ -55,6 +55,7 @@ export function QueryState<Data>({
         accessible
         role="progressbar"
         aria-label="Loading"
+        aria-busy
         className="shrink grow overflow-hidden"
       >
         {skeleton}

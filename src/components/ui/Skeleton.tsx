@@ -28,6 +28,7 @@ export function Skeleton({ shape = 'text', className = '', style }: SkeletonProp
   return (
     <View
       aria-hidden
+      aria-busy
       className={`overflow-hidden ${SHAPE_CLASSES[shape]} ${className}`}
       style={style}
     >

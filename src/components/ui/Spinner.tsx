@@ -19,6 +19,7 @@ export function Spinner({
   return (
     <ActivityIndicator
       aria-label={label}
+      aria-busy
       size={size}
       color={useToneColor(tone)}
       className={className}
