@@ -52,6 +52,8 @@ export const browserMedia: MediaDevice = {
     return pickedFiles;
   },
 
+  getFileSize: async (uri) => (await fetchBlob(uri)).size,
+
   async putFile(url, file, { onProgress, signal }) {
     const body = await fetchBlob(file.uri);
     signal.throwIfAborted();

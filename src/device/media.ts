@@ -56,6 +56,7 @@ export interface MediaEncoder {
 export interface MediaDevice extends KeptFileStorage, MediaEncoder {
   /** Opens the system picker. Returns no files on cancel, and applies no count or size limit. */
   pickFiles(options: PickOptions): Promise<PickedFile[]>;
+  getFileSize(uri: string): Promise<number>;
   /** Returns the response's status code. */
   putFile(url: string, file: EncodedFile, options: PutOptions): Promise<number>;
   /** Returns the URI of an image that was displayed earlier with `cacheKey`, or null. */

@@ -18,7 +18,12 @@ export const UPLOAD_CONCURRENCY = 3;
 const DEFAULT_RETRY_DELAYS_MS = [500, 2000];
 /** Progress is rounded to this step, which bounds the number of store updates. */
 const PROGRESS_STEP = 0.1;
-const PERMANENT_ERROR_CODES = ['media/unreadable', 'media/refused', 'functions/resource-exhausted'];
+const PERMANENT_ERROR_CODES = [
+  'media/over-limit',
+  'media/unreadable',
+  'media/refused',
+  'functions/resource-exhausted',
+];
 
 interface WorkerOptions extends PhotoUploadServices {
   store: AppStore;

@@ -17,7 +17,7 @@ import { writeTemporaryFile } from '../support/mediaFiles';
 import { createMediaClient } from '../support/mediaStore';
 import { waitUntil } from '../support/waitUntil';
 
-jest.mock('@/services/common/callFunction', () => require('../support/mediaCallables'));
+jest.mock('@/services/common/callFunction', () => jest.requireActual('../support/mediaCallables'));
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DENIED = { code: 'permission-denied' };

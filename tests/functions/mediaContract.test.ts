@@ -7,7 +7,7 @@ import { runCallable } from '../support/callables';
 import { TEST_VIDEO_LOCATION, writeTemporaryFile } from '../support/mediaFiles';
 import { createMediaClient } from '../support/mediaStore';
 
-jest.mock('@/services/common/callFunction', () => require('../support/mediaCallables'));
+jest.mock('@/services/common/callFunction', () => jest.requireActual('../support/mediaCallables'));
 
 const fakeStore = {
   MEDIA_BUCKET_URL: process.env.MEDIA_BUCKET_URL,

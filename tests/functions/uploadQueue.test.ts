@@ -10,11 +10,11 @@ import { setMediaFault } from '../../dev/fakes/mediaFaults';
 import { listObjects } from '../../functions/src/media/objectStore';
 import { findDocuments, readDocument, removeDocument } from '../support/database';
 import { buildPhoto, seedPhoto } from '../support/fixtures/trips';
-import { createTestPhotoFile, toFilePath } from '../support/mediaFiles';
+import { createTestPhotoFile, toFilePath, writeTemporaryFile } from '../support/mediaFiles';
 import { createMediaClient } from '../support/mediaStore';
 import { waitUntil } from '../support/waitUntil';
 
-jest.mock('@/services/common/callFunction', () => require('../support/mediaCallables'));
+jest.mock('@/services/common/callFunction', () => jest.requireActual('../support/mediaCallables'));
 
 let client;
 let storedValues;
@@ -84,6 +84,15 @@ test('names the photo whose library asset is gone', async () => {
   store.dispatch(enqueueUploads([upload]));
   await waitUntilStatus(upload, 'failed');
   expect(listEntries()[0].errorText).toBe("IMG_7.HEIC isn't available in your library.");
+});
+
+test('refuses a library asset above 25 MB', async () => {
+  photoLibrary.getAssetUri = async () => writeTemporaryFile(Buffer.alloc(25 * 1024 ** 2 + 1));
+  const upload = await savePhoto({ assetId: 'asset1', name: 'IMG_7.DNG' });
+  startApp();
+  store.dispatch(enqueueUploads([upload]));
+  await waitUntilStatus(upload, 'failed');
+  expect(listEntries()[0].errorText).toBe('IMG_7.DNG is too large. Photos can be up to 25 MB.');
 });
 
 test('resumes after a restart although the picked file was purged', async () => {

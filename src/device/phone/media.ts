@@ -47,6 +47,8 @@ export const phoneMedia: MediaDevice = {
     return assets?.map(toPickedFile) ?? [];
   },
 
+  getFileSize: async (uri) => new File(uri).size,
+
   async putFile(url, file, { onProgress, signal }) {
     const { status } = await new File(file.uri).upload(url, {
       httpMethod: 'PUT',

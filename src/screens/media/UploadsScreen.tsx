@@ -36,7 +36,7 @@ function UploadControls(): ReactElement {
   return (
     <View className="gap-3 pb-2">
       {status && <UploadStatusCard status={status} />}
-      <Card isPadded={false}>
+      <Card isPadded={false} className="px-3.5 py-1">
         <SwitchRow
           icon="wifi"
           label="Upload on Wi-Fi only"

@@ -13,9 +13,11 @@ import { resolveFileUri } from './keptFiles';
 
 export type EncodedMedia = Record<MediaVariant, EncodedFile>;
 
-async function encodeVariants(mediaDevice: MediaDevice, file: MediaFile): Promise<EncodedMedia> {
-  const uri = await resolveFileUri(mediaDevice, file);
-  if (file.type === 'video') {
+async function encodeVariants(
+  mediaDevice: MediaDevice,
+  { uri, type }: MediaFile,
+): Promise<EncodedMedia> {
+  if (type === 'video') {
     const thumbnail = await mediaDevice.encodeVideoPoster(uri, POSTER_ENCODING);
     return { thumbnail, display: await mediaDevice.copyVideoWithoutLocation(uri) };
   }
@@ -29,20 +31,23 @@ export async function encodeMedia(
   mediaDevice: MediaDevice,
   file: MediaFile,
 ): Promise<EncodedMedia> {
-  const limitMessage = getMediaLimitMessage(file);
-  if (limitMessage) {
-    throw new AppError('media/over-limit', `name=${file.name} exceeds the upload limits.`, {
-      userMessage: limitMessage,
-    });
-  }
-  try {
-    return await encodeVariants(mediaDevice, file);
-  } catch (error) {
-    throw new AppError('media/unreadable', `Encoding name=${file.name} failed: ${error}`, {
+  function throwUnreadableError(cause: unknown): never {
+    throw new AppError('media/unreadable', `Reading name=${file.name} failed: ${cause}`, {
       userMessage:
         file.type === 'video'
           ? `${file.name} couldn't be read. Choose an MP4 or MOV video.`
           : `${file.name} couldn't be read. It may be damaged or no longer on this device.`,
     });
   }
+
+  const uri = await resolveFileUri(mediaDevice, file);
+  const sizeBytes =
+    file.sizeBytes ?? (await mediaDevice.getFileSize(uri).catch(throwUnreadableError));
+  const limitMessage = getMediaLimitMessage({ ...file, sizeBytes });
+  if (limitMessage) {
+    throw new AppError('media/over-limit', `name=${file.name} exceeds the upload limits.`, {
+      userMessage: limitMessage,
+    });
+  }
+  return encodeVariants(mediaDevice, { ...file, uri }).catch(throwUnreadableError);
 }

@@ -52,6 +52,7 @@ export function createTestMedia() {
     },
 
     pickFiles: async () => pickedFiles,
+    getFileSize: async (uri) => readFile(uri).length,
     getRandomBytes: (byteCount) => randomBytes(byteCount),
     findCachedImage: async () => null,
     clearImageCache: async () => undefined,
