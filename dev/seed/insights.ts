@@ -1,14 +1,9 @@
-import {
-  computeRankScore,
-  isTripPublic,
-  toCitySummary,
-  type CitySummary,
-  type Trip,
-} from '@wayleaf/domain';
+import type { CitySummary } from '@wayleaf/domain';
 import { subHours } from 'date-fns/subHours';
 
 import { firestore } from '../../functions/src/common/firestore';
-import { buildSearchFields } from '../../functions/src/search/searchFields';
+import { buildInsightDocument } from '../../functions/src/compose/insightDocument';
+import { findVisit } from '../../functions/src/compose/visits';
 import { resolveCity } from './cities';
 import { CITY_INSIGHTS } from './content/insights';
 import type { SeedInsight } from './content/types';
@@ -39,19 +34,7 @@ function getAgeHours(insightId: string): number {
   return createRandom(insightId).getNumber(minAgeHours, MAX_AGE_HOURS);
 }
 
-function findVisitedMonth(authorId: string, cityId: string, trips: Trip[]): string | null {
-  const visit = trips.find(
-    (trip) => trip.ownerId === authorId && isTripPublic(trip) && trip.cityIds.includes(cityId),
-  );
-  return visit?.startDate.slice(0, 7) ?? null;
-}
-
-async function seedInsight(
-  source: SeedInsight,
-  city: CitySummary,
-  trips: Trip[],
-  now: Date,
-): Promise<void> {
+async function seedInsight(source: SeedInsight, city: CitySummary, now: Date): Promise<void> {
   const { id, authorId, place, category, title, body, rating, fileNames } = source;
   const media = await Promise.all(
     fileNames.map((fileName) =>
@@ -61,35 +44,33 @@ async function seedInsight(
   const reference = firestore.doc(`insights/${id}`);
   // Saves and reports outlive a second run, so the fields that follow from them are kept.
   const { saveCount = 0, status = 'published' } = (await reference.get()).data() ?? {};
-  const createdAt = subHours(now, getAgeHours(id));
-  const searchableFields = { title, body, placeName: place.name, category, city };
-  await reference.set(
-    {
-      ...searchableFields,
-      ...buildSearchFields(searchableFields),
-      authorId,
-      author: getTravelerSummary(authorId),
-      cityId: city.id,
-      lat: place.lat,
-      lng: place.lng,
-      rating,
-      media,
-      mediaIds: media.map(({ mediaId }) => mediaId),
-      visitedMonth: findVisitedMonth(authorId, city.id, trips),
-      status,
-      saveCount,
-      rankScore: computeRankScore(createdAt.getTime(), saveCount),
-      createdAt,
-    },
-    { merge: true },
+  const visit = await firestore.runTransaction(
+    (transaction) => findVisit(transaction, authorId, city.id),
+    { readOnly: true },
   );
+  const document = buildInsightDocument({
+    ...visit,
+    author: getTravelerSummary(authorId),
+    city,
+    placeName: place.name,
+    lat: place.lat,
+    lng: place.lng,
+    category,
+    title,
+    body,
+    rating,
+    media,
+    status,
+    saveCount,
+    createdAt: subHours(now, getAgeHours(id)).getTime(),
+  });
+  await reference.set(document, { mergeFields: Object.keys(document) });
 }
 
-export async function seedInsights(trips: Trip[], now: Date): Promise<void> {
+/** Runs after the trips are stored, because they confirm each author's visits. */
+export async function seedInsights(now: Date): Promise<void> {
   for (const cityInsights of CITY_INSIGHTS) {
-    const city = toCitySummary(await resolveCity(cityInsights));
-    await Promise.all(
-      cityInsights.insights.map((insight) => seedInsight(insight, city, trips, now)),
-    );
+    const city = await resolveCity(cityInsights);
+    await Promise.all(cityInsights.insights.map((insight) => seedInsight(insight, city, now)));
   }
 }

@@ -8,7 +8,7 @@ import { seedTrips } from './trips';
  */
 export async function seedCommunity(now = new Date()): Promise<void> {
   await seedTravelers(now);
-  const trips = await seedTrips(now);
-  await seedInsights(trips, now);
+  await seedTrips(now);
+  await seedInsights(now);
   await seedFollows(now);
 }

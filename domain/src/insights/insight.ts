@@ -1,6 +1,7 @@
 import type { UserSummary } from '../accounts';
 import type { Category } from '../common';
 import type { CitySummary } from '../geo';
+import type { PlanPlace } from '../plans';
 
 export interface InsightMedia {
   mediaId: string;
@@ -8,7 +9,7 @@ export interface InsightMedia {
   durationSeconds?: number;
 }
 
-/** `insights/{insightId}` */
+/** `insights/{insightId}`. A deleted one keeps only `authorId`, `status` and `createdAt`. */
 export interface Insight {
   id: string;
   authorId: string;
@@ -29,4 +30,8 @@ export interface Insight {
   saveCount: number;
   rankScore: number;
   createdAt: number;
+}
+
+export function toInsightPlace({ id, placeName, lat, lng, category }: Insight): PlanPlace {
+  return { insightId: id, placeName, lat, lng, category };
 }

@@ -1,1 +1,4 @@
-export {};
+export { deleteInsight } from './deleteInsight';
+export { publishInsight } from './publishInsight';
+export { updateInsightAuthorsOnUserUpdate } from './updateInsightAuthors';
+export { updateInsightVisitsOnTripWrite } from './updateInsightVisits';

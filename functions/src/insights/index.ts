@@ -1,1 +1,1 @@
-export {};
+export { searchInsights } from './searchInsights';
