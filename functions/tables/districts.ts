@@ -6,23 +6,35 @@ import { getUrbanRadiusKm } from '../src/geo/tableFormat';
 import type { Place } from './places';
 
 const SECTION_FEATURE_CODE = 'PPLX';
-const ADMIN_LEVELS = [1, 2, 3, 4];
+const CAPITAL_FEATURE_CODE = 'PPLC';
+/** A capital is a district only of a city this many times its size, as New Delhi is of Delhi. */
+const MIN_CAPITAL_RATIO = 20;
+/** Level 0 is the country, which is the city in Hong Kong and Singapore. */
+const ADMIN_LEVELS = [0, 1, 2, 3, 4];
 /** Smaller towns absorb only the places that GeoNames marks as sections. */
 const MIN_CITY_POPULATION = 50_000;
 const MIN_TOWN_POPULATION = 5000;
 const MIN_SECTION_DISTANCE_KM = 4;
-/** The following three are multiples of the city's urban radius. */
+/** A reach is a multiple of the city's urban radius. */
 const SECTION_REACH = 1.6;
 const DIVISION_REACH = 1.2;
-const CORE_REACH = 0.6;
-/** A division is the city itself if this share of its places lies within `DIVISION_REACH`. */
-const MIN_COMPACT_SHARE = 0.6;
+/**
+ * A division is the city itself if `minCompactShare` of its places lie within `DIVISION_REACH`.
+ * Within `coreReach`, a place is a district unless its codes say otherwise.
+ */
+const DEFAULT_LIMITS = { minCompactShare: 0.6, coreReach: 0.6 };
 /** A county around a large city holds independent towns, such as Santa Monica. */
-const MIN_COMPACT_SHARE_IN_US = 0.9;
+const US_COUNTY_LIMITS = { minCompactShare: 0.9, coreReach: 0.5 };
+/** Below this size, a subdivision with a code of its own is a neighbour and not a borough. */
 const MIN_METROPOLIS_POPULATION = 3_000_000;
+/** Here the second level is the municipality, and deeper codes are its wards or parishes. */
+const COUNTRIES_WITH_WARD_CODES = ['CN', 'JP', 'KR', 'PT', 'TW'];
 
 const getDivisionKey = ({ countryCode, adminCodes }: Place, level: number): string =>
   [countryCode, ...adminCodes.slice(0, level)].join('.');
+
+const getLimits = ({ countryCode, adminCodes }: Place): typeof DEFAULT_LIMITS =>
+  countryCode === 'US' && adminCodes[1] ? US_COUNTY_LIMITS : DEFAULT_LIMITS;
 
 function hasConflictingDivision(place: Place, city: Place): boolean {
   return place.adminCodes.some(
@@ -33,12 +45,12 @@ function hasConflictingDivision(place: Place, city: Place): boolean {
 /** The level of the widest division that consists of `city` alone, such as Greater London. */
 function findCityLevel(city: Place, divisions: Map<string, Place[]>[]): number | undefined {
   const reachKm = getUrbanRadiusKm(city.population) * DIVISION_REACH;
-  const minShare = city.countryCode === 'US' ? MIN_COMPACT_SHARE_IN_US : MIN_COMPACT_SHARE;
+  const { minCompactShare } = getLimits(city);
   return ADMIN_LEVELS.find((level) => {
-    if (!city.adminCodes[level - 1]) return false;
-    const members = divisions[level - 1].get(getDivisionKey(city, level)) ?? [];
+    if (level > 0 && !city.adminCodes[level - 1]) return false;
+    const members = divisions[level].get(getDivisionKey(city, level)) ?? [];
     const nearCount = members.filter((member) => getDistanceKm(member, city) <= reachKm).length;
-    return nearCount >= members.length * minShare;
+    return nearCount >= members.length * minCompactShare;
   });
 }
 
@@ -50,12 +62,17 @@ function isDistrictOf(place: Place, city: Place, cityLevel: number | undefined):
   }
   if (city.population < MIN_CITY_POPULATION) return false;
   const isOtherMunicipality = hasConflictingDivision(place, city);
-  if (cityLevel && getDivisionKey(place, cityLevel) === getDivisionKey(city, cityLevel)) {
-    // Only a city-state or a metropolis consists of several municipalities.
-    const hasBoroughs = cityLevel === 1 || city.population >= MIN_METROPOLIS_POPULATION;
+  if (
+    cityLevel !== undefined &&
+    getDivisionKey(place, cityLevel) === getDivisionKey(city, cityLevel)
+  ) {
+    const hasBoroughs =
+      cityLevel <= 1 ||
+      city.population >= MIN_METROPOLIS_POPULATION ||
+      COUNTRIES_WITH_WARD_CODES.includes(city.countryCode);
     return distanceKm <= radiusKm * DIVISION_REACH && (hasBoroughs || !isOtherMunicipality);
   }
-  return distanceKm <= radiusKm * CORE_REACH && !isOtherMunicipality;
+  return distanceKm <= radiusKm * getLimits(city).coreReach && !isOtherMunicipality;
 }
 
 /**
@@ -83,8 +100,8 @@ export function assignCityRows(places: Place[], spatialIndex: KDBush): number[] 
       const place = places[row];
       const isCandidate =
         place.countryCode === city.countryCode &&
-        place.population < city.population &&
-        place.featureCode !== 'PPLC';
+        place.population * (place.featureCode === CAPITAL_FEATURE_CODE ? MIN_CAPITAL_RATIO : 1) <
+          city.population;
       if (!isCandidate || !isDistrictOf(place, city, cityLevel)) continue;
       const score = getDistanceKm(place, city) / radiusKm;
       if (score < bestScores[row]) [bestScores[row], cityRows[row]] = [score, cityRow];

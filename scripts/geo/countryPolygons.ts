@@ -1,14 +1,13 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
-import { groupBy, unwrapLongitude } from '@wayleaf/domain';
+import { unwrapLongitude } from '@wayleaf/domain';
 import { geoArea } from 'd3-geo';
 import type { MultiPolygon, Polygon, Position } from 'geojson';
 import { readFileSync } from 'node:fs';
 import { feature } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
 
 import { findCountryCodeByBorders } from '../../functions/src/geo/countryBorders';
-
-export type CountryTopology = Topology<{ countries: GeometryCollection<object> }>;
+import type { AtlasTopology } from '../../functions/tables/atlasPolygons';
+import { findMostFrequentValue } from '../../functions/tables/mostFrequent';
 
 export interface CountryPolygon {
   countryCode: string | null;
@@ -18,14 +17,13 @@ export interface CountryPolygon {
   area: number;
 }
 
-export function readCountryTopology(): CountryTopology {
+export function readCountryTopology(): AtlasTopology {
   return JSON.parse(readFileSync(require.resolve('world-atlas/countries-50m.json'), 'utf8'));
 }
 
 function findMajorityCountryCode(ring: Position[]): string | null {
   const codes = ring.flatMap(([lng, lat]) => findCountryCodeByBorders({ lat, lng }) ?? []);
-  const groups = [...groupBy(codes, (code) => code).values()];
-  return groups.sort((a, b) => b.length - a.length)[0]?.[0] ?? null;
+  return findMostFrequentValue(codes);
 }
 
 function unwrapRing(ring: Position[]): Position[] {
@@ -40,7 +38,7 @@ function unwrapRing(ring: Position[]): Position[] {
  * Natural Earth draws overseas territories as part of their state, such as French Guiana in
  * France. Every polygon but a state's largest therefore takes its code from the borders.
  */
-export function listCountryPolygons(topology: CountryTopology): CountryPolygon[] {
+export function listCountryPolygons(topology: AtlasTopology): CountryPolygon[] {
   return feature(topology, topology.objects.countries).features.flatMap(({ id, geometry }) => {
     const shape = geometry as Polygon | MultiPolygon;
     const stateCode = id ? iso1A2Code(id, { level: 'territory' }) : null;

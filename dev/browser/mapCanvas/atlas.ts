@@ -1,13 +1,13 @@
 import { toRegion, unwrapLongitude, type MapRegion } from '@wayleaf/domain';
-import { geoArea, geoBounds } from 'd3-geo';
-import type { MultiPolygon, Polygon, Position } from 'geojson';
-import { feature } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
+import { geoBounds } from 'd3-geo';
+import type { MultiPolygon, Position } from 'geojson';
+
+import { listAtlasPolygons, type AtlasTopology } from '../../../functions/tables/atlasPolygons';
 
 interface AtlasLevel {
   /** In pixels per degree. */
   maxScale: number;
-  loadTopology: () => Topology<{ countries: GeometryCollection }>;
+  loadTopology: () => AtlasTopology;
   polygons?: { rings: Position[][]; region: MapRegion }[];
 }
 
@@ -18,19 +18,10 @@ const LEVELS: AtlasLevel[] = [
 ];
 
 function loadPolygons(level: AtlasLevel): NonNullable<AtlasLevel['polygons']> {
-  const topology = level.loadTopology();
-  return (
-    feature(topology, topology.objects.countries)
-      .features.map(({ geometry }) => geometry as Polygon | MultiPolygon)
-      .flatMap((shape) => (shape.type === 'Polygon' ? [shape.coordinates] : shape.coordinates))
-      .map((coordinates): Polygon => ({ type: 'Polygon', coordinates }))
-      // A few islets are wound the wrong way, which on a sphere means everything but the islet.
-      .filter((polygon) => geoArea(polygon) < 2 * Math.PI)
-      .map((polygon) => {
-        const [[west, south], [east, north]] = geoBounds(polygon);
-        return { rings: polygon.coordinates, region: toRegion([west, south, east, north]) };
-      })
-  );
+  return listAtlasPolygons(level.loadTopology()).map((polygon) => {
+    const [[west, south], [east, north]] = geoBounds(polygon);
+    return { rings: polygon.coordinates, region: toRegion([west, south, east, north]) };
+  });
 }
 
 /** The countries that intersect `view`, at the resolution that suits `scale`. */

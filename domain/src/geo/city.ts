@@ -31,7 +31,7 @@ export function formatCityLocation({
   region,
 }: Pick<CitySummary, 'name' | 'countryCode'> & { region?: string | null }): string {
   const countryName = getCountryName(countryCode);
-  return region && region !== name && region !== countryName
+  return region && !region.startsWith(name) && region !== countryName
     ? `${region}, ${countryName}`
     : countryName;
 }

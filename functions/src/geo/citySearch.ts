@@ -20,12 +20,12 @@ interface Match {
 /** Added to the logarithmic prominence, so 1 point outweighs a city ten times the size. */
 const BONUS_BY_NAME_TYPE: Record<number, { exact: number; prefix: number }> = {
   [NAME_TYPE.primary]: { exact: 2, prefix: 0 },
-  [NAME_TYPE.alternate]: { exact: 1, prefix: -2 },
+  [NAME_TYPE.alternate]: { exact: 0.5, prefix: -2 },
   [NAME_TYPE.region]: { exact: 1, prefix: -3 },
 };
 const DISTRICT_PENALTY = 1;
-/** A prefix of an alternate name is noise beside a much better match. */
-const MAX_SCORE_RANGE = 4;
+/** An alternate name is not shown, so a match on one puzzles unless it is nearly the best. */
+const MAX_ALTERNATE_SCORE_GAP = 1;
 
 const searchNames = readTextColumn('searchName');
 const searchRows = readNumberColumn('searchRow', SEARCH_COLUMNS.searchRow);
@@ -79,7 +79,11 @@ function rankRows(matches: Match[]): number[] {
   const sortedMatches = [...matches].sort((a, b) => b.score - a.score);
   return listUnique(
     sortedMatches
-      .filter(({ score, isExact }) => isExact || score >= sortedMatches[0].score - MAX_SCORE_RANGE)
+      .filter(
+        ({ score, nameType }) =>
+          nameType === NAME_TYPE.primary ||
+          score >= sortedMatches[0].score - MAX_ALTERNATE_SCORE_GAP,
+      )
       .map(({ row }) => row),
   );
 }

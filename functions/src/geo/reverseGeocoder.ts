@@ -23,9 +23,9 @@ const COASTAL_DISTANCE_KM = 25;
 const BORDER_TOWN_DISTANCE_KM = 3;
 /** Covers the rounding of a coordinate to 2 decimals and an imprecise town centre. */
 const TOWN_CENTER_RADIUS_KM = 1;
+/** A city of this size keeps the inner half of its built-up area beside a larger neighbour. */
+const MIN_TWIN_CITY_POPULATION = 150_000;
 const ROUNDING_ERROR_KM = 0.5;
-const WELL_KNOWN_NAME_COUNT = 40;
-const RENOWN_EXPONENT = 0.25;
 const DISTRICT_RADIUS_KM = 3;
 /** How far beyond its built-up area a town still gives its name to a coordinate. */
 const OUTSKIRTS_KM = 8;
@@ -66,10 +66,18 @@ function findCountryCode(coordinate: Coordinate, nearest?: NearbyPlace): string 
   return isInNearestTown || !borderCode ? getArea(nearest.row).countryCode : borderCode;
 }
 
-/** Grows with a town's size and renown, and falls with its distance. */
+/** Grows with a town's size and falls with its distance. */
 function getAttraction(place: NearbyPlace): number {
-  const renown = Math.min(nameCounts[place.row], WELL_KNOWN_NAME_COUNT) ** RENOWN_EXPONENT;
-  return (getRadiusKm(place) * renown) / (place.distanceKm + ROUNDING_ERROR_KM);
+  return getRadiusKm(place) / (place.distanceKm + ROUNDING_ERROR_KM);
+}
+
+/** Between centres that the rounding cannot tell apart, the better-known town is the likelier. */
+function getCenterAttraction(place: NearbyPlace): number {
+  return getAttraction(place) * Math.sqrt(nameCounts[place.row]);
+}
+
+function findBestRow(places: NearbyPlace[], getScore: typeof getAttraction): number | null {
+  return [...places].sort((a, b) => getScore(b) - getScore(a))[0]?.row ?? null;
 }
 
 /** `places` are those of one country, nearest first. */
@@ -77,15 +85,19 @@ function selectCityRow(places: NearbyPlace[]): number | null {
   const [nearest] = places;
   if (!nearest) return null;
   if (isDistrict(nearest) && nearest.distanceKm <= DISTRICT_RADIUS_KM) return cityRows[nearest.row];
+  if (
+    populations[nearest.row] >= MIN_TWIN_CITY_POPULATION &&
+    nearest.distanceKm <= getRadiusKm(nearest) / 2
+  ) {
+    return cityRows[nearest.row];
+  }
 
   const towns = places.filter(
     (place) => !isDistrict(place) && place.distanceKm <= getRadiusKm(place) + OUTSKIRTS_KM,
   );
+  // A town's own centre belongs to it, however large its neighbour is.
   const centeredTowns = towns.filter(({ distanceKm }) => distanceKm <= TOWN_CENTER_RADIUS_KM);
-  const [best] = (centeredTowns.length > 0 ? centeredTowns : towns).sort(
-    (a, b) => getAttraction(b) - getAttraction(a),
-  );
-  return best?.row ?? null;
+  return findBestRow(centeredTowns, getCenterAttraction) ?? findBestRow(towns, getAttraction);
 }
 
 export function reverseGeocode(coordinate: Coordinate): GeocodeResult {

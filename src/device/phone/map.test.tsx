@@ -1,0 +1,79 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef, useImperativeHandle } from 'react';
+import { View } from 'react-native';
+
+import { createPhoneMap } from './map';
+
+const mockAnimateToRegion = jest.fn();
+
+function MockMapView({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+  return <View {...props} />;
+}
+
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: MockMapView,
+  Marker: 'Marker',
+}));
+
+const { MapView } = createPhoneMap('google');
+const EUROPE = { lat: 45, lng: 5, latDelta: 20, lngDelta: 20 };
+const NATIVE_EUROPE = { latitude: 45, longitude: 5, latitudeDelta: 20, longitudeDelta: 20 };
+
+function renderMap(props) {
+  render(<MapView accessibilityLabel="Map" initialRegion={EUROPE} {...props} />);
+  return screen.getByLabelText('Map');
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  mockAnimateToRegion.mockClear();
+});
+afterEach(() => jest.useRealTimers());
+
+test('reports a positive delta when Android reports a negative one across the antimeridian', () => {
+  const onRegionChange = jest.fn();
+  const region = { latitude: -17, longitude: 179.5, latitudeDelta: 4, longitudeDelta: -355 };
+  fireEvent(renderMap({ onRegionChange }), 'regionChangeComplete', region, { isGesture: true });
+  expect(onRegionChange).toHaveBeenCalledWith(
+    { lat: -17, lng: 179.5, latDelta: 4, lngDelta: 5 },
+    { isGesture: true },
+  );
+});
+
+test('reports a drag as a gesture when the provider has no isGesture', () => {
+  const onRegionChange = jest.fn();
+  const map = renderMap({ onRegionChange });
+  fireEvent(map, 'panDrag');
+  fireEvent(map, 'regionChangeComplete', NATIVE_EUROPE, {});
+  expect(onRegionChange).toHaveBeenCalledWith(EUROPE, { isGesture: true });
+});
+
+test('defers an animation until the map is ready', () => {
+  const ref = createRef();
+  const map = renderMap({ ref });
+  ref.current.animateToRegion(EUROPE);
+  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+  fireEvent(map, 'mapReady');
+  expect(mockAnimateToRegion).toHaveBeenCalledWith(NATIVE_EUROPE, expect.any(Number));
+});
+
+test('does not report a press on a marker as a press on the map', () => {
+  const onPress = jest.fn();
+  const nativeEvent = { action: 'marker-press', coordinate: { latitude: 1, longitude: 2 } };
+  fireEvent.press(renderMap({ onPress }), { nativeEvent });
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('stops tracking the view of a marker once it is drawn', () => {
+  const marker = {
+    id: 'a',
+    coordinate: EUROPE,
+    accessibilityLabel: 'Lyon',
+    appearance: { type: 'city' },
+  };
+  renderMap({ markers: [marker] });
+  act(() => jest.advanceTimersByTime(500));
+  expect(screen.getByLabelText('Lyon').props.tracksViewChanges).toBe(false);
+});
