@@ -33,31 +33,36 @@ function computeTotals(trips: readonly StatsTrip[], dayCount: number): TravelTot
   };
 }
 
-/** `listPlaces` returns a trip's places by id, so a place counts once for each trip. */
-function countVisits<Place extends object>(
+interface PlaceVisits<Place> {
+  id: string;
+  place: Place;
+  /** One entry for each trip to the place. */
+  years: string[];
+}
+
+/** Most visited first. `listPlaces` keys a trip's places by id, so each counts once for a trip. */
+function rankPlaces<Place>(
   trips: readonly StatsTrip[],
   listPlaces: (trip: StatsTrip) => Map<string, Place>,
-): (Place & VisitCounts)[] {
-  const visitsById = new Map<string, Place & VisitCounts>();
+): PlaceVisits<Place>[] {
+  const visitsById = new Map<string, PlaceVisits<Place>>();
   for (const trip of trips) {
     const year = getTripYear(trip);
     for (const [id, place] of listPlaces(trip)) {
-      const visits: Place & VisitCounts = visitsById.get(id) ?? {
-        ...place,
-        tripCount: 0,
-        tripCountByYear: {},
-      };
-      visits.tripCount += 1;
-      visits.tripCountByYear[year] = (visits.tripCountByYear[year] ?? 0) + 1;
-      visitsById.set(id, visits);
+      const visits = visitsById.get(id);
+      if (visits) visits.years.push(year);
+      else visitsById.set(id, { id, place, years: [year] });
     }
   }
-  return [...visitsById]
-    .sort(
-      ([firstId, first], [secondId, second]) =>
-        second.tripCount - first.tripCount || (firstId < secondId ? -1 : 1),
-    )
-    .map(([, visits]) => visits);
+  return [...visitsById.values()].sort(
+    (first, second) => second.years.length - first.years.length || (first.id < second.id ? -1 : 1),
+  );
+}
+
+function addVisitCounts<Place>({ place, years }: PlaceVisits<Place>): Place & VisitCounts {
+  const tripCountByYear: Record<string, number> = {};
+  for (const year of years) tripCountByYear[year] = (tripCountByYear[year] ?? 0) + 1;
+  return { ...place, tripCount: years.length, tripCountByYear };
 }
 
 export function computeTravelStats(trips: readonly StatsTrip[]): TravelStats {
@@ -71,13 +76,12 @@ export function computeTravelStats(trips: readonly StatsTrip[]): TravelStats {
         computeTotals(tripsByYear.get(year) ?? [], dayCount),
       ]),
     ),
-    countries: countVisits(
+    countries: rankPlaces(
       trips,
       (trip) => new Map(trip.countryCodes.map((countryCode) => [countryCode, { countryCode }])),
-    ),
-    cities: countVisits(trips, (trip) => new Map(trip.cities.map((city) => [city.id, city]))).slice(
-      0,
-      STATS_MAX_CITY_COUNT,
-    ),
+    ).map(addVisitCounts),
+    cities: rankPlaces(trips, (trip) => new Map(trip.cities.map((city) => [city.id, city])))
+      .slice(0, STATS_MAX_CITY_COUNT)
+      .map(addVisitCounts),
   };
 }

@@ -36,14 +36,14 @@ export const scenes: Scene[] = [
   { name: 'profile-empty', login: TEST_LOGINS.newUser, prepare: waitForText('No trips yet') },
   {
     name: 'profile-trips',
-    async prepare(preview) {
+    async prepare(preview: Preview): Promise<void> {
       await waitForText('Find my trips')(preview);
       await scrollDown(preview, 480);
     },
   },
   {
     name: 'profile-insights',
-    async prepare(preview) {
+    async prepare(preview: Preview): Promise<void> {
       await preview.page.getByRole('tab', { name: 'Insights' }).click();
       await scrollDown(preview, 300);
     },
@@ -68,7 +68,7 @@ export const scenes: Scene[] = [
   {
     name: 'trip-days',
     route: TRIP_ROUTE,
-    async prepare(preview) {
+    async prepare(preview: Preview): Promise<void> {
       await waitForText('Replay')(preview);
       await scrollDown(preview, 700);
     },
@@ -91,7 +91,7 @@ export const scenes: Scene[] = [
   {
     name: 'trip-move-photos',
     route: TRIP_ROUTE,
-    async prepare(preview) {
+    async prepare(preview: Preview): Promise<void> {
       await selectPhotos(preview);
       await pressButtons('Move')(preview);
     },

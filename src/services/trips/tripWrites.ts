@@ -1,6 +1,6 @@
 import {
   deriveTripSummary,
-  listUnique,
+  groupBy,
   toCorrectedPhotoLocation,
   type CitySummary,
   type Photo,
@@ -19,7 +19,7 @@ import type { Backend } from '@/services/common/backend';
 import { toEntity } from '@/services/common/documents';
 import { sendRequest } from '@/services/common/request';
 
-import { fetchAllPhotos, getPhotoReference } from './photos';
+import { fetchAllPhotos, getPhotoReference, type PhotoGroup } from './photos';
 import { getTripReference, toTripDocument, type NewTrip } from './trips';
 
 export type NewPhoto = Omit<Photo, 'createdAt'>;
@@ -32,20 +32,21 @@ interface DocumentWriter {
 }
 
 interface PhotoWrite {
-  /** The stored trips whose summaries the write affects. */
-  tripIds: string[];
-  /** Returns those trips' photos as they are after the write. */
-  applyToPhotos: (storedPhotos: Photo[]) => NewPhoto[];
-  writeDocuments: (writer: DocumentWriter) => void;
+  /** The stored groups that the write reads or changes. Their trips get new summaries. */
+  groups: PhotoGroup[];
+  /** Receives those groups' photos, and returns them as they are after the write. */
+  writeDocuments: (writer: DocumentWriter, storedPhotos: Photo[]) => NewPhoto[];
 }
 
-function listTripIds(photos: Pick<Photo, 'tripId'>[]): string[] {
-  return listUnique(photos.flatMap((photo) => photo.tripId ?? []));
+function listGroups(photos: PhotoGroup[]): PhotoGroup[] {
+  return [...groupBy(photos, (photo) => photo.tripId).values()].map(([{ ownerId, tripId }]) => ({
+    ownerId,
+    tripId,
+  }));
 }
 
-/** Of two photos with one id, the one in `replacements` remains. */
-function mergePhotos(photos: NewPhoto[], replacements: NewPhoto[]): NewPhoto[] {
-  return [...new Map([...photos, ...replacements].map((photo) => [photo.id, photo])).values()];
+function filterByTrip(photos: NewPhoto[], tripId: string): NewPhoto[] {
+  return photos.filter((photo) => photo.tripId === tripId);
 }
 
 // A transaction cannot run a query. Every photo write also writes its trip, so reading the trip
@@ -53,35 +54,31 @@ function mergePhotos(photos: NewPhoto[], replacements: NewPhoto[]): NewPhoto[] {
 async function writeWithSummaries(
   backend: Backend,
   transaction: Transaction,
-  { tripIds, applyToPhotos, writeDocuments }: PhotoWrite,
+  { groups, writeDocuments }: PhotoWrite,
 ): Promise<void> {
+  const tripIds = groups.flatMap((group) => group.tripId ?? []);
   const snapshots = await Promise.all(
     tripIds.map((tripId) => transaction.get(getTripReference(backend, tripId))),
   );
-  const trips = snapshots.map((snapshot) => toEntity<Trip>(snapshot));
-  const storedPhotos = await Promise.all(
-    trips.map(({ id, ownerId }) => fetchAllPhotos(backend, { ownerId, tripId: id })),
-  );
-  const photos = applyToPhotos(storedPhotos.flat());
-  for (const trip of trips) {
-    const tripPhotos = photos.filter((photo) => photo.tripId === trip.id);
-    transaction.update(getTripReference(backend, trip.id), {
-      ...deriveTripSummary(tripPhotos, trip),
+  const storedPhotos = await Promise.all(groups.map((group) => fetchAllPhotos(backend, group)));
+  const photos = writeDocuments(transaction, storedPhotos.flat());
+  for (const snapshot of snapshots) {
+    transaction.update(snapshot.ref, {
+      ...deriveTripSummary(filterByTrip(photos, snapshot.id), toEntity<Trip>(snapshot)),
       updatedAt: serverTimestamp(),
     });
   }
-  writeDocuments(transaction);
 }
 
 function commitPhotoWrite(backend: Backend, write: PhotoWrite): Promise<void> {
   return sendRequest(() => {
-    if (write.tripIds.length > 0) {
+    if (write.groups.length > 0) {
       return runTransaction(backend.firestore, (transaction) =>
         writeWithSummaries(backend, transaction, write),
       );
     }
     const batch = writeBatch(backend.firestore);
-    write.writeDocuments(batch);
+    write.writeDocuments(batch, []);
     return batch.commit();
   });
 }
@@ -94,20 +91,27 @@ export function saveTripsAndPhotos(
   backend: Backend,
   { newTrips, photos }: { newTrips: NewTrip[]; photos: NewPhoto[] },
 ): Promise<void> {
+  const photoIds = new Set(photos.map((photo) => photo.id));
+  const additions = photos.filter(
+    ({ tripId }) => tripId !== null && !newTrips.some(({ id }) => id === tripId),
+  );
   return commitPhotoWrite(backend, {
-    tripIds: listTripIds(photos).filter((tripId) => !newTrips.some(({ id }) => id === tripId)),
-    applyToPhotos: (storedPhotos) => mergePhotos(storedPhotos, photos),
-    writeDocuments(writer) {
+    groups: listGroups(additions),
+    writeDocuments(writer, storedPhotos) {
       for (const trip of newTrips) {
-        const tripPhotos = photos.filter((photo) => photo.tripId === trip.id);
-        writer.set(getTripReference(backend, trip.id), toTripDocument(trip, tripPhotos));
+        const tripDocument = toTripDocument(trip, filterByTrip(photos, trip.id));
+        writer.set(getTripReference(backend, trip.id), tripDocument);
       }
       for (const { id, ...fields } of photos) {
         writer.set(getPhotoReference(backend, id), { ...fields, createdAt: serverTimestamp() });
       }
+      return [...storedPhotos.filter((photo) => !photoIds.has(photo.id)), ...photos];
     },
   });
 }
+
+// The edits below skip a photo that has left its group since the caller loaded it. Changing it
+// would leave the summary of its current trip stale.
 
 function updatePhotos(
   backend: Backend,
@@ -116,18 +120,18 @@ function updatePhotos(
   newTrip?: NewTrip,
 ): Promise<void> {
   const photoIds = new Set(photos.map((photo) => photo.id));
-  const changedPhotos = photos.map((photo) => ({ ...photo, ...changes }));
+  const targets = newTrip ? [] : photos.map((photo) => ({ ...photo, ...changes }));
   return commitPhotoWrite(backend, {
-    tripIds: listTripIds([...photos, ...changedPhotos]).filter((tripId) => tripId !== newTrip?.id),
-    applyToPhotos: (storedPhotos) =>
-      mergePhotos(photos, storedPhotos).map((photo) =>
-        photoIds.has(photo.id) ? { ...photo, ...changes } : photo,
-      ),
-    writeDocuments(writer) {
-      if (newTrip) {
+    groups: listGroups([...photos, ...targets]),
+    writeDocuments(writer, storedPhotos) {
+      const changedPhotos = storedPhotos
+        .filter((photo) => photoIds.has(photo.id))
+        .map((photo) => ({ ...photo, ...changes }));
+      if (newTrip && changedPhotos.length > 0) {
         writer.set(getTripReference(backend, newTrip.id), toTripDocument(newTrip, changedPhotos));
       }
-      for (const id of photoIds) writer.update(getPhotoReference(backend, id), changes);
+      for (const { id } of changedPhotos) writer.update(getPhotoReference(backend, id), changes);
+      return [...storedPhotos.filter((photo) => !photoIds.has(photo.id)), ...changedPhotos];
     },
   });
 }
@@ -156,10 +160,12 @@ export function relocatePhotos(
 export function deletePhotos(backend: Backend, photos: Photo[]): Promise<void> {
   const photoIds = new Set(photos.map((photo) => photo.id));
   return commitPhotoWrite(backend, {
-    tripIds: listTripIds(photos),
-    applyToPhotos: (storedPhotos) => storedPhotos.filter((photo) => !photoIds.has(photo.id)),
-    writeDocuments(writer) {
-      for (const id of photoIds) writer.delete(getPhotoReference(backend, id));
+    groups: listGroups(photos),
+    writeDocuments(writer, storedPhotos) {
+      for (const { id } of storedPhotos) {
+        if (photoIds.has(id)) writer.delete(getPhotoReference(backend, id));
+      }
+      return storedPhotos.filter((photo) => !photoIds.has(photo.id));
     },
   });
 }

@@ -1,0 +1,144 @@
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+
+import { findDocuments, readDocument, writeDocument } from '../support/database';
+import { LISBON, PORTO, ROME, seedTrip } from '../support/fixtures/trips';
+import { fillField, navigate, press, renderApp, setOnline } from '../support/renderApp';
+import { createTestUser } from '../support/users';
+import { waitUntil } from '../support/waitUntil';
+
+const PORTUGAL_PHOTOS = [
+  { city: LISBON, localDateTime: '2026-05-01T09:00:00' },
+  { city: PORTO, localDateTime: '2026-05-03T18:00:00' },
+];
+const ROME_PHOTOS = [{ city: ROME, localDateTime: '2026-05-10T09:00:00' }];
+const PORTO_PHOTO_LABEL = 'Photo: Porto · May 3, 2026 · 18:00';
+
+let owner;
+let portugal;
+beforeEach(async () => {
+  owner = await createTestUser();
+  portugal = await seedTrip(owner.id, { title: 'Portugal', visibility: 'public' }, PORTUGAL_PHOTOS);
+});
+
+const seedRome = () => seedTrip(owner.id, { title: 'Rome', visibility: 'public' }, ROME_PHOTOS);
+const readPortugal = () => readDocument(`trips/${portugal.trip.id}`);
+
+async function openPortugal(user = owner) {
+  const app = await renderApp({ user });
+  await navigate('TripDetail', { tripId: portugal.trip.id });
+  return app;
+}
+
+async function expectTiles(...names) {
+  for (const name of names) expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+}
+
+test("acceptance check 4: a private trip is absent from another user's view and counts", async () => {
+  await seedRome();
+  await openPortugal();
+  await press('Trip options');
+  await press('Make private');
+  await screen.findByText('This trip is now private');
+  screen.unmount();
+
+  await renderApp({ user: await createTestUser() });
+  await navigate('UserProfile', { userId: owner.id });
+
+  await expectTiles('1 Countries', '1 Cities', '1 Trips', '1 Photos');
+  expect(await screen.findByRole('button', { name: /^Rome,/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Portugal,/ })).toBeNull();
+});
+
+test("acceptance check 12: a deleted trip's photos become unassigned and the stats decrease", async () => {
+  await seedRome();
+  await renderApp({ user: owner });
+  await expectTiles('2 Countries', '3 Cities', '2 Trips', '3 Photos');
+
+  await press(/^Portugal,/);
+  await press('Trip options');
+  await press('Delete trip');
+  await press('Delete');
+
+  await expectTiles('1 Countries', '1 Cities', '1 Trips', '1 Photos');
+  await press('Unassigned photos');
+  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Photo:/ })).toHaveLength(2));
+});
+
+test("another user's trip has no editing controls", async () => {
+  await openPortugal(await createTestUser());
+  await screen.findByRole('button', { name: 'Report trip' });
+  await screen.findByRole('button', { name: PORTO_PHOTO_LABEL });
+  expect(screen.queryByRole('button', { name: /Trip options|Write/ })).toBeNull();
+});
+
+test('an open trip closes for another user when it turns private', async () => {
+  await openPortugal(await createTestUser());
+  await screen.findByRole('heading', { name: 'Portugal' });
+  await writeDocument(`trips/${portugal.trip.id}`, { visibility: 'private' });
+  expect(await screen.findByText("This trip isn't available")).toBeOnTheScreen();
+});
+
+test('a grid cell loads the thumbnail', async () => {
+  await openPortugal();
+  const cell = await screen.findByRole('button', { name: PORTO_PHOTO_LABEL });
+  const image = await within(cell).findByTestId('media-image', { includeHiddenElements: true });
+  expect(JSON.stringify(image.props.source)).toContain(`${portugal.photos[1].mediaId}_thumbnail`);
+});
+
+test('renaming stores the trimmed title', async () => {
+  await openPortugal();
+  await press('Trip options');
+  await press('Rename');
+  await fillField('Trip name', '  Trams & <b>tiles</b> ');
+  await press('Save');
+  expect(await screen.findByRole('heading', { name: 'Trams & <b>tiles</b>' })).toBeOnTheScreen();
+});
+
+test("deleting a selected photo updates the trip's dates and route", async () => {
+  await openPortugal();
+  await userEvent.longPress(await screen.findByRole('button', { name: PORTO_PHOTO_LABEL }));
+  await press('Delete');
+  await press('Delete 1 photo');
+  await screen.findByText('1 photo deleted');
+  expect(await readPortugal()).toMatchObject({ endDate: '2026-05-01', cities: [LISBON] });
+});
+
+test('selected photos move to a new private trip', async () => {
+  await openPortugal();
+  await userEvent.longPress(await screen.findByRole('button', { name: PORTO_PHOTO_LABEL }));
+  await press('Move');
+  await press('New trip');
+  await screen.findByText('1 photo moved to Porto');
+  expect(await findDocuments('trips', { ownerId: owner.id, title: 'Porto' })).toMatchObject([
+    { visibility: 'private', startDate: '2026-05-03', photoCount: 1 },
+  ]);
+});
+
+test("a day's story survives a failed save and leaving the screen", async () => {
+  await openPortugal();
+  await press('Write about Day 3 · Sun, May 3');
+  await fillField('Story', 'Port at sunset.');
+  await setOnline(false);
+  await press('Save story');
+  await press('Close');
+  await setOnline(true);
+
+  await press('Write the story');
+  await press('Save story');
+
+  await waitUntil(async () =>
+    expect((await readPortugal()).dayStories).toEqual({ '2026-05-03': 'Port at sunset.' }),
+  );
+});
+
+test('a caption written in the viewer shows under its photo', async () => {
+  await openPortugal();
+  await press(PORTO_PHOTO_LABEL);
+  await press('Add a caption');
+  await fillField('Caption', 'Ribeira from the bridge');
+  await press('Save caption');
+  await screen.findByRole('button', { name: 'Edit caption' });
+  expect((await readDocument(`photos/${portugal.photos[1].id}`)).caption).toBe(
+    'Ribeira from the bridge',
+  );
+});
