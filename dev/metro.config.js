@@ -3,9 +3,15 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: path.join(__dirname, '../global.css'),
-  configPath: path.join(__dirname, '../tailwind.config.js'),
+const rootDirectory = path.join(__dirname, '..');
+const config = getDefaultConfig(__dirname);
+
+// Expo watches the workspaces only, and the app's source is not one of them.
+config.watchFolders.push(path.join(rootDirectory, 'src'));
+
+module.exports = withNativeWind(config, {
+  input: path.join(rootDirectory, 'global.css'),
+  configPath: path.join(rootDirectory, 'tailwind.config.js'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

@@ -10,6 +10,7 @@ import {
   query,
   setDoc,
   where,
+  type DocumentData,
 } from 'firebase/firestore/lite';
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/environment';
@@ -24,15 +25,15 @@ export function createTestId(prefix = 't') {
 }
 
 /** Merges `fields` into the document, bypassing the rules. */
-export function writeDocument(path, fields) {
+export function writeDocument(path: string, fields: object) {
   return setDoc(doc(database, path), fields, { merge: true });
 }
 
-export function removeDocument(path) {
+export function removeDocument(path: string) {
   return deleteDoc(doc(database, path));
 }
 
-export async function readDocument(path) {
+export async function readDocument(path: string): Promise<DocumentData | null> {
   const snapshot = await getDoc(doc(database, path));
   return snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null;
 }
@@ -41,7 +42,7 @@ export async function readDocument(path) {
  * Returns the documents whose fields equal all of `filters`. Only the first filter is part of the
  * query, so that a test's own lookups never appear as composite indexes in the coverage check.
  */
-export async function findDocuments(collectionPath, filters = {}) {
+export async function findDocuments(collectionPath: string, filters = {}): Promise<DocumentData[]> {
   const entries = Object.entries(filters);
   const clauses = entries.slice(0, 1).map(([field, value]) => where(field, '==', value));
   const { docs } = await getDocs(query(collection(database, collectionPath), ...clauses));

@@ -1,3 +1,5 @@
+import type { User } from '@wayleaf/domain';
+
 import { LOOPBACK_HOST, PORTS } from '../../dev/environment';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { createTestId, writeDocument } from './database';
@@ -5,7 +7,7 @@ import { createTestId, writeDocument } from './database';
 const SIGN_UP_URL = `http://${LOOPBACK_HOST}:${PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=dev-key`;
 
 /** Creates an account that has completed onboarding. `fields` overrides its user record. */
-export async function createTestUser(fields = {}) {
+export async function createTestUser(fields: Partial<User> = {}) {
   const username = fields.username ?? createTestId('u');
   const email = `${createTestId()}@example.test`;
   const response = await fetch(SIGN_UP_URL, {
