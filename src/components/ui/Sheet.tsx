@@ -1,14 +1,9 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import {
-  useEffect,
-  useEffectEvent,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { BackHandler, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
 
 import { BottomBar } from './BottomBar';
 import { ConfirmDialog, DISCARD_PROMPT } from './ConfirmDialog';
@@ -41,14 +36,7 @@ function OpenSheet({
   const [isConfirming, setIsConfirming] = useState(false);
   const requestClose = (): void => (hasUnsavedChanges ? setIsConfirming(true) : onClose());
 
-  const handleBackPress = useEffectEvent(() => {
-    requestClose();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useAndroidBack(requestClose);
 
   const header = (
     <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5">

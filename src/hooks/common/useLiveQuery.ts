@@ -6,7 +6,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import type { Subscribe } from '@/services/common/documents';
 
@@ -24,14 +24,15 @@ export function useLiveQuery<Data>({
   const { queryKey, enabled = true } = options;
   const queryHash = hashKey(queryKey);
 
-  const startListener = useEffectEvent(() =>
-    subscribe(
+  useEffect(() => {
+    if (!enabled) return;
+    return subscribe(
       (data) => queryClient.setQueryData(queryKey, () => data),
       // The refetch fails for the same reason, which puts the error into the query's state.
       () => void queryClient.invalidateQueries({ queryKey, exact: true }),
-    ),
-  );
-  useEffect(() => (enabled ? startListener() : undefined), [enabled, queryHash]);
+    );
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `queryHash` identifies `subscribe`, as it does `queryFn`.
+  }, [enabled, queryClient, queryHash]);
 
   return useQuery(options);
 }

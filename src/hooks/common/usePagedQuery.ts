@@ -11,6 +11,7 @@ interface PagedQueryOptions<Item, Cursor> {
   fetchPage: (cursor: Cursor | null) => Promise<CursorPage<Item, Cursor>>;
   meta?: QueryMeta;
   enabled?: boolean;
+  staleTime?: number;
 }
 
 export interface PagedQuery<Item> {
