@@ -8,12 +8,12 @@ import {
   splitProposal,
   splitProposalAtHome,
   updateProposal,
-  type DraftPhoto,
   type ImportDraft,
   type PhotoChanges,
   type ProposalSettings,
 } from '@wayleaf/domain';
 
+import type { PreparedImport } from '@/services/photoImport/prepareImport';
 import type { SkippedFile } from '@/services/photoImport/readPhotos';
 import type { SaveRequest } from '@/services/photoImport/saveRequest';
 
@@ -78,7 +78,13 @@ export const importDraftSlice = createSlice({
       splitProposal(draft, id, photoId),
     ),
     splitTripAtHome: createEditReducer<number>(splitProposalAtHome),
-    addPhotos: createEditReducer<DraftPhoto[]>(addDraftPhotos),
+    addPhotos: createEditReducer(
+      (draft, { photos, existingTrips }: Pick<PreparedImport, 'photos' | 'existingTrips'>) =>
+        addDraftPhotos(
+          { ...draft, existingTrips: [...draft.existingTrips, ...existingTrips] },
+          photos,
+        ),
+    ),
     changePhotos: createEditReducer<PhotoChanges>(changeDraftPhotos),
     dropPhotos: createEditReducer<string[]>(dropDraftPhotos),
     restorePhotos: createEditReducer<void>(restoreDroppedPhotos),

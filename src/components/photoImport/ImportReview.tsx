@@ -95,7 +95,11 @@ export function ImportReview({ draft, onFinish }: ImportReviewProps): ReactEleme
       <ConfirmDialog
         {...discardDialogProps}
         title="Discard this import?"
-        message="Your photos stay on your phone."
+        message={
+          isFrozen
+            ? 'These trips may already be saved. Retry instead, so that their photos upload.'
+            : 'Your photos stay on your phone.'
+        }
       />
     </>
   );

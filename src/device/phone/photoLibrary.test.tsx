@@ -61,8 +61,8 @@ test('has no position when the library has none', async () => {
 test.each([
   [{ granted: true, accessPrivileges: 'all' }, 'full'],
   [{ granted: true, accessPrivileges: 'limited' }, 'limited'],
-  [{ granted: false, canAskAgain: true, accessPrivileges: 'none' }, 'undetermined'],
-  [{ granted: false, canAskAgain: false, accessPrivileges: 'none' }, 'denied'],
+  [{ granted: false, status: 'undetermined', accessPrivileges: 'none' }, 'undetermined'],
+  [{ granted: false, status: 'denied', accessPrivileges: 'none' }, 'denied'],
 ])('reports the permission %j as %s', async (permission, expected) => {
   getPermissionsAsync.mockResolvedValue(permission);
   expect(await phonePhotoLibrary.getAccess()).toBe(expected);
@@ -77,7 +77,11 @@ test('has no library in Expo Go on Android', async () => {
 });
 
 test('reports a refused request as denied', async () => {
-  requestPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  requestPermissionsAsync.mockResolvedValue({
+    granted: false,
+    status: 'denied',
+    canAskAgain: true,
+  });
   expect(await phonePhotoLibrary.requestAccess()).toBe('denied');
 });
 

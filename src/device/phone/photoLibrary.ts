@@ -15,9 +15,9 @@ import { Linking, Platform } from 'react-native';
 
 import type { LibraryAccess, PhotoLibrary } from '@/device/photoLibrary';
 
-function toAccess({ granted, canAskAgain, accessPrivileges }: PermissionResponse): LibraryAccess {
+function toAccess({ granted, status, accessPrivileges }: PermissionResponse): LibraryAccess {
   if (granted) return accessPrivileges === 'limited' ? 'limited' : 'full';
-  return canAskAgain ? 'undetermined' : 'denied';
+  return status === 'undetermined' ? 'undetermined' : 'denied';
 }
 
 async function getLocation(assetId: string): Promise<Coordinate | null> {
@@ -32,10 +32,7 @@ export const phonePhotoLibrary: PhotoLibrary = {
     return toAccess(await getPermissionsAsync(false, ['photo']));
   },
 
-  async requestAccess() {
-    const permission = await requestPermissionsAsync(false, ['photo']);
-    return permission.granted ? toAccess(permission) : 'denied';
-  },
+  requestAccess: async () => toAccess(await requestPermissionsAsync(false, ['photo'])),
 
   selectMorePhotos: () => presentPermissionsPicker(['photo']),
 

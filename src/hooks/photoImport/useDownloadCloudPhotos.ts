@@ -20,8 +20,8 @@ export function useDownloadCloudPhotos(): { downloadPhotos: () => void; isDownlo
       reason === 'inCloud' && asset ? asset : [],
     );
     const otherFiles = previous.skippedFiles.filter(({ reason }) => reason !== 'inCloud');
-    const { photos, summary } = await readSelection({ assets }, { signal: createSignal() });
-    dispatch(importDraftActions.addPhotos(photos));
+    const { summary, ...additions } = await readSelection({ assets }, { signal: createSignal() });
+    dispatch(importDraftActions.addPhotos(additions));
     dispatch(
       importDraftActions.setSummary({
         duplicateCount: previous.duplicateCount + summary.duplicateCount,
