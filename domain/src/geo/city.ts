@@ -24,14 +24,10 @@ export function toCitySummary({ id, name, countryCode, lat, lng }: CitySummary):
   return { id, name, countryCode, lat, lng };
 }
 
-/** Returns "Lazio, Italy". The region is omitted if it is unknown or repeats the city's name. */
-export function formatCityLocation({
-  name,
-  countryCode,
-  region,
-}: Pick<CitySummary, 'name' | 'countryCode'> & { region?: string | null }): string {
-  const countryName = getCountryName(countryCode);
-  return region && !region.startsWith(name) && region !== countryName
-    ? `${region}, ${countryName}`
+/** Returns "Lazio, Italy", or the country alone where the region is unknown or repeats it. */
+export function formatCityLocation(city: { countryCode: string; region?: string | null }): string {
+  const countryName = getCountryName(city.countryCode);
+  return city.region && city.region !== countryName
+    ? `${city.region}, ${countryName}`
     : countryName;
 }

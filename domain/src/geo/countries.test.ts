@@ -48,7 +48,7 @@ test.each([
 
 test.each([
   [{ name: 'Rome', region: 'Lazio', countryCode: 'IT' }, 'Lazio, Italy'],
-  [{ name: 'Lisbon', region: 'Lisbon', countryCode: 'PT' }, 'Portugal'],
+  [{ name: 'Lisbon', region: 'Lisbon', countryCode: 'PT' }, 'Lisbon, Portugal'],
   [{ name: 'Singapore', region: null, countryCode: 'SG' }, 'Singapore'],
 ])('formats the location of %j as "%s"', (city, location) => {
   expect(formatCityLocation(city)).toBe(location);

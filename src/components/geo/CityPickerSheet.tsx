@@ -1,6 +1,6 @@
 import { MAX_CITY_QUERY_LENGTH, type City, type CitySummary } from '@wayleaf/domain';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View, type TextInput } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,6 +22,9 @@ interface CityPickerSheetProps<Suggestion> extends CityListProps<Suggestion> {
   onClose: () => void;
   title?: string;
 }
+
+/** Longer than the sheet's entrance: focusing a field that is off screen scrolls its ancestors. */
+const FOCUS_DELAY_MS = 500;
 
 function CityResults<Suggestion extends CitySummary>({
   text,
@@ -70,14 +73,23 @@ function CityPicker<Suggestion extends CitySummary>(
 ): ReactElement {
   const [text, setText] = useState('');
   const { bottom } = useSafeAreaInsets();
+  const inputRef = useRef<TextInput>(null);
+  const hasSuggestions = !!props.suggestions?.length;
+
+  useEffect(() => {
+    if (hasSuggestions) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasSuggestions]);
+
   return (
     <>
       <SearchField
+        ref={inputRef}
         label="Search cities"
         value={text}
         onChangeText={setText}
         maxLength={MAX_CITY_QUERY_LENGTH}
-        autoFocus={!props.suggestions?.length}
         className="mx-4 mb-2"
       />
       <KeyboardAwareScrollView

@@ -22,7 +22,7 @@ interface WorldOverviewProps {
   colors?: Partial<WorldOverviewColors>;
 }
 
-const SMALL_COUNTRY_RADIUS = 10;
+const SMALL_COUNTRY_RADIUS = 13;
 const PIN_BORDER_WIDTH = 2;
 /** Above this number of cities the pins shrink, so that the countries stay visible. */
 const MAX_LARGE_PIN_COUNT = 30;
@@ -39,7 +39,7 @@ function buildPaths(countryCodes: readonly string[], cities: readonly Coordinate
   const unvisitedCodes = OUTLINED_COUNTRY_CODES.filter((code) => !countryCodes.includes(code));
   const smallCountries = countryCodes.flatMap((code) => findSmallCountryPoint(code) ?? []);
   const pins = cities.map(projectOnWorld);
-  const pinRadius = cities.length > MAX_LARGE_PIN_COUNT ? 3.5 : 5;
+  const pinRadius = cities.length > MAX_LARGE_PIN_COUNT ? 5 : 6.5;
   return {
     land: unvisitedCodes.map(getWorldPath).join(''),
     visited: [...new Set(countryCodes)].map(getWorldPath).join(''),

@@ -1,0 +1,33 @@
+import type { Page } from 'playwright-core';
+
+import type { Preview } from '../../../tests/support/preview';
+import type { Scene } from '../scene';
+
+const GUIDES_TAB: Scene['route'] = ['Tabs', { screen: 'Guides' }];
+
+async function searchForCity(page: Page, text: string, expectedText: string): Promise<void> {
+  await page.getByRole('button', { name: 'Search for a city' }).click();
+  await page.locator('[role=searchbox]:focus').fill(text);
+  await page.getByText(expectedText, { exact: true }).first().waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'city-picker',
+    route: GUIDES_TAB,
+    prepare: ({ page }) => searchForCity(page, 'porto', 'Porto Alegre'),
+  },
+  {
+    name: 'city-picker-no-results',
+    route: GUIDES_TAB,
+    prepare: ({ page }) => searchForCity(page, 'qqqq', 'No cities found'),
+  },
+  {
+    name: 'country-picker',
+    route: ['EditProfile'],
+    async prepare({ page }: Preview): Promise<void> {
+      await page.getByRole('button', { name: /^Home country/ }).click();
+      await page.getByText('Afghanistan').waitFor();
+    },
+  },
+];
