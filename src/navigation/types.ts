@@ -62,7 +62,6 @@ export type RouteTable<Params> = {
 };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Merged into the library's interface.
     interface RootParamList extends RootStackParams {}
