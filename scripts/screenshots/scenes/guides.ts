@@ -28,7 +28,7 @@ export const scenes: Scene[] = [
       await page.getByText('San Francisco', { exact: true }).first().waitFor();
     },
   },
-  { name: 'city', route: TOKYO, hasNetworkStates: true },
+  { name: 'city-overview', route: TOKYO, hasNetworkStates: true },
   {
     name: 'city-phrases',
     route: TOKYO,

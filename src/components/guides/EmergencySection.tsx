@@ -1,4 +1,4 @@
-import type { CityGuide } from '@wayleaf/domain';
+import type { CityGuide, EmergencyNumber } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,10 +7,15 @@ import { useDependencies } from '@/hooks/common/useDependencies';
 
 import { GuideParagraph } from './GuideParagraph';
 
+/** A lone number comes first, so that a narrow screen never truncates it. */
+function summarizeNumbers(numbers: EmergencyNumber[]): string {
+  if (numbers.length === 1) return `${numbers[0].number} · ${numbers[0].label}`;
+  return numbers.map(({ label, number }) => `${label} ${number}`).join(' · ');
+}
+
 export function EmergencySection({ guide }: { guide: CityGuide }): ReactElement {
   const { sharing } = useDependencies().device;
   const { emergencyNumbers, emergencyNotice, sections } = guide;
-  const summary = emergencyNumbers.map(({ label, number }) => `${label} ${number}`).join(' · ');
 
   function callNumber(number: string): void {
     sharing
@@ -23,7 +28,7 @@ export function EmergencySection({ guide }: { guide: CityGuide }): ReactElement 
       title="Emergency"
       icon="call"
       accent="danger"
-      preview={summary || sections.emergency}
+      preview={summarizeNumbers(emergencyNumbers) || sections.emergency}
     >
       <View className="gap-2">
         {emergencyNumbers.map(({ label, number }) => (
