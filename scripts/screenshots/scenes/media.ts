@@ -55,6 +55,9 @@ async function openUploads(
 async function openFailedUploads(preview: Preview): Promise<void> {
   await openUploads(preview, { isRefusing: true });
   await preview.page.getByText("5 photos didn't upload").last().waitFor();
+  // Chromium logs each refusal, which this scene causes on purpose.
+  const unexpectedErrors = preview.errors.filter((error) => !error.includes('status of 403'));
+  preview.errors.splice(0, Infinity, ...unexpectedErrors);
 }
 
 async function openStopDialog(preview: Preview): Promise<void> {
