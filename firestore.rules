@@ -139,6 +139,79 @@ service cloud.firestore {
       allow get: if isSignedIn();
     }
 
+    // Only functions write an insight, its author's edits included.
+    match /insights/{insightId} {
+      allow read: if isSignedIn()
+        && (resource.data.status == 'published' || isUser(resource.data.authorId) || isModerator());
+    }
+
+    // The patterns are those of domain/src/moderation/wordFilter.ts; a test compares them.
+    function isAllowedText(text) {
+      return !text.lower()
+        .replace('chinks? (of light|in the)|spic.(and|n|&).span|faggots (and|with|&) (mushy )?(peas|gravy|mash)|ob paki', ' ')
+        .matches('(?s).*((^|[^s])n+[i1!]+gg+[e3]+r|f+[a4@]+gg+[o0]+t|w[e3]tb[a4@]ck|t[o0]w[e3]lh[e3][a4@]d|z[i1]pp[e3]rh[e3][a4@]d|j[i1]gg?[a4@]b[o0][o0]|p[o0]rch ?m[o0]nk[e3]y|(^|[^a-zà-ɏ])(n+[i1!]+gg+([a4@]+h?|uh)|k[i1!]k[e3]|ch[i1!]nk|g[o0][o0]k|sp[i1!]c|p[a4@]k[i1!]|f[a4@]g|r[a4@]gh[e3][a4@]d|b[e3][a4@]n[e3]r|tr[a4@]nn(y|ie)|sh[e3]m[a4@]l[e3]|r[e3]t[a4@]rd[e3]d)[sz]?($|[^a-zà-ɏ])).*');
+    }
+
+    // Only functions write reports and restrictions.
+    match /reports/{reportId} {
+      allow read: if isModerator();
+    }
+
+    match /restrictions/{targetKey} {
+      allow read: if isModerator();
+    }
+
+    // A moderator reviews a hidden trip, but never a private one.
+    match /trips/{tripId} {
+      allow get: if resource.data.visibility == 'public' && isModerator();
+    }
+
+    function hasBlocked(blockerId, blockedUserId) {
+      return exists(/databases/$(database)/documents/users/$(blockerId)/blockedUsers/$(blockedUserId));
+    }
+
+    match /follows/{followId} {
+      function isFollowable(user) {
+        return 'username' in user && user.get('status', 'active') == 'active';
+      }
+
+      function isValidFollow(follow) {
+        return follow.keys().hasOnly(['followerId', 'followeeId', 'createdAt'])
+          && isActiveUser(follow.followerId)
+          && followId == follow.followerId + '_' + follow.followeeId
+          && follow.followeeId != follow.followerId
+          && follow.createdAt == request.time
+          && isFollowable(get(getUserPath(follow.followeeId)).data)
+          && !hasBlocked(follow.followerId, follow.followeeId)
+          && !hasBlocked(follow.followeeId, follow.followerId);
+      }
+
+      allow read: if isSignedIn();
+      allow create: if isValidFollow(request.resource.data);
+      // Deleting a missing document is allowed, so that a retry succeeds.
+      allow delete: if isSignedIn() && (resource == null || isActiveUser(resource.data.followerId));
+    }
+
+    match /users/{uid}/blockedUsers/{blockedUserId} {
+      allow read: if isUser(uid);
+      allow create, update: if isActiveUser(uid)
+        && request.resource.data.keys().hasOnly(['blockedUserId', 'createdAt'])
+        && request.resource.data.blockedUserId == blockedUserId
+        && request.resource.data.createdAt == request.time
+        && blockedUserId != uid
+        && exists(getUserPath(blockedUserId));
+      allow delete: if isActiveUser(uid);
+    }
+
+    // Only triggers write the next two collections.
+    match /feedEntries/{entryId} {
+      allow read: if isUser(resource.data.followerId);
+    }
+
+    match /followeeCities/{followId} {
+      allow read: if isUser(resource.data.followerId);
+    }
+
     // A suspended or deleted traveler's trips, photos and stats disappear for everyone else.
     function canReadTravelsOf(ownerId) {
       return isSignedIn() && get(getUserPath(ownerId)).data.get('status', 'active') == 'active';
