@@ -30,6 +30,13 @@ const MIN_METROPOLIS_POPULATION = 3_000_000;
 /** Here the second level is the municipality, and deeper codes are its wards or parishes. */
 const COUNTRIES_WITH_WARD_CODES = ['CN', 'JP', 'KR', 'PT', 'TW'];
 
+/** Unincorporated areas that go by a city's name, which nothing in the table shows. */
+const CITY_ID_BY_DISTRICT_ID = new Map([
+  // Paradise and Winchester hold the Las Vegas Strip.
+  [5509952, 5506956],
+  [5515345, 5506956],
+]);
+
 const getDivisionKey = ({ countryCode, adminCodes }: Place, level: number): string =>
   [countryCode, ...adminCodes.slice(0, level)].join('.');
 
@@ -83,9 +90,12 @@ export function assignCityRows(places: Place[], spatialIndex: KDBush): number[] 
   const divisions = ADMIN_LEVELS.map((level) =>
     groupBy(places, (place) => getDivisionKey(place, level)),
   );
-  const cityRows = places.map((_, row) => row);
-  const bestScores = places.map(() => Infinity);
-  const rowsByPopulation = cityRows
+  const cityRows = places.map((place, row) => {
+    const cityId = CITY_ID_BY_DISTRICT_ID.get(place.id);
+    return cityId ? places.findIndex(({ id }) => id === cityId) : row;
+  });
+  const bestScores = cityRows.map((cityRow, row) => (cityRow === row ? Infinity : 0));
+  const rowsByPopulation = [...places.keys()]
     .filter((row) => places[row].population >= MIN_TOWN_POPULATION)
     .sort((a, b) => places[b].population - places[a].population);
 

@@ -8,6 +8,7 @@ describe('geocodeCoordinate', () => {
     ['a district of a city-state', 22.28, 114.17, 'Hong Kong'],
     ['the centre of a satellite town', 48.8, 2.13, 'Versailles'],
     ['a city beside a larger one', -22.9, -43.12, 'Niterói'],
+    ['an unincorporated area', 36.12, -115.17, 'Las Vegas'],
     ['a microstate', 41.9, 12.45, 'Vatican City'],
   ])('names the city for %s', async (_, lat, lng, name) => {
     expect((await geocodeCoordinate({ lat, lng })).city.name).toBe(name);
