@@ -203,6 +203,17 @@ describe('settings', () => {
     expect(await screen.findByText('That username is taken.')).toBeOnTheScreen();
   });
 
+  it('warns before signing out while an upload is pending', async () => {
+    const user = await createTestUser();
+    const mediaId = `private/${user.id}/${'a'.repeat(32)}`;
+    const upload = { photoId: 'photo-1', mediaId, name: 'a.jpg', uri: '', assetId: 'asset-1' };
+    await AsyncStorage.setItem(`account:${user.id}:uploadQueue`, JSON.stringify([upload]));
+    await renderApp({ user });
+    await navigate('Settings');
+    await press('Sign out');
+    expect(await screen.findByText(/Still waiting to upload: 1 photo\./)).toBeOnTheScreen();
+  });
+
   it('changes the password after reauthentication', async () => {
     const user = await createTestUser();
     await renderApp({ user });

@@ -1,8 +1,10 @@
 import type { Page } from 'playwright-core';
 
-import { TEST_LOGINS } from '../../../dev/testLogins';
+import { TEST_LOGINS, TEST_PASSWORD } from '../../../dev/testLogins';
 import { createTestId, writeDocument } from '../../../tests/support/database';
+import type { Preview } from '../../../tests/support/preview';
 import { createTestUser } from '../../../tests/support/users';
+import { applyNetworkState } from '../networkStates';
 import type { Scene } from '../scene';
 
 const pressButton = (page: Page, name: string | RegExp): Promise<void> =>
@@ -35,6 +37,17 @@ async function fillProfileSetup(page: Page): Promise<void> {
   await page.getByText('Travelers will see you as').waitFor();
 }
 
+async function openSignOutDialog({ page }: Preview): Promise<void> {
+  await pressButton(page, 'Sign out');
+  await page.getByText('Sign out of Wayleaf?').waitFor();
+}
+
+async function openReauthentication({ page }: Preview): Promise<void> {
+  await fillField(page, 'New password', 'correct horse');
+  await pressButton(page, 'Save password');
+  await page.getByLabel('Current password').waitFor();
+}
+
 /** `expectedText` is what the page shows once the scene is ready. */
 function createSignedOutScene(
   name: string,
@@ -53,9 +66,15 @@ function createSignedOutScene(
 
 export const scenes: Scene[] = [
   createSignedOutScene('sign-in', 'New here?'),
-  createSignedOutScene('sign-in-refused', "don't match", (page) =>
-    submitSignIn(page, TEST_LOGINS.traveler.email, 'incorrect'),
-  ),
+  createSignedOutScene('sign-in-offline', "You're offline", async (page) => {
+    await page.getByText('New here?').waitFor();
+    await applyNetworkState(page, 'offline');
+    await submitSignIn(page, TEST_LOGINS.traveler.email, TEST_PASSWORD);
+  }),
+  createSignedOutScene('sign-in-google-failure', "Google couldn't sign you in", async (page) => {
+    await pressButton(page, 'Google');
+    await pressButton(page, 'Simulate a failure');
+  }),
   createSignedOutScene('sign-up-invalid', 'Accept the terms', async (page) => {
     await pressButton(page, 'Create an account');
     await pressButton(page, 'Create account');
@@ -84,20 +103,13 @@ export const scenes: Scene[] = [
     name: 'settings-sign-out',
     login: TEST_LOGINS.moderator,
     route: ['Settings'],
-    async prepare({ page }) {
-      await pressButton(page, 'Sign out');
-      await page.getByText('Sign out of Wayleaf?').waitFor();
-    },
+    prepare: openSignOutDialog,
   },
   { name: 'edit-profile', route: ['EditProfile'] },
   { name: 'privacy-notice', route: ['Legal', { documentId: 'privacy' }] },
   {
     name: 'reauthenticate',
     route: ['ChangePassword'],
-    async prepare({ page }) {
-      await fillField(page, 'New password', 'correct horse');
-      await pressButton(page, 'Save password');
-      await page.getByLabel('Current password').waitFor();
-    },
+    prepare: openReauthentication,
   },
 ];

@@ -16,21 +16,22 @@ function Landscape(): ReactElement {
         colors={[forest, emerald, horizon]}
         locations={[0, 0.1, 0.65]}
         style={StyleSheet.absoluteFill}
-      />
-      <Svg width="100%" height="100%" viewBox="0 0 390 230" preserveAspectRatio="xMidYMax slice">
-        <Circle cx={286} cy={100} r={34} fill={sun} />
-        <Path d="M0 110L60 62L98 92L160 40L234 114L284 94L390 134V230H0Z" fill={mint} />
-        <Path d="M0 148Q70 94 150 136Q225 176 390 114V230H0Z" fill={leaf} />
-        <Path d="M0 172Q110 198 200 168Q290 138 390 174V230H0Z" fill={forest} />
-        <Path
-          d="M112 203Q134 192 130 174C126 138 230 146 308 130"
-          fill="none"
-          stroke={white}
-          strokeWidth={3.5}
-          strokeLinecap="round"
-          strokeDasharray="0.1 9"
-        />
-      </Svg>
+      >
+        <Svg width="100%" height="100%" viewBox="0 0 390 230" preserveAspectRatio="xMidYMax slice">
+          <Circle cx={286} cy={100} r={34} fill={sun} />
+          <Path d="M0 110L60 62L98 92L160 40L234 114L284 94L390 134V230H0Z" fill={mint} />
+          <Path d="M0 148Q70 94 150 136Q225 176 390 114V230H0Z" fill={leaf} />
+          <Path d="M0 172Q110 198 200 168Q290 138 390 174V230H0Z" fill={forest} />
+          <Path
+            d="M112 203Q134 192 130 174C126 138 230 146 308 130"
+            fill="none"
+            stroke={white}
+            strokeWidth={3.5}
+            strokeLinecap="round"
+            strokeDasharray="0.1 9"
+          />
+        </Svg>
+      </LinearGradient>
     </View>
   );
 }

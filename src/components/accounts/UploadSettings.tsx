@@ -25,7 +25,7 @@ export function UploadSettings(): ReactElement {
       />
       <SwitchRow
         label="Upload on Wi-Fi only"
-        description="Trip photos wait for Wi-Fi, to save mobile data."
+        description="Trip photos use no mobile data."
         value={isWifiOnly}
         onValueChange={setIsWifiOnly}
         className="px-4 py-1.5"

@@ -26,7 +26,7 @@ export function ProfileSetupScreen(): ReactElement {
       footer={
         <>
           <Text variant="caption" tone="muted" className="text-center">
-            Continuing accepts our terms and privacy notice.
+            By continuing, you accept the community terms and the privacy notice.
           </Text>
           <Button label="Continue" isLoading={isSaving} onPress={submitForm} />
         </>

@@ -42,7 +42,6 @@ export function SignUpScreen({ route }: SignedOutScreenProps<'SignUp'>): ReactEl
       }
     >
       <FormIntroduction
-        icon="earth"
         title="Start your travel map"
         message="Wayleaf is free, with no ads and no paid rankings."
       />
