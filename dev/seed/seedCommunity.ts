@@ -1,4 +1,5 @@
 import { seedInsights } from './insights';
+import { seedReports } from './reports';
 import { seedFollows, seedTravelers } from './travelers';
 import { seedTrips } from './trips';
 
@@ -11,4 +12,5 @@ export async function seedCommunity(now = new Date()): Promise<void> {
   await seedTrips(now);
   await seedInsights(now);
   await seedFollows(now);
+  await seedReports(now);
 }

@@ -1,1 +1,3 @@
-export {};
+export * from './follow';
+export * from './followingFeed';
+export * from './usernamePrefix';

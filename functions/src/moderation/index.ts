@@ -1,1 +1,3 @@
-export {};
+export { moderateContent } from './moderateContent';
+export { reportContent } from './reportContent';
+export { updateInsightsOnSuspension } from './suspension';

@@ -1,1 +1,2 @@
-export {};
+export * from './followTriggers';
+export * from './publicationTriggers';

@@ -1,0 +1,19 @@
+export type FeedContentType = 'insight' | 'trip';
+
+/** `feedEntries/{followerId}_{contentType}_{contentId}`: one row of a user's Following feed. */
+export interface FeedEntry {
+  id: string;
+  followerId: string;
+  followeeId: string;
+  contentType: FeedContentType;
+  contentId: string;
+  publishedAt: number;
+}
+
+/** `followeeCities/{followerId}_{followeeId}`: the cities of the followee's public trips. */
+export interface FolloweeCities {
+  id: string;
+  followerId: string;
+  followeeId: string;
+  cityIds: string[];
+}

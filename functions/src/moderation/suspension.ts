@@ -1,0 +1,35 @@
+import { isActiveUser, type User } from '@wayleaf/domain';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+
+import { firestore, toEntity } from '../common/firestore';
+import { writeInPages } from '../social/pagedWrites';
+import { toInsightVisibility } from './targets';
+
+function applyAuthorStatus(uid: string): Promise<void> {
+  const insights = firestore
+    .collection('insights')
+    .where('authorId', '==', uid)
+    .select('status', 'hiddenBy');
+  return writeInPages(insights, async (transaction, page) => {
+    const snapshot = await transaction.get(firestore.doc(`users/${uid}`));
+    const author = toEntity<User>(snapshot);
+    if (!snapshot.exists || author.status === 'deleted') return;
+    for (const insight of page) {
+      if (isActiveUser(author) && insight.get('hiddenBy') === 'suspension') {
+        transaction.update(insight.ref, toInsightVisibility(null));
+      } else if (!isActiveUser(author) && insight.get('status') === 'published') {
+        transaction.update(insight.ref, toInsightVisibility('suspension'));
+      }
+    }
+  });
+}
+
+/** Trips, photos and stats need no update, because their rules read the owner's status. */
+export const updateInsightsOnSuspension = onDocumentUpdated(
+  { document: 'users/{uid}', retry: true },
+  async ({ data, params }) => {
+    const wasSuspended = data?.before.get('status') === 'suspended';
+    const isSuspended = data?.after.get('status') === 'suspended';
+    if (wasSuspended !== isSuspended) await applyAuthorStatus(params.uid);
+  },
+);

@@ -1,0 +1,49 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { FeedContentType } from '@wayleaf/domain';
+import type { DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
+import { onDocumentWritten, type Change } from 'firebase-functions/firestore';
+
+import { addToFollowerFeeds, getPublisherId, removeFromFollowerFeeds } from './feedEntries';
+import { listCityIds, updateCitiesForAllFollowers } from './followeeCities';
+
+/** A trip is new to followers when it turns public. Restored content keeps its original date. */
+function getPublicationTime({ before, after }: Change<DocumentSnapshot>): Timestamp {
+  const wasPrivate = before.get('visibility') === 'private';
+  return wasPrivate && after.updateTime ? after.updateTime : after.get('createdAt');
+}
+
+async function updateFeeds(
+  contentType: FeedContentType,
+  change: Change<DocumentSnapshot> | undefined,
+): Promise<void> {
+  if (!change) return;
+  const previousPublisherId = getPublisherId(contentType, change.before);
+  const publisherId = getPublisherId(contentType, change.after);
+  if (publisherId === previousPublisherId) return;
+  const content = { contentType, contentId: change.after.id };
+  if (previousPublisherId) {
+    await removeFromFollowerFeeds({ ...content, followeeId: previousPublisherId });
+  }
+  if (publisherId) {
+    await addToFollowerFeeds({ ...content, followeeId: publisherId }, getPublicationTime(change));
+  }
+}
+
+export const updateFeedsOnInsightWrite = onDocumentWritten(
+  { document: 'insights/{insightId}', retry: true },
+  ({ data }) => updateFeeds('insight', data),
+);
+
+export const updateFeedsOnTripWrite = onDocumentWritten(
+  { document: 'trips/{tripId}', retry: true },
+  ({ data }) => updateFeeds('trip', data),
+);
+
+export const updateFolloweeCitiesOnStatsWrite = onDocumentWritten(
+  { document: 'users/{uid}/stats/public', retry: true },
+  async ({ data, params }) => {
+    if (!data || isDeepStrictEqual(listCityIds(data.before), listCityIds(data.after))) return;
+    await updateCitiesForAllFollowers(params.uid);
+  },
+);

@@ -1,0 +1,71 @@
+import { TEST_LOGINS } from '../../../dev/testLogins';
+import { seedBlock } from '../../../tests/support/fixtures/social';
+import type { Preview } from '../../../tests/support/preview';
+import type { Scene } from '../scene';
+
+const DISCOVER: Scene['route'] = ['Tabs', { screen: 'Discover' }];
+const KENJI_PROFILE: Scene['route'] = ['UserProfile', { userId: 'kenji' }];
+const NEW_TRAVELER = TEST_LOGINS.newUser;
+const LISBON_ID = '2267057';
+
+async function pressButtons({ page }: Preview, ...names: string[]): Promise<void> {
+  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
+}
+
+async function waitForContent({ page }: Preview): Promise<void> {
+  await page.getByRole('progressbar').filter({ visible: true }).waitFor({ state: 'hidden' });
+}
+
+async function openFollowingTab(preview: Preview): Promise<void> {
+  await preview.page.getByRole('tab', { name: 'Following' }).click();
+  await waitForContent(preview);
+}
+
+export const scenes: Scene[] = [
+  { name: 'following-feed', route: DISCOVER, prepare: openFollowingTab },
+  { name: 'following-feed-empty', login: NEW_TRAVELER, route: DISCOVER, prepare: openFollowingTab },
+  {
+    name: 'followers',
+    route: ['FollowList', { userId: 'maya', list: 'followers' }],
+    hasNetworkStates: true,
+  },
+  {
+    name: 'following-empty',
+    login: NEW_TRAVELER,
+    route: ['FollowList', { userId: 'noor', list: 'following' }],
+  },
+  { name: 'find-travelers', route: ['FindTravelers'], hasNetworkStates: true },
+  {
+    name: 'find-travelers-no-results',
+    route: ['FindTravelers'],
+    async prepare({ page }: Preview): Promise<void> {
+      await page.getByRole('searchbox').fill('zzz');
+      await page.getByText('No travelers found').waitFor();
+    },
+  },
+  {
+    name: 'profile-menu',
+    route: KENJI_PROFILE,
+    prepare: (preview) => pressButtons(preview, 'Options for kenji_eats'),
+  },
+  {
+    name: 'block-dialog',
+    route: KENJI_PROFILE,
+    prepare: (preview) => pressButtons(preview, 'Options for kenji_eats', 'Block'),
+  },
+  { name: 'blocked-empty', route: ['BlockedUsers'], hasNetworkStates: true },
+  {
+    name: 'blocked',
+    login: { email: 'priya@example.test' },
+    async prepare({ page, navigate }: Preview): Promise<void> {
+      await seedBlock('priya', 'longtext');
+      await navigate('BlockedUsers');
+      await page.getByRole('button', { name: /^Unblock/ }).waitFor();
+    },
+  },
+  {
+    name: 'followed-visitors',
+    route: ['CityGuide', { cityId: LISBON_ID }],
+    prepare: ({ page }) => page.getByText('People you follow were here').scrollIntoViewIfNeeded(),
+  },
+];

@@ -1,0 +1,49 @@
+import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { playHaptic, showErrorToast } from '@/components/ui';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { createFollow, deleteFollow, fetchIsFollowing } from '@/services/social/follows';
+
+import { getFollowQueryKey, setFollowState } from './followQueries';
+
+interface FollowToggle {
+  isFollowing: boolean;
+  isLoading: boolean;
+  toggleFollow: () => void;
+}
+
+/** Shows the latest tap at once, and sends the taps on one traveler in order, one at a time. */
+export function useFollow(followeeId: string): FollowToggle {
+  const { backend } = useDependencies();
+  const pair = { followerId: useAccount().uid, followeeId };
+  const queryClient = useQueryClient();
+  const queryKey = getFollowQueryKey(followeeId);
+  const saved = useQuery({ queryKey, queryFn: () => fetchIsFollowing(backend, pair) });
+  const { mutate } = useMutation({
+    mutationKey: queryKey,
+    scope: { id: `follow:${followeeId}` },
+    mutationFn: (isFollowing: boolean) =>
+      isFollowing ? createFollow(backend, pair) : deleteFollow(backend, pair),
+    onSuccess: (_, isFollowing) => setFollowState(queryClient, followeeId, isFollowing),
+    onError(error) {
+      showErrorToast(error);
+      // A write that timed out may still have been applied.
+      void queryClient.invalidateQueries({ queryKey });
+    },
+  });
+  const pendingStates = useMutationState({
+    filters: { mutationKey: queryKey, status: 'pending' },
+    select: ({ state }) => state.variables as boolean,
+  });
+
+  const isFollowing = pendingStates.at(-1) ?? saved.data ?? false;
+  return {
+    isFollowing,
+    isLoading: saved.isPending,
+    toggleFollow() {
+      playHaptic('selection');
+      mutate(!isFollowing);
+    },
+  };
+}
