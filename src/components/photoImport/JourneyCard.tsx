@@ -26,17 +26,17 @@ export function JourneyCard({ photos, onPress }: JourneyCardProps): ReactElement
   );
   return (
     <Card aria-label={`Review ${title}, ${details}`} onPress={onPress} className="mx-4 mb-3 gap-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-0.5">
-          <Text variant="cardTitle" numberOfLines={2}>
+      <View className="gap-0.5">
+        <View className="flex-row items-center gap-3">
+          <Text variant="cardTitle" numberOfLines={2} className="flex-1">
             {title}
           </Text>
-          <Text variant="secondary" tone="muted">
-            {details}
+          <Text variant="label" tone="primary">
+            Review
           </Text>
         </View>
-        <Text variant="label" tone="primary">
-          Review
+        <Text variant="secondary" tone="muted">
+          {details}
         </Text>
       </View>
       <PhotoStrip uris={photos.map(({ asset }) => asset.previewUri)} />

@@ -14,8 +14,8 @@ import { MISSING_FIELD_TITLES } from './importText';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 const DEFAULT_MESSAGES: Record<MissingField, string> = {
-  location: 'Choose a city to add them to a trip',
-  date: 'Choose a date to add them to a trip',
+  location: 'Add a city to include them',
+  date: 'Add a date to include them',
 };
 
 interface MissingFieldBannerProps {

@@ -83,7 +83,7 @@ export function ProposalCard({ draft, proposal }: ProposalCardProps): ReactEleme
           <Touchable
             aria-label={`Rename ${title}`}
             onPress={() => setOpenSheet('rename')}
-            className="min-h-11 shrink flex-row items-center gap-2"
+            className="min-h-11 shrink flex-row items-center gap-2 py-2"
           >
             <Text variant="cardTitle" numberOfLines={2} className="shrink">
               {title}
@@ -110,7 +110,11 @@ export function ProposalCard({ draft, proposal }: ProposalCardProps): ReactEleme
           />
         </View>
       </View>
-      <Touchable aria-label={`Photos of ${title}`} onPress={openPhotos} className="gap-3 pb-1.5">
+      <Touchable
+        aria-label={`Photos of ${title}`}
+        onPress={openPhotos}
+        className="-mt-1.5 gap-3 pb-1.5"
+      >
         <Text variant="secondary" tone="muted">
           {formatTripDetails(
             listPhotoCountryCodes(photos),

@@ -2,7 +2,7 @@ import { formatCount, formatQuantity } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Banner, Button, Card, ProgressBar, Text } from '@/components/ui';
+import { Banner, Button, Card, ProgressBar, Skeleton, Text } from '@/components/ui';
 import type { LibraryScan } from '@/hooks/photoImport/useLibraryScan';
 import { getErrorText } from '@/services/common/errors';
 
@@ -33,12 +33,9 @@ export function ScanStatusCard({ scan }: { scan: LibraryScan }): ReactElement {
           progress={totalCount > 0 ? scannedCount / totalCount : 1}
         />
       </Card>
-      {error && (
-        <Banner
-          icon="alert-circle-outline"
-          title={getErrorText(error)}
-          message="Resume to continue where the search stopped."
-        />
+      {error && <Banner icon="alert-circle-outline" message={getErrorText(error)} />}
+      {scan.status === 'scanning' && journeys.length === 0 && (
+        <Skeleton shape="card" className="h-40 w-full" />
       )}
       {journeys.length > 0 && (
         <Text variant="section" role="heading" className="mt-1">

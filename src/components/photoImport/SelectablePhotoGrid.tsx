@@ -18,7 +18,7 @@ export interface GridPhoto {
 
 export interface PhotoSection {
   title: string;
-  /** Follows the photo count under the title. */
+  /** Replaces the photo count under the title. */
   detail?: string;
   photos: GridPhoto[];
   /** Shown under the section's photos. */
@@ -59,7 +59,7 @@ function SectionRow({
       <View className="flex-1">
         <Text variant="headline">{section.title}</Text>
         <Text variant="caption" tone="muted">
-          {[formatQuantity(photoIds.length, 'photo'), section.detail].filter(Boolean).join(' · ')}
+          {section.detail ?? formatQuantity(photoIds.length, 'photo')}
         </Text>
       </View>
       <Text variant="label" tone="primary">
