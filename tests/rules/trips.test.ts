@@ -25,6 +25,7 @@ import { setUpRulesTests } from '../support/rules';
 const { getDatabase, seedDocuments } = setUpRulesTests('trips');
 
 const OTHER_MEDIA_ID = `private/other/${'a'.repeat(32)}`;
+const SLUR = 'Retarded';
 const PUBLIC_FILTERS = { ownerId: 'owner', visibility: 'public', moderationStatus: 'visible' };
 
 const toDocument = ({ id: _id, ...fields }) => ({ ...fields, createdAt: serverTimestamp() });
@@ -157,6 +158,7 @@ describe('trip fields', () => {
 
   test('accepts every field at its limit', async () => {
     const trip = createTrip({
+      visibility: 'public',
       title: '😀'.repeat(TRIP_TITLE_MAX_LENGTH / 2),
       story: '東'.repeat(TRIP_STORY_MAX_LENGTH),
       dayStories: createDayStories(DAY_STORIES_MAX_LENGTH),
@@ -177,6 +179,8 @@ describe('trip fields', () => {
     ['an end before the start', { endDate: '2026-04-30' }],
     ['a malformed country code', { countryCodes: ['Portugal'] }],
     ["another user's media as the cover", { coverMediaId: OTHER_MEDIA_ID }],
+    ['a slur in a public title', { visibility: 'public', title: SLUR }],
+    ['a slur in a public day story', { visibility: 'public', dayStories: { '2026-05-01': SLUR } }],
     ['a moderation status', { moderationStatus: 'hidden' }],
   ])('refuses %s', (_, fields) =>
     assertFails(setAs('owner', 'trips/new', { ...createTrip(), ...fields })),
@@ -200,6 +204,7 @@ describe('photo fields', () => {
 
   test.each([
     ['a caption over the limit', { caption: 'a'.repeat(PHOTO_CAPTION_MAX_LENGTH + 1) }],
+    ['a slur in the caption', { caption: SLUR }],
     ['unrounded coordinates', { lat: 38.7312 }],
     ["another user's media", { mediaId: OTHER_MEDIA_ID }],
     ['public media', { mediaId: `public/owner/${'a'.repeat(32)}` }],

@@ -1,9 +1,13 @@
 import { createTextSchema, roundCoordinate, type CalendarDate } from '../common';
 import { toCitySummary, type CitySummary } from '../geo';
+import { isAllowedText, SLUR_MESSAGE } from '../moderation/wordFilter';
 
 export const PHOTO_CAPTION_MAX_LENGTH = 500;
 
-export const photoCaptionSchema = createTextSchema({ max: PHOTO_CAPTION_MAX_LENGTH });
+export const photoCaptionSchema = createTextSchema({ max: PHOTO_CAPTION_MAX_LENGTH }).refine(
+  isAllowedText,
+  SLUR_MESSAGE,
+);
 
 export type PhotoStatus = 'uploading' | 'ready' | 'failed' | 'needsLocation';
 

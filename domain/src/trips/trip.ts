@@ -7,6 +7,7 @@ import {
   type CalendarDate,
 } from '../common';
 import { citySummarySchema, type CitySummary } from '../geo';
+import { isAllowedText, SLUR_MESSAGE } from '../moderation/wordFilter';
 
 export const TRIP_TITLE_MAX_LENGTH = 60;
 export const TRIP_STORY_MAX_LENGTH = 5000;
@@ -19,9 +20,15 @@ export const tripTitleSchema = createTextSchema({
   min: 1,
   max: TRIP_TITLE_MAX_LENGTH,
   minMessage: 'Give the trip a name.',
-});
-export const tripStorySchema = createTextSchema({ max: TRIP_STORY_MAX_LENGTH });
-export const dayStorySchema = createTextSchema({ max: DAY_STORY_MAX_LENGTH });
+}).refine(isAllowedText, SLUR_MESSAGE);
+export const tripStorySchema = createTextSchema({ max: TRIP_STORY_MAX_LENGTH }).refine(
+  isAllowedText,
+  SLUR_MESSAGE,
+);
+export const dayStorySchema = createTextSchema({ max: DAY_STORY_MAX_LENGTH }).refine(
+  isAllowedText,
+  SLUR_MESSAGE,
+);
 
 export const manualRouteSchema = z
   .object({

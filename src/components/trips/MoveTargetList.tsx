@@ -1,4 +1,10 @@
-import { getPhotoDate, isTripPublic, TRIP_TITLE_MAX_LENGTH, type Photo } from '@wayleaf/domain';
+import {
+  formatDateRange,
+  getPhotoDate,
+  isTripPublic,
+  TRIP_TITLE_MAX_LENGTH,
+  type Photo,
+} from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,7 +15,6 @@ import { useTrips } from '@/hooks/trips/useTrips';
 
 import { getPhotoPlaceName } from './photoText';
 import { TripCover } from './TripCover';
-import { formatTripFacts } from './tripText';
 
 interface MoveTargetListProps {
   photos: Photo[];
@@ -34,7 +39,7 @@ export function MoveTargetList({ photos, newTripId, onSelect }: MoveTargetListPr
           <ListRow
             aria-label="New trip"
             title="New trip"
-            subtitle="Private, with the dates and cities of these photos"
+            subtitle="Private, made from these photos"
             icon="add"
             accent="primary"
             onPress={() => onSelect({ isNew: true, trip: newTrip })}
@@ -52,7 +57,7 @@ export function MoveTargetList({ photos, newTripId, onSelect }: MoveTargetListPr
         <ListRow
           aria-label={`Move to ${trip.title}`}
           title={trip.title}
-          subtitle={formatTripFacts(trip)}
+          subtitle={formatDateRange(trip.startDate, trip.endDate)}
           leading={
             <View className="h-10 w-10 overflow-hidden rounded-xl">
               <TripCover trip={trip} variant="thumbnail" />

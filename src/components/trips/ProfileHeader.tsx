@@ -9,7 +9,7 @@ import { FollowButton } from '@/components/social/FollowButton';
 import { Button, IconButton, Text, Touchable } from '@/components/ui';
 
 const LONG_USERNAME_LENGTH = 12;
-const MIN_WIDTH_FOR_BUTTON_ICONS = 370;
+const COMPACT_MAX_WIDTH = 370;
 
 function FollowLink({ user, list }: { user: User; list: 'followers' | 'following' }): ReactElement {
   const navigation = useNavigation();
@@ -32,9 +32,8 @@ function FollowLink({ user, list }: { user: User; list: 'followers' | 'following
   );
 }
 
-function OwnerActions(): ReactElement {
+function OwnerActions({ hasIcons }: { hasIcons: boolean }): ReactElement {
   const navigation = useNavigation();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_BUTTON_ICONS;
   return (
     <View className="flex-row gap-2">
       <Button
@@ -64,6 +63,8 @@ function OwnerActions(): ReactElement {
 
 export function ProfileHeader({ user, isOwner }: { user: User; isOwner: boolean }): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useWindowDimensions().width <= COMPACT_MAX_WIDTH;
+  const hasSmallName = isCompact || user.username.length > LONG_USERNAME_LENGTH;
   return (
     <View className="gap-3">
       <View className="-mb-2 flex-row items-center gap-3">
@@ -72,7 +73,7 @@ export function ProfileHeader({ user, isOwner }: { user: User; isOwner: boolean 
           <View className="-mb-3 -mr-2.5 min-h-11 flex-row items-center">
             <Text
               role="heading"
-              variant={user.username.length > LONG_USERNAME_LENGTH ? 'cardTitle' : 'title'}
+              variant={hasSmallName ? 'cardTitle' : 'title'}
               numberOfLines={1}
               adjustsFontSizeToFit
               className="flex-1"
@@ -101,7 +102,11 @@ export function ProfileHeader({ user, isOwner }: { user: User; isOwner: boolean 
         </View>
       </View>
       {!!user.bio && <Text tone="body">{user.bio}</Text>}
-      {isOwner ? <OwnerActions /> : <FollowButton userId={user.id} size="medium" />}
+      {isOwner ? (
+        <OwnerActions hasIcons={!isCompact} />
+      ) : (
+        <FollowButton userId={user.id} size="medium" />
+      )}
       {isOwner && <UploadStatusBanner />}
     </View>
   );
