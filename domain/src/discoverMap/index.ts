@@ -1,1 +1,3 @@
 export * from './mapTiles';
+export * from './mapSearch';
+export * from './searchHistory';

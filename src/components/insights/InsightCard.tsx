@@ -63,12 +63,14 @@ export const InsightCard = memo(function InsightCard({
           onPress={() => navigation.navigate('UserProfile', { userId: author.id })}
         >
           <Avatar user={author} size={28} />
-          <Text variant="label" numberOfLines={1} className="shrink">
-            {author.username}
-          </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            · {formatPostAge(insight.createdAt)}
-          </Text>
+          <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+            <Text variant="label" numberOfLines={1} className="shrink">
+              {author.username}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {formatPostAge(insight.createdAt)}
+            </Text>
+          </View>
         </Touchable>
         {saveCount > 0 && (
           <Text variant="caption" tone="muted">

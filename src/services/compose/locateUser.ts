@@ -1,0 +1,39 @@
+import type { Coordinate } from '@wayleaf/domain';
+
+import type { LocationDevice } from '@/device/location';
+import { AppError } from '@/services/common/errors';
+
+export const LOCATION_TIMEOUT_MS = 8000;
+export const LOCATION_REFUSED_CODE = 'location/refused';
+
+async function waitForFix(location: LocationDevice): Promise<Coordinate> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_, reject) => {
+    timer = setTimeout(reject, LOCATION_TIMEOUT_MS, `timeout after ${LOCATION_TIMEOUT_MS} ms`);
+  });
+  try {
+    return await Promise.race([location.getCoordinate(), timeout]);
+  } catch (cause) {
+    throw new AppError('location/no-fix', `getCoordinate failed: ${cause}`, {
+      userMessage: "Your location couldn't be found. Try again, or search instead.",
+    });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Returns the device's position, showing the permission prompt if the system allows one. */
+export async function locateUser(location: LocationDevice): Promise<Coordinate> {
+  // Checked first, because iOS reports a denied permission while services are off.
+  if (!(await location.hasServicesEnabled())) {
+    throw new AppError('location/services-off', 'hasServicesEnabled returned false.', {
+      userMessage: 'Location is turned off on this phone. Turn it on, or search instead.',
+    });
+  }
+  let permission = await location.getPermission();
+  if (permission !== 'granted') permission = await location.requestPermission();
+  if (permission !== 'granted') {
+    throw new AppError(LOCATION_REFUSED_CODE, `The location permission is ${permission}.`);
+  }
+  return waitForFix(location);
+}
