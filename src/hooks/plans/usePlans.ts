@@ -1,16 +1,14 @@
-// SCAFFOLD (plans)
 import type { Plan } from '@wayleaf/domain';
-import type { PagedQuery } from '@/hooks/common/usePagedQuery';
 
-/** The signed-in user's plans. Mirrored. */
+import { useAccount } from '@/hooks/common/useAccount';
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { usePagedQuery, type PagedQuery } from '@/hooks/common/usePagedQuery';
+
+import { getPlansQueryOptions } from './planQueries';
+
+/** The signed-in user's plans, most recently changed first. Mirrored. */
 export function usePlans(): PagedQuery<Plan> {
-  return {
-    data: [],
-    error: null,
-    hasNextPage: false,
-    isFetchingNextPage: false,
-    isFetchNextPageError: false,
-    loadNextPage() {},
-    refetch: async () => null,
-  };
+  const { backend } = useDependencies();
+  const { uid } = useAccount();
+  return usePagedQuery(getPlansQueryOptions(backend, uid));
 }

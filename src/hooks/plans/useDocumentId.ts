@@ -1,0 +1,11 @@
+import { useState } from 'react';
+
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { createDocumentId } from '@/services/common/documents';
+
+/** One id for the component's lifetime, so that a retry or a double tap writes one record. */
+export function useDocumentId(): string {
+  const { backend } = useDependencies();
+  const [documentId] = useState(() => createDocumentId(backend));
+  return documentId;
+}

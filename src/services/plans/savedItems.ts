@@ -1,0 +1,38 @@
+import { getPlaceKey, listUnique, PLAN_ITEM_QUERY_LIMIT, type PlanItem } from '@wayleaf/domain';
+import DataLoader from 'dataloader';
+import { collectionGroup, limit, query, where } from 'firebase/firestore';
+
+import type { Backend } from '@/services/common/backend';
+import { fetchDocuments } from '@/services/common/documents';
+
+/** The most values that Firestore's `in` filter takes. */
+const MAX_BATCH_SIZE = 30;
+
+const loaderByBackend = new WeakMap<Backend, DataLoader<string, PlanItem[]>>();
+
+async function fetchItemsByPlaceKeys(
+  { auth, firestore }: Backend,
+  placeKeys: readonly string[],
+): Promise<PlanItem[][]> {
+  const items = await fetchDocuments<PlanItem>(
+    query(
+      collectionGroup(firestore, 'items'),
+      where('ownerId', '==', auth.currentUser?.uid),
+      where('placeKey', 'in', listUnique(placeKeys)),
+      limit(PLAN_ITEM_QUERY_LIMIT),
+    ),
+  );
+  return placeKeys.map((placeKey) => items.filter((item) => getPlaceKey(item) === placeKey));
+}
+
+/** The signed-in user's items for one place, in any plan. Calls in one tick share one query. */
+export function fetchSavedItems(backend: Backend, placeKey: string): Promise<PlanItem[]> {
+  const loader =
+    loaderByBackend.get(backend) ??
+    new DataLoader((placeKeys: readonly string[]) => fetchItemsByPlaceKeys(backend, placeKeys), {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+    });
+  loaderByBackend.set(backend, loader);
+  return loader.load(placeKey);
+}
