@@ -16,8 +16,8 @@ export const insightFormSchema = z.object({
   category: z.custom<Category | null>().pipe(category),
   title: title.refine(isAllowedText, SLUR_MESSAGE),
   body: body.refine(isAllowedText, SLUR_MESSAGE),
-  rating: rating.unwrap(),
-  showsVisit: showsVisit.unwrap(),
+  rating: rating.removeDefault(),
+  showsVisit: showsVisit.removeDefault(),
 });
 export type InsightFormValues = z.input<typeof insightFormSchema>;
 export type ValidInsightForm = z.output<typeof insightFormSchema>;

@@ -11,5 +11,5 @@ export type ComposeParams = {
 };
 
 export const composeRoutes: RouteTable<ComposeParams> = {
-  ComposeInsight: { screen: ComposeInsightScreen },
+  ComposeInsight: { screen: ComposeInsightScreen, options: { animation: 'slide_from_bottom' } },
 };
