@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { countryCodeSchema, createTextSchema, interestSchema, type Interest } from '../common';
+import { isAllowedText, SLUR_MESSAGE } from '../moderation';
 
 export const USERNAME_MIN_LENGTH = 3;
 export const USERNAME_MAX_LENGTH = 20;
@@ -14,11 +15,12 @@ export const usernameSchema = z
   .max(USERNAME_MAX_LENGTH, `Use at most ${USERNAME_MAX_LENGTH} characters.`)
   .regex(/^[a-z0-9_]*$/, 'Use only letters a to z, numbers and _.')
   // A username is a document id, and Firestore reserves ids of this form.
-  .regex(/^(?!__.*__$)/, "A username can't both start and end with two underscores.");
+  .regex(/^(?!__.*__$)/, "A username can't both start and end with two underscores.")
+  .refine(isAllowedText, SLUR_MESSAGE);
 
 export const profileSchema = z.object({
   username: usernameSchema,
-  bio: createTextSchema({ max: BIO_MAX_LENGTH }),
+  bio: createTextSchema({ max: BIO_MAX_LENGTH }).refine(isAllowedText, SLUR_MESSAGE),
   homeCountry: countryCodeSchema,
   interests: z.array(interestSchema).min(1, 'Choose at least one interest.'),
 });
