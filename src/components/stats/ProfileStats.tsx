@@ -11,7 +11,7 @@ import { View } from 'react-native';
 
 import { WorldOverview } from '@/components/geo/WorldOverview';
 import { ExpandMark } from '@/components/trips/ExpandMark';
-import { Card, QueryState, Skeleton, StatTile, Text, Touchable } from '@/components/ui';
+import { Banner, Card, QueryState, Skeleton, StatTile, Text, Touchable } from '@/components/ui';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useStats } from '@/hooks/stats/useStats';
 
@@ -69,9 +69,21 @@ function OverviewCard({ userId, stats }: { userId: string; stats: TravelStats })
 export function ProfileStats({ userId }: { userId: string }): ReactElement {
   const navigation = useNavigation();
   const { uid } = useAccount();
+  const query = useStats(userId);
+  // The trip list below has the full error state, which would otherwise appear twice.
+  if (query.error && !query.data) {
+    return (
+      <Banner
+        accent="neutral"
+        icon="earth-outline"
+        message="The map and stats didn't load."
+        action={{ label: 'Reload', onPress: () => void query.refetch() }}
+      />
+    );
+  }
   return (
     <QueryState
-      query={useStats(userId)}
+      query={query}
       hasBanner={false}
       skeleton={
         <View className="gap-3">
