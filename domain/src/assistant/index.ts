@@ -1,1 +1,2 @@
-export {};
+export * from './chat';
+export * from './itineraryProposal';

@@ -1,1 +1,2 @@
-export {};
+export { askAssistant } from './askAssistant';
+export { proposeItinerary } from './proposeItinerary';

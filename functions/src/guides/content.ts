@@ -1,9 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { z } from 'zod';
 
-import { CONTENT_DIRECTORY } from '../contentDirectory';
+import { readContentDirectory, readContentFile } from './contentFiles';
 import {
   countryContentSchema,
   countryFactsSchema,
@@ -12,31 +9,6 @@ import {
 } from './contentSchemas';
 
 // Importing this module reads and validates all guide content.
-
-function readContentFile<Schema extends z.ZodTypeAny>(
-  relativePath: string,
-  schema: Schema,
-): z.output<Schema> {
-  const text = readFileSync(path.join(CONTENT_DIRECTORY, relativePath), 'utf8');
-  const result = schema.safeParse(JSON.parse(text));
-  if (!result.success) throw new Error(`Invalid content in ${relativePath}: ${result.error}`);
-  return result.data;
-}
-
-/** The keys are the file names without their extension. */
-function readContentDirectory<Schema extends z.ZodTypeAny>(
-  directoryName: string,
-  schema: Schema,
-): Map<string, z.output<Schema>> {
-  return new Map(
-    readdirSync(path.join(CONTENT_DIRECTORY, directoryName))
-      .filter((fileName) => fileName.endsWith('.json'))
-      .map((fileName) => [
-        path.basename(fileName, '.json'),
-        readContentFile(path.join(directoryName, fileName), schema),
-      ]),
-  );
-}
 
 export const contentByCountry = readContentDirectory('countries', countryContentSchema);
 export const phrasebookByLanguage = readContentDirectory('phrasebooks', phrasebookSchema);

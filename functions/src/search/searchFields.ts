@@ -1,9 +1,89 @@
-// SCAFFOLD (assistant)
-import type { Insight } from '@wayleaf/domain';
+import { listUnique, type Category, type Insight } from '@wayleaf/domain';
+
+import { matchConcepts } from './conceptMatches';
+import { isConceptTerm, listFuzzyTerms, listPairTerms, toConceptTerm } from './terms';
+import { getVocabulary, listAncestorIds } from './vocabulary';
+import { isContentWord, splitWords, stemWord } from './words';
+
+export interface SearchableText extends Pick<Insight, 'title' | 'body' | 'placeName' | 'category'> {
+  city?: { name: string };
+}
+
+const CONCEPT_ID_BY_CATEGORY: Record<Category, string | null> = {
+  food: 'food',
+  nightlife: 'nightlife',
+  hiddenGems: 'hiddenGem',
+  outdoors: 'outdoors',
+  cafes: 'cafe',
+  art: 'art',
+  localEvents: 'events',
+  other: null,
+};
+const HEADING_WEIGHT = 2;
+const ANCESTOR_WEIGHT = 0.7;
+const MAX_PAIRED_CONCEPT_COUNT = 12;
+const MAX_FUZZY_WORD_COUNT = 6;
+/** Firestore truncates indexed values above 1,500 bytes; no real word comes near this length. */
+const MAX_TERM_LENGTH = 40;
+
+type WeightedTerm = [term: string, weight: number];
+
+function listConceptTerms(conceptId: string, weight: number): WeightedTerm[] {
+  return [
+    [toConceptTerm(conceptId), weight],
+    ...listAncestorIds(conceptId).map((id): WeightedTerm => [
+      toConceptTerm(id),
+      weight * ANCESTOR_WEIGHT,
+    ]),
+  ];
+}
+
+function listTextTerms(text: string, weight: number): WeightedTerm[] {
+  // A negation or a phrase never reaches across punctuation.
+  return text.split(/[.,;:!?\n]/).flatMap((clause) => {
+    const words = splitWords(clause);
+    const conceptIds = matchConcepts(words, 'insight').flatMap((match) => match.conceptIds);
+    return [
+      ...words.filter(isContentWord).map((word): WeightedTerm => [stemWord(word), weight]),
+      ...conceptIds.flatMap((conceptId) => listConceptTerms(conceptId, weight)),
+    ];
+  });
+}
+
+/** Spelling correction knows no proper names, so they get terms that tolerate a typing error. */
+function listNameTerms({ placeName, title, body }: SearchableText): WeightedTerm[] {
+  const capitalizedWords = `${title}. ${body}`.match(/(?<=[\p{L},] )\p{Lu}\p{L}+/gu) ?? [];
+  return listUnique(splitWords([placeName, ...capitalizedWords].join(' ')))
+    .filter((word) => isContentWord(word) && !getVocabulary().words.has(word))
+    .slice(0, MAX_FUZZY_WORD_COUNT)
+    .flatMap(listFuzzyTerms)
+    .map((term) => [term, 1]);
+}
+
+/** The insight's terms with their weighted number of occurrences. */
+export function countTermFrequencies(insight: SearchableText): Map<string, number> {
+  const categoryConceptId = CONCEPT_ID_BY_CATEGORY[insight.category];
+  const frequencies = new Map<string, number>();
+  for (const [term, weight] of [
+    ...(categoryConceptId ? listConceptTerms(categoryConceptId, HEADING_WEIGHT) : []),
+    ...listTextTerms(`${insight.title}. ${insight.placeName}`, HEADING_WEIGHT),
+    ...listTextTerms(insight.body, 1),
+    ...listNameTerms(insight),
+    ...splitWords(insight.city?.name ?? '').map((word): WeightedTerm => [stemWord(word), 1]),
+  ]) {
+    if (term.length <= MAX_TERM_LENGTH)
+      frequencies.set(term, (frequencies.get(term) ?? 0) + weight);
+  }
+  return frequencies;
+}
 
 /** The fields that every write of an insight's text must store, so that search finds it. */
-export function buildSearchFields(
-  _insight: Pick<Insight, 'title' | 'body' | 'placeName' | 'category' | 'city'>,
-): { searchTerms: string[] } {
-  return { searchTerms: [] };
+export function buildSearchFields(insight: SearchableText): {
+  searchTerms: string[];
+} {
+  const terms = [...countTermFrequencies(insight)]
+    .sort(([, first], [, second]) => second - first)
+    .map(([term]) => term);
+  const pairTerms = listPairTerms(terms.filter(isConceptTerm).slice(0, MAX_PAIRED_CONCEPT_COUNT));
+  return { searchTerms: [...terms, ...pairTerms] };
 }

@@ -7,7 +7,7 @@ import type { RouteTable } from '../types';
 
 export type AssistantParams = {
   Assistant: { city?: CitySummary } | undefined;
-  BuildItinerary: { city?: CitySummary } | undefined;
+  BuildItinerary: { city?: CitySummary; dayCount?: number; hasAllInterests?: boolean } | undefined;
 };
 
 export const assistantRoutes: RouteTable<AssistantParams> = {

@@ -1,7 +1,59 @@
-// SCAFFOLD (assistant)
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-export function AssistantScreen(): ReactElement {
-  return <Text>Assistant screen</Text>;
+import { ChatComposer } from '@/components/assistant/ChatComposer';
+import { ChatWelcome } from '@/components/assistant/ChatWelcome';
+import { ClearHistoryButton } from '@/components/assistant/ClearHistoryButton';
+import { MessageList, MessageListSkeleton } from '@/components/assistant/MessageList';
+import { CityPickerSheet } from '@/components/geo/CityPickerSheet';
+import { Chip, QueryState, Screen, ScreenHeader } from '@/components/ui';
+import { useAssistantChat } from '@/hooks/assistant/useAssistantChat';
+import { useAssistantCity } from '@/hooks/assistant/useAssistantCity';
+import { useChatHistory } from '@/hooks/assistant/useChatHistory';
+import type { ScreenProps } from '@/navigation/types';
+
+export function AssistantScreen({ route }: ScreenProps<'Assistant'>): ReactElement {
+  const { city, selectCity, suggestions } = useAssistantCity(route.params?.city);
+  const [isPickingCity, setIsPickingCity] = useState(false);
+  const history = useChatHistory();
+  const chat = useAssistantChat(city.id);
+  const { pendingRequest, askQuestion } = chat;
+
+  return (
+    <Screen isKeyboardAvoiding>
+      <ScreenHeader title="Assistant" actions={!!history.data?.length && <ClearHistoryButton />}>
+        <View className="items-center px-4 pb-1.5">
+          <Chip
+            label={city.name}
+            aria-label={`City, ${city.name}`}
+            icon="location"
+            trailingIcon="chevron-down"
+            variant="tinted"
+            onPress={() => setIsPickingCity(true)}
+          />
+        </View>
+      </ScreenHeader>
+      <View className="flex-1">
+        <QueryState
+          query={history}
+          skeleton={<MessageListSkeleton />}
+          empty={<ChatWelcome cityName={city.name} onAsk={askQuestion} />}
+          isEmpty={(messages) => messages.length === 0 && !pendingRequest}
+          hasBanner={!chat.error}
+          offlineMessage="New questions need a connection."
+        >
+          {() => (
+            <MessageList history={history} pendingRequest={pendingRequest} onAsk={askQuestion} />
+          )}
+        </QueryState>
+      </View>
+      <ChatComposer chat={chat} city={city} />
+      <CityPickerSheet
+        isOpen={isPickingCity}
+        suggestions={suggestions}
+        onSelect={selectCity}
+        onClose={() => setIsPickingCity(false)}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,126 @@
+import {
+  SUGGESTED_QUESTIONS,
+  toCitySummary,
+  type AssistantTopic,
+  type ChatQuestion,
+  type ChatReply,
+  type City,
+} from '@wayleaf/domain';
+
+import { composeCityGuide } from '../guides/composeGuide';
+import type { InsightIndex } from '../search/insightIndex';
+import { isCloseHit } from '../search/ranking';
+import { parseSearchQuery } from '../search/searchQuery';
+import type { Answer, AnswerSources, TakeVisible } from './answers/answer';
+import { findCitations } from './answers/citations';
+import { answerCurrency } from './answers/currencyAnswer';
+import {
+  answerCulture,
+  answerElectricity,
+  answerEmergency,
+  answerEntry,
+  answerTimeZone,
+  answerTransport,
+} from './answers/guideAnswers';
+import { answerItinerary } from './answers/itineraryAnswer';
+import { answerPhrase } from './answers/phraseAnswer';
+import { answerRecommendation } from './answers/recommendationAnswer';
+import { resolveFollowUp } from './questions/followUps';
+import { interpretQuestion, type Question } from './questions/interpretQuestion';
+
+export type ReplyContent = Omit<ChatReply, keyof ChatQuestion> &
+  Pick<ChatReply, 'text' | 'insightIds'> & { question: Question };
+
+export interface Conversation {
+  selectedCity: City;
+  previousReply: ReplyContent | null;
+  homeCountryCode: string;
+  now: Date;
+  createIndex: (cityId: string) => InsightIndex;
+  takeVisible: TakeVisible;
+}
+
+type GuideTopic = Exclude<AssistantTopic, 'recommendation' | 'itinerary' | 'unsupported'>;
+
+const GUIDE_ANSWERS: Record<GuideTopic, (sources: AnswerSources) => Answer> = {
+  culture: answerCulture,
+  currency: answerCurrency,
+  transport: answerTransport,
+  phrases: answerPhrase,
+  entry: answerEntry,
+  emergency: answerEmergency,
+  electricity: answerElectricity,
+  timeZone: answerTimeZone,
+};
+const OFFER_TEXT =
+  'I can help with places to go, getting around, customs, money, phrases, entry rules, plugs, local time and emergency numbers.';
+const SUGGESTION_COUNT = 3;
+
+async function answerFromGuide(topic: GuideTopic, sources: AnswerSources): Promise<Answer> {
+  const { searchText, money } = sources.question;
+  const answer = { citesGuide: true, ...GUIDE_ANSWERS[topic](sources) };
+  const isSelfContained =
+    topic === 'phrases' || topic === 'timeZone' || money.currencyCodes.length > 0;
+  const hits = isSelfContained ? [] : await findCitations(parseSearchQuery(searchText), sources);
+  return { ...answer, insightIds: hits.filter(isCloseHit).map(({ item }) => item.id) };
+}
+
+function composeAnswer(sources: AnswerSources): Promise<Answer | null> | null {
+  const { topic } = sources.question;
+  if (topic === 'unsupported') return null;
+  if (topic === 'recommendation') return answerRecommendation(sources);
+  if (topic === 'itinerary') return answerItinerary(sources);
+  return answerFromGuide(topic, sources);
+}
+
+function composeEmptyAnswer(topic: AssistantTopic, { question, guide }: AnswerSources): Answer {
+  const extent = question.excludedIds.length > 0 ? 'nothing more' : 'nothing';
+  const reason =
+    topic === 'unsupported'
+      ? "I only know what is in the city guides and in travelers' insights, and that isn't there."
+      : `I found ${extent} on that for ${guide.city.name}, in the guide or from travelers.`;
+  return {
+    text: `${reason} ${OFFER_TEXT}`,
+    suggestions: SUGGESTED_QUESTIONS.slice(0, SUGGESTION_COUNT),
+  };
+}
+
+/** Composes the reply to `text` from the guide and the insights alone. It writes nothing. */
+export async function answerQuestion(
+  text: string,
+  conversation: Conversation,
+): Promise<ReplyContent> {
+  const { selectedCity, previousReply, homeCountryCode, now, createIndex, takeVisible } =
+    conversation;
+  const standalone = await interpretQuestion(text, selectedCity, homeCountryCode);
+  const question = previousReply
+    ? resolveFollowUp(standalone, previousReply.question, [
+        ...previousReply.insightIds,
+        ...previousReply.sights.map(({ id }) => id),
+      ])
+    : standalone;
+  const city = question.destination?.city ?? selectedCity;
+  const guide = await composeCityGuide(city);
+  const sources = {
+    question,
+    guide,
+    index: createIndex(city.id),
+    takeVisible,
+    homeCountryCode,
+    now,
+  };
+  const answer = await composeAnswer(sources);
+  const topic = !answer && question.isTentative ? 'unsupported' : question.topic;
+  return {
+    highlights: [],
+    insightIds: [],
+    sights: [],
+    citesGuide: false,
+    suggestions: [],
+    itineraryDayCount: null,
+    ...(answer ?? composeEmptyAnswer(topic, sources)),
+    topic,
+    city: toCitySummary(city),
+    question: { ...question, topic },
+  };
+}

@@ -1,0 +1,129 @@
+import type { AssistantTopic } from '@wayleaf/domain';
+
+import type { MoneyRequest } from './money';
+import { compilePatterns } from './patterns';
+import { LANGUAGE_NAMES } from './phraseRequest';
+
+interface TopicRule {
+  topic: AssistantTopic;
+  pattern: RegExp;
+  /** Vetoes `pattern` where its words have another sense. */
+  exception?: RegExp;
+}
+
+const LANGUAGE = `(?:${LANGUAGE_NAMES.join('|')})`;
+const VEHICLE =
+  '(?:metro|subway|tube|bus|buses|trams?|trains?|taxis?|cabs?|ubers?|ferry|ferries|transit|tuk tuks?)';
+const DAY_COUNT = String.raw`(?:\d+|a|one|two|three|four|five|six|seven|ten)`;
+/** Asks for a venue, which insights answer even when a guide section shares its words. */
+const VENUE_PATTERNS = `
+  cafes?, coffee, restaurants?, bars?, library, somewhere, anywhere, places?, spots?, shops?, malls?`;
+
+function createRule(topic: AssistantTopic, patterns: string, exceptions?: string): TopicRule {
+  return {
+    topic,
+    pattern: compilePatterns(patterns),
+    exception: exceptions ? compilePatterns(exceptions) : undefined,
+  };
+}
+
+/** The first matching rule decides. A phrase comes first because it can quote any other topic. */
+const RULES = [
+  createRule(
+    'phrases',
+    `(?:phrases?|words?|sentence) in ${LANGUAGE}, how (?:\\w+ ){0,5}(?:say|said), (?:way|words?) (?:\\w+ ){0,4}(?:to )?say, translat\\w+,
+    (?:say|said|says|words?|phrases?|expression|call|means?|ask|tell someone|pronounce|spell|write|greet) .*(?:in|into|were|was|as an?) (?:an? )?${LANGUAGE},
+    ${LANGUAGE} (?:words?|phrases?|terms?|expressions?|equivalent|way|for (?!dinner|lunch|two|tonight)\\w+),
+    in ${LANGUAGE}(?: please| for me| language)?$, ^in ${LANGUAGE}, (?:word|phrase|slang|expression) (?:for|means) .* (?:in|${LANGUAGE}),
+    (?:useful|basic|local|common|handy|essential|key) (?:phrases?|words?|slang), phrasebook, ${LANGUAGE}s? (?:people )?(?:say|call),
+    (?:what|which) languages? (?:\\w+ ){0,3}(?:speak|spoken|use|used), (?:they|people|locals|anyone) speak, how (?:do|can|to) (?:i |you )?ask for`,
+    'programming, coding, comedy, tours?, films?, movies?, books?, menus?, degree, major',
+  ),
+  createRule(
+    'timeZone',
+    `time ?zones?, time difference, local time, what time is it, whats the time, what is the time,
+    (?:current time|time now|time right now|time is it) (?:in|there|here), gmt, utc, hours? (?:ahead|behind),
+    daylight savings?, clocks (?:change|go)`,
+  ),
+  createRule(
+    'entry',
+    `e?visas?, passports?, esta, etias, schengen, immigration, border (?:control|crossing), through customs,
+    customs (?:rules|forms?|allowance), entry (?:requirements?|rules?|permit), international via,
+    (?:documents?|paperwork|papers|permit|permission|id card) .*(?:visit|travel|enter|go to|get into|trip)\\w*,
+    (?:need|required|requirements?|allowed) (?:\\w+ ){0,3}(?:to enter|for entry), enter the country, how long can (?:i|we) stay`,
+    `visa (?:credit |debit |gift )?(?:cards?|bill|account|balance|stock|payment), mastercard, (?:accept|take) visa,
+    (?:lost|stolen|stole) (?:my )?passport, passport (?:photos?|was stolen), immigration (?:reform|policy|debate)`,
+  ),
+  createRule(
+    'electricity',
+    `plugs?, sockets?, outlets?, adapt[eo]rs?, volts?, voltage, prongs?, (?:power|electric\\w*|travel|need a|bring a) converters?,
+    converters? .*(?:travel|need|in|for), electricity (?:in|like|there|here), mains,
+    (?:charger|hair ?dryer|electronics|appliances?|shaver|devices?) .*work`,
+    `${VENUE_PATTERNS}, where (?:can|could|to|do|is|are), spark, ear ?plugs?, drain, news, media, wrench, catalytic, install\\w*,
+    replace, wire, fix, eye, factory, shopping, smart, battery, currency, hdmi, hybrid, creative`,
+  ),
+  createRule(
+    'emergency',
+    `emergency, emergencies, ambulance, (?:call|phone|ring|contact|reach|need|number for|get) (?:the )?(?:police|cops),
+    police (?:number|station), fire (?:brigade|department|service), on fire, 911, 112, 999, (?:been|was|got) (?:robbed|mugged|attacked|assaulted|pickpocketed),
+    stolen, stole my, lost (?:my )?passport, heart attack, chest pains?, not breathing, cant breathe, unconscious, bleeding, had an accident,
+    need a (?:doctor|hospital), nearest hospital`,
+    'fund, brake, contacts?, kit, identity, national emergency, history, movie',
+  ),
+  createRule(
+    'itinerary',
+    `itinerar(?:y|ies), plan (?:\\w+ ){0,3}(?:days?|weekend|week|trip|visit|stay), (?:day|trip|weekend) (?:plan|schedule), day by day,
+    (?:have|got|spend|spending|here for|staying for|do in|see in|do with|do for) ${DAY_COUNT} (?:full )?days?, ^${DAY_COUNT} days?(?: in)?$,
+    spend (?:a|the|my) (?:weekend|week), (?:24|48|72) hours in`,
+    'where, day trip, meal, diet, workout, suggest\\w* (?:\\w+ ){0,3}(?:places?|destinations?)',
+  ),
+  createRule(
+    'culture',
+    `tipping, (?:i|we|to|you|people|locals|they) (?:\\w+ )?tip, (?:a|much) tip, tips? (?:expected|included|customary|the \\w+), gratuity, service charge,
+    etiquette, customs, customary, manners, taboos?, rude, polite, impolite, offensive, offend, disrespectful, faux pas, dress code, dos and donts,
+    (?:local|the) culture, culture (?:like|in|of), cultural (?:norms|rules|differences|tips), (?:should|do|can) (?:i|we) (?:wear|dress|bow|haggle), what to wear, how to dress,
+    greet\\w*, (?:what time|when) do (?:people|locals|they) (?:\\w+ )?(?:eat|have|dine), meal ?times`,
+    'where, somewhere, interview, wedding, work, alexa, who',
+  ),
+  createRule(
+    'transport',
+    `(?:get|getting|move|travel) around, public (?:transport\\w*|transit), transport, (?:from|to) (?:the )?airport, airport (?:to|transfer|bus|train|shuttle),
+    (?:take|taking|use|using|catch|by|ride|hail|pay for|last|first|night|is there an?|are there|do they have|which) (?:the |an? )?${VEHICLE},
+    ${VEHICLE} (?:tickets?|pass|passes|cards?|fares?|system|lines?|map|run|runs|work|works|costs?|safe|reliable|expensive|available|stop|to|from),
+    (?:is|are|does|do|about|how much is) (?:the |an? )?${VEHICLE}, ^(?:the )?${VEHICLE}$, (?:travel|transit|oyster|day) (?:card|pass), side of the road, drive on,
+    (?:rent|hire|need) a car, car (?:rental|hire), driving (?:in|here|there|permit|licen[cs]e), (?:can|should) (?:i|we) drive, walkable, how (?:do|can) (?:i|we) get (?:to|from|into town)`,
+    `${VENUE_PATTERNS}, luggage, bags?, gym, scenic, kill, sandwich\\w*, stock, dog, puppy, invented, sleep`,
+  ),
+];
+
+const CURRENCY_PATTERN = compilePatterns(`
+  currency, currencies, (?:exchange|conversion) rates?, rate of exchange, (?:what|which|kind of|local) money, (?:exchange|change) (?:some |my )?(?:money|cash),
+  atms?, cash machines?, (?:need|carry|bring|use|pay in|pay with|prefer) cash, cash or card, cards? (?:widely )?accepted,
+  (?:take|accept|pay by|pay with) (?:credit |debit )?(?:cards?|visa|mastercard), contactless`);
+const CONVERSION_PATTERN = compilePatterns(`
+  convert\\w*, conversion, exchange\\w*, rates?, worth, equals?, equivalent, value, trade, strong\\w*, weak\\w*, local, accept\\w*,
+  how much (?:is|are) (?:\\d+|an?|the|one), ^(?:whats |what is )?[\\d ]+ ?\\w+(?: in| here| there)?$, (?:use|take|pay in|pay with) (?:the )?\\w+$`);
+const NOT_CURRENCY_PATTERN = compilePatterns(`
+  crypto\\w*, bitcoin, stocks?, shares?, gold, silver, oil, kilo\\w*, kgs?, ounces?, grams?, tons?, stone, weigh\\w*, lose, calories, interest, loan, mortgage,
+  salary, net worth, account, dollar (?:bill|store|tree), under, less than, cups?`);
+
+function isCurrencyQuestion(text: string, { currencyCodes }: MoneyRequest): boolean {
+  if (NOT_CURRENCY_PATTERN.test(text)) return false;
+  if (currencyCodes.length > 1 || CURRENCY_PATTERN.test(text)) return true;
+  return currencyCodes.length === 1 && CONVERSION_PATTERN.test(text);
+}
+
+/** Words of the rules that the travel vocabulary lacks, so that their misspellings are corrected. */
+export const TOPIC_WORDS = `
+  timezone translate phrase visa passport adapter adaptor converter voltage electricity emergency
+  ambulance police itinerary etiquette currency exchange convert recommend suggest attraction`
+  .trim()
+  .split(/\s+/);
+
+/** The topic of a question that the guide answers, or null. `text` is normalized. */
+export function findGuideTopic(text: string, money: MoneyRequest): AssistantTopic | null {
+  const rule = RULES.find(({ pattern, exception }) => pattern.test(text) && !exception?.test(text));
+  const isConversion = money.currencyCodes.length > 1;
+  if (rule && !isConversion) return rule.topic;
+  return isCurrencyQuestion(text, money) ? 'currency' : (rule?.topic ?? null);
+}
