@@ -6,10 +6,7 @@ import { writeInPages } from '../social/pagedWrites';
 import { toInsightVisibility } from './targets';
 
 function applyAuthorStatus(uid: string): Promise<void> {
-  const insights = firestore
-    .collection('insights')
-    .where('authorId', '==', uid)
-    .select('status', 'hiddenBy');
+  const insights = firestore.collection('insights').where('authorId', '==', uid);
   return writeInPages(insights, async (transaction, page) => {
     const snapshot = await transaction.get(firestore.doc(`users/${uid}`));
     const author = toEntity<User>(snapshot);

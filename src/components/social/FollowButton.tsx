@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button, Skeleton } from '@/components/ui';
 import { useAccount } from '@/hooks/common/useAccount';
@@ -16,7 +17,13 @@ function FollowToggle({ userId, username, size = 'medium' }: FollowButtonProps):
   const { isFollowing, isLoading, toggleFollow } = useFollow(userId);
   const isSmall = size === 'small';
   const widthClass = isSmall ? 'min-w-[94px]' : '';
-  if (isLoading) return <Skeleton shape="card" className={`h-11 ${widthClass}`} />;
+  if (isLoading) {
+    return (
+      <View aria-busy className={widthClass}>
+        <Skeleton shape="card" className="h-11" />
+      </View>
+    );
+  }
 
   const label = isFollowing ? 'Following' : 'Follow';
   const followVariant = isSmall ? 'tinted' : 'primary';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatQuantity, getCountryFlag, getCountryName, type User } from '@wayleaf/domain';
+import { getCountryFlag, getCountryName, type User } from '@wayleaf/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,11 +16,7 @@ interface TravelerRowProps {
 
 export function TravelerRow({ user, action }: TravelerRowProps): ReactElement {
   const navigation = useNavigation();
-  const { id, username, homeCountry, followerCount } = user;
-  const facts = [
-    `${getCountryFlag(homeCountry)} ${getCountryName(homeCountry)}`,
-    ...(followerCount ? [formatQuantity(followerCount, 'follower')] : []),
-  ];
+  const { id, username, homeCountry, bio } = user;
   return (
     <View className="flex-row items-center gap-3 px-4">
       <Touchable
@@ -33,9 +29,14 @@ export function TravelerRow({ user, action }: TravelerRowProps): ReactElement {
           <Text weight="semibold" numberOfLines={1}>
             {username}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={2}>
-            {facts.join(' · ')}
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {getCountryFlag(homeCountry)} {getCountryName(homeCountry)}
           </Text>
+          {!!bio && (
+            <Text variant="caption" tone="body" numberOfLines={1}>
+              {bio}
+            </Text>
+          )}
         </View>
       </Touchable>
       {action ?? <FollowButton userId={id} username={username} size="small" />}

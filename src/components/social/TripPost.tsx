@@ -37,7 +37,7 @@ export const TripPost = memo(function TripPost({
           {owner.username}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>
-          · {formatPostAge(publishedAt)}
+          {formatPostAge(publishedAt)}
         </Text>
       </Touchable>
     </View>

@@ -13,7 +13,7 @@ interface FollowToggle {
   toggleFollow: () => void;
 }
 
-/** Shows the latest tap at once, and sends the taps on one traveler in order, one at a time. */
+/** Shows the latest tap at once, and writes one at a time, skipping taps that a later one replaced. */
 export function useFollow(followeeId: string): FollowToggle {
   const { backend } = useDependencies();
   const pair = { followerId: useAccount().uid, followeeId };
@@ -23,9 +23,12 @@ export function useFollow(followeeId: string): FollowToggle {
   const { mutate } = useMutation({
     mutationKey: queryKey,
     scope: { id: `follow:${followeeId}` },
-    mutationFn: (isFollowing: boolean) =>
-      isFollowing ? createFollow(backend, pair) : deleteFollow(backend, pair),
-    onSuccess: (_, isFollowing) => setFollowState(queryClient, followeeId, isFollowing),
+    async mutationFn(isFollowing: boolean) {
+      const isSuperseded = queryClient.isMutating({ mutationKey: queryKey }) > 1;
+      if (isSuperseded) return;
+      await (isFollowing ? createFollow(backend, pair) : deleteFollow(backend, pair));
+      await setFollowState(queryClient, followeeId, isFollowing);
+    },
     onError(error) {
       showErrorToast(error);
       // A write that timed out may still have been applied.

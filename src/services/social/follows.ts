@@ -4,8 +4,8 @@ import {
   deleteDoc,
   doc,
   query,
-  runTransaction,
   serverTimestamp,
+  setDoc,
   where,
   type DocumentReference,
 } from 'firebase/firestore';
@@ -30,18 +30,15 @@ export async function fetchIsFollowing(backend: Backend, pair: FollowPair): Prom
   return (await fetchDocument<Follow>(getFollowReference(backend, pair))) !== null;
 }
 
-/** Safe to repeat: the rules allow no update, so an existing follow is left as it is. */
+/** Safe to repeat. */
 export async function createFollow(backend: Backend, pair: FollowPair): Promise<void> {
-  const reference = getFollowReference(backend, pair);
+  const follow = { ...pair, createdAt: serverTimestamp() };
   try {
-    await sendRequest(() =>
-      runTransaction(backend.firestore, async (transaction) => {
-        if ((await transaction.get(reference)).exists()) return;
-        transaction.set(reference, { ...pair, createdAt: serverTimestamp() });
-      }),
-    );
+    await sendRequest(() => setDoc(getFollowReference(backend, pair), follow));
   } catch (error) {
     if (getErrorCode(error) !== 'permission-denied') throw error;
+    // The rules also refuse to overwrite an existing follow.
+    if (await fetchIsFollowing(backend, pair)) return;
     throw new AppError('follow-refused', `The rules refused followeeId=${pair.followeeId}.`, {
       userMessage: "You can't follow this traveler.",
     });

@@ -1,0 +1,147 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getBlockPath, getFollowPath, reportContentContract } from '@wayleaf/domain';
+
+import { callFunction } from '@/services/common/callFunction';
+import * as follows from '@/services/social/follows';
+
+import { createTestBackend } from '../support/backend';
+import { createTestId, readDocument, removeDocument } from '../support/database';
+import { seedInsight } from '../support/fixtures/insights';
+import { removeModerationRecords, seedBlock, seedFollow } from '../support/fixtures/social';
+import { seedTrip } from '../support/fixtures/trips';
+import {
+  fillField,
+  LINK_ORIGIN,
+  navigate,
+  press,
+  renderApp,
+  setOnline,
+} from '../support/renderApp';
+import { createTestUser } from '../support/users';
+
+let author;
+let reader;
+let insight;
+
+beforeEach(async () => {
+  [author, reader] = await Promise.all([createTestUser(), createTestUser()]);
+  // The score puts the insight first in the feed.
+  insight = await seedInsight(author, { title: createTestId(), rankScore: Date.now() });
+});
+afterEach(() =>
+  Promise.all([removeDocument(`insights/${insight.id}`), removeModerationRecords(author.id)]),
+);
+
+const waitForRemoval = (text) =>
+  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+
+async function reportInsightAsNewUser() {
+  const backend = await createTestBackend(await createTestUser());
+  const request = { targetType: 'insight', targetId: insight.id, reason: 'spam' };
+  await callFunction(backend, reportContentContract, request);
+}
+
+async function openReportQueue() {
+  await renderApp({ user: await createTestUser({ role: 'moderator' }) });
+  await navigate('Reports');
+}
+
+test('acceptance check 11: three reports move an insight from the feed to the moderator queue', async () => {
+  await Promise.all([reportInsightAsNewUser(), reportInsightAsNewUser()]);
+  await renderApp({ user: reader });
+  await navigate('Tabs', { screen: 'Discover' });
+  await press(`Options for ${insight.title}`);
+  await press('Report');
+  await press('Offensive', 'radio');
+  await press('Send report');
+  await screen.findByText('Thanks. Your report was sent.');
+  await waitForRemoval(insight.title);
+
+  screen.unmount();
+  await openReportQueue();
+  expect(await screen.findByText(insight.title)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: `Restore: ${insight.title}` })).toBeOnTheScreen();
+});
+
+test('a moderator hides an insight from the live queue and restores it later', async () => {
+  await openReportQueue();
+  await screen.findByRole('tab', { name: 'Open' });
+  await reportInsightAsNewUser();
+  await press(`Hide: ${insight.title}`);
+  await screen.findByText('Hidden from travelers');
+  await waitForRemoval(insight.title);
+  await press('Restricted', 'tab');
+  await press(`Restore: ${insight.title}`);
+  await waitForRemoval(insight.title);
+
+  expect(await readDocument(`insights/${insight.id}`)).toMatchObject({ status: 'published' });
+});
+
+test('a traveler found by username and followed fills the Following tab', async () => {
+  await seedTrip(author.id, { visibility: 'public', title: 'Trams and tiles' });
+  await renderApp({ user: reader });
+  await navigate('Tabs', { screen: 'Discover' });
+  await press('Following', 'tab');
+  await screen.findByText('Travel along with friends');
+  await press('Find travelers');
+  await fillField('Search by username', ` @${author.username.toUpperCase()}`);
+  await press(`Follow ${author.username}`);
+  await press('Back');
+
+  expect(await screen.findByText('Trams and tiles')).toBeOnTheScreen();
+  expect(screen.getByText(insight.title)).toBeOnTheScreen();
+});
+
+test('20 rapid toggles end in the state of the last one', async () => {
+  await seedFollow(reader.id, author.id);
+  const deleteFollow = jest.spyOn(follows, 'deleteFollow');
+  await renderApp({ user: reader, link: `${LINK_ORIGIN}/users/${author.id}` });
+  for (let index = 0; index < 20; index++) {
+    const name = index % 2 === 0 ? 'Following' : 'Follow';
+    fireEvent.press(await screen.findByRole('button', { name }, { interval: 5 }));
+  }
+  // The first toggle is always written, so only a later write can bring the follow back.
+  await act(() => deleteFollow.mock.results[0].value);
+
+  await waitFor(async () => {
+    expect(await readDocument(getFollowPath(reader.id, author.id))).not.toBeNull();
+    expect(screen.getByRole('link', { name: '1 follower' })).toBeOnTheScreen();
+  });
+});
+
+test('a follow while offline is undone with a message', async () => {
+  await renderApp({ user: reader, link: `${LINK_ORIGIN}/users/${author.id}` });
+  await screen.findByRole('button', { name: 'Follow' });
+  await setOnline(false);
+  await press('Follow');
+
+  expect(await screen.findByRole('button', { name: 'Follow' })).toBeOnTheScreen();
+  expect(screen.getAllByText(/You're offline/)).not.toHaveLength(0);
+});
+
+test("blocking hides the traveler's profile until they are unblocked", async () => {
+  await renderApp({ user: reader, link: `${LINK_ORIGIN}/users/${author.id}` });
+  await press(`Options for ${author.username}`);
+  await press('Block');
+  await press('Block traveler');
+  await screen.findByText('You blocked this traveler');
+  await press('Blocked travelers');
+  await press(`Unblock ${author.username}`);
+
+  expect(await screen.findByText("You haven't blocked anyone")).toBeOnTheScreen();
+  expect(await readDocument(getBlockPath(reader.id, author.id))).toBeNull();
+});
+
+test("the feed omits a blocked traveler's insights", async () => {
+  await seedBlock(reader.id, author.id);
+  const other = await seedInsight(reader, {
+    title: createTestId(),
+    rankScore: insight.rankScore - 1,
+  });
+  await renderApp({ user: reader });
+  await navigate('Tabs', { screen: 'Discover' });
+  await screen.findByText(other.title);
+  await removeDocument(`insights/${other.id}`);
+
+  await waitForRemoval(insight.title);
+});
