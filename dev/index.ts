@@ -1,13 +1,12 @@
 import '../global.css';
 
 import { registerRootComponent } from 'expo';
-import { createElement, Fragment } from 'react';
+import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-import { App } from '@/App';
 import type { AppDependencies } from '@/config/dependencies';
 
-import { GoogleAccountChooser } from './standIns/googleSignIn';
+import { DevRoot } from './DevRoot';
 
 // Required lazily, because the phone's native modules throw when a browser evaluates them.
 const { createDependencies }: { createDependencies: () => AppDependencies } =
@@ -15,11 +14,4 @@ const { createDependencies }: { createDependencies: () => AppDependencies } =
 
 const dependencies = createDependencies();
 
-registerRootComponent(() =>
-  createElement(
-    Fragment,
-    null,
-    createElement(App, { dependencies }),
-    createElement(GoogleAccountChooser),
-  ),
-);
+registerRootComponent(() => createElement(DevRoot, { dependencies }));

@@ -1,9 +1,13 @@
 import { browserLocalPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { flushSync } from 'react-dom';
+import { DeviceEventEmitter } from 'react-native';
 
 import type { AppDependencies } from '@/config/dependencies';
 import { navigationRef } from '@/navigation/navigationRef';
 
+import { closeEmulatorBackend } from '../closeEmulatorBackend';
 import { createDevDependencies } from '../createDevDependencies';
+import { UNMOUNT_APP_EVENT } from '../DevRoot';
 import { googleSignInStandIn } from '../standIns/googleSignIn';
 import { browserDatePicker } from './datePicker';
 import { browserLocation } from './location';
@@ -28,6 +32,10 @@ export function createDependencies(): AppDependencies {
     navigationRef,
     async signIn(email: string, password: string): Promise<void> {
       await signInWithEmailAndPassword(dependencies.backend.auth, email, password);
+    },
+    close(): Promise<void> {
+      flushSync(() => DeviceEventEmitter.emit(UNMOUNT_APP_EVENT));
+      return closeEmulatorBackend(dependencies.backend);
     },
   };
   Object.assign(window, { wayleafPreview });

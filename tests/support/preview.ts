@@ -60,6 +60,9 @@ export async function openPreview(options: PreviewOptions = {}): Promise<Preview
         `wayleafPreview.navigationRef.navigate('${name}', ${JSON.stringify(params)})`,
       );
     },
-    close: () => (options.browser ? context.close() : browser.close()),
+    async close() {
+      await page.evaluate('window.wayleafPreview?.close()');
+      await (options.browser ? context.close() : browser.close());
+    },
   };
 }

@@ -5,6 +5,24 @@ import { AppError } from './errors';
 /** Below the 10 seconds within which every screen must reach a clear state. */
 export const REQUEST_TIMEOUT_MS = 8000;
 
+export async function withTimeout<Result>(
+  task: Promise<Result>,
+  timeoutMs: number,
+): Promise<Result> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_, reject) => {
+    timer = setTimeout(
+      () => reject(new AppError('timeout', `No response within timeoutMs=${timeoutMs}.`)),
+      timeoutMs,
+    );
+  });
+  try {
+    return await Promise.race([task, timeout]);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
 /**
  * Runs one network request. Rejects at once when the device is offline, and after `timeoutMs`
  * without a response. A timeout does not cancel a write, so every write must be safe to repeat.
@@ -14,16 +32,5 @@ export async function sendRequest<Result>(
   timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Result> {
   if (!onlineManager.isOnline()) throw new AppError('offline', 'The device has no connection.');
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_, reject) => {
-    timer = setTimeout(
-      () => reject(new AppError('timeout', `No response within timeoutMs=${timeoutMs}.`)),
-      timeoutMs,
-    );
-  });
-  try {
-    return await Promise.race([startRequest(), timeout]);
-  } finally {
-    clearTimeout(timer);
-  }
+  return withTimeout(startRequest(), timeoutMs);
 }
