@@ -25,6 +25,7 @@ export function CityPlaceResults({ city, text, onSelect }: CityPlaceResultsProps
     return (
       <ListRow
         key={place.placeName}
+        aria-label={`${place.placeName}, ${CATEGORY_LABELS[category]}`}
         title={place.placeName}
         subtitle={CATEGORY_LABELS[category]}
         icon={CATEGORY_ICONS[category]}

@@ -34,12 +34,16 @@ export function NewInsight({ prefill, draftStore, onPublished }: NewInsightProps
             icon="document-text-outline"
             title="You have an unfinished draft"
             message={`Finish ${draftName ? `“${draftName}”` : 'it'} first, or discard it to start this insight.`}
-            action={{ label: 'Continue draft', onPress: () => setChoice('draft') }}
           >
+            <Button
+              label="Continue draft"
+              className="mt-2 self-stretch"
+              onPress={() => setChoice('draft')}
+            />
             <Button
               label="Discard and start new"
               variant="danger"
-              size="medium"
+              className="self-stretch"
               onPress={() => {
                 draftStore.deleteDraft(conflictingDraft.media);
                 setChoice('prefill');

@@ -68,7 +68,7 @@ export function PlaceField({ form, suggestedCity }: PlaceFieldProps): ReactEleme
               {suggestedCity ? `Where in ${suggestedCity.name}?` : 'Where is it?'}
             </Text>
             <Text variant="caption" tone="muted">
-              Search, pick on the map or use your location
+              Search, drop a pin or use your location
             </Text>
           </View>
           <Icon name="chevron-forward" size={18} tone="muted" />

@@ -2,23 +2,18 @@ import type { Coordinate } from '@wayleaf/domain';
 
 import type { LocationDevice } from '@/device/location';
 import { AppError } from '@/services/common/errors';
+import { withTimeout } from '@/services/common/request';
 
-export const LOCATION_TIMEOUT_MS = 8000;
+const LOCATION_TIMEOUT_MS = 8000;
 export const LOCATION_REFUSED_CODE = 'location/refused';
 
 async function waitForFix(location: LocationDevice): Promise<Coordinate> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_, reject) => {
-    timer = setTimeout(reject, LOCATION_TIMEOUT_MS, `timeout after ${LOCATION_TIMEOUT_MS} ms`);
-  });
   try {
-    return await Promise.race([location.getCoordinate(), timeout]);
+    return await withTimeout(location.getCoordinate(), LOCATION_TIMEOUT_MS);
   } catch (cause) {
     throw new AppError('location/no-fix', `getCoordinate failed: ${cause}`, {
       userMessage: "Your location couldn't be found. Try again, or search instead.",
     });
-  } finally {
-    clearTimeout(timer);
   }
 }
 

@@ -1,0 +1,61 @@
+import { createInsightDraft, hasDraftChanges, insightFormSchema } from './insightDraft';
+import { matchesPlaceName } from './pickedPlace';
+import { appendPromptOpening } from './writingPrompts';
+
+const CITY = { id: '2267057', name: 'Lisbon', countryCode: 'PT', lat: 38.73, lng: -9.15 };
+const PLACE = { insightId: null, placeName: 'Ramiro', lat: 38.72, lng: -9.14, category: 'food' };
+const EMPTY_DRAFT = createInsightDraft('a', {});
+
+const withValues = (values) => ({ ...EMPTY_DRAFT, values: { ...EMPTY_DRAFT.values, ...values } });
+
+describe('createInsightDraft', () => {
+  test('prefills the place and its category', () => {
+    expect(createInsightDraft('a', { city: CITY, place: PLACE }).values).toMatchObject({
+      place: { placeName: 'Ramiro', lat: 38.72, lng: -9.14, city: CITY },
+      category: 'food',
+    });
+  });
+
+  test('takes the first 6 trip photos', () => {
+    const { media } = createInsightDraft('a', { photoMediaIds: [...'abcdefg'] });
+    expect(media.map(({ mediaId }) => mediaId)).toEqual(['a', 'b', 'c', 'd', 'e', 'f']);
+  });
+});
+
+describe('hasDraftChanges', () => {
+  test('ignores whitespace', () => {
+    expect(hasDraftChanges(withValues({ body: ' \n' }), EMPTY_DRAFT)).toBe(false);
+  });
+
+  test.each([{ title: 'A' }, { body: 'A' }, { rating: 3 }, { category: 'art' }])(
+    'detects %j',
+    (values) => expect(hasDraftChanges(withValues(values), EMPTY_DRAFT)).toBe(true),
+  );
+});
+
+test('an empty form has an error for each required field', () => {
+  const { error } = insightFormSchema.safeParse(EMPTY_DRAFT.values);
+  expect(error.flatten().fieldErrors).toEqual({
+    place: ['Choose a place.'],
+    category: ['Choose a category.'],
+    title: ['Add a title.'],
+    body: ['Write at least 30 characters.'],
+  });
+});
+
+test.each([
+  ['', true],
+  [' BELEM  pasteis ', true],
+  ['belem tower', false],
+])('matchesPlaceName for the query %j is %s', (query, expected) => {
+  expect(matchesPlaceName('Pastéis de Belém', query)).toBe(expected);
+});
+
+test.each([
+  ['', 'Bring '],
+  ['A long walk. ', 'A long walk.\n\nBring '],
+  ['Bring ', 'Bring '],
+])('appendPromptOpening turns %j into %j', (body, expected) => {
+  const prompt = { question: 'What should people bring?', opening: 'Bring' };
+  expect(appendPromptOpening(body, prompt)).toBe(expected);
+});
