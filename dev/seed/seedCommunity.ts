@@ -1,4 +1,5 @@
 import { seedInsights } from './insights';
+import { seedPlans } from './plans';
 import { seedReports } from './reports';
 import { seedFollows, seedTravelers } from './travelers';
 import { seedTrips } from './trips';
@@ -13,4 +14,5 @@ export async function seedCommunity(now = new Date()): Promise<void> {
   await seedInsights(now);
   await seedFollows(now);
   await seedReports(now);
+  await seedPlans(now);
 }

@@ -10,7 +10,6 @@ export const PLAN_MAX_ITEMS = 300;
 export const PLAN_ITEM_QUERY_LIMIT = 400;
 export const PLAN_NAME_MAX_LENGTH = 60;
 export const PLAN_NOTE_MAX_LENGTH = 500;
-export const PLAN_PLACE_NAME_MAX_LENGTH = 120;
 
 const DAYS_MESSAGE = `Choose from 1 to ${PLAN_MAX_DAYS} days.`;
 
@@ -27,11 +26,6 @@ export const planDetailsSchema = z.object({
 export type PlanDetails = z.infer<typeof planDetailsSchema>;
 
 export const planNoteSchema = createTextSchema({ max: PLAN_NOTE_MAX_LENGTH });
-export const planPlaceNameSchema = createTextSchema({
-  min: 1,
-  max: PLAN_PLACE_NAME_MAX_LENGTH,
-  minMessage: 'Name the place.',
-});
 
 /** The part of a plan that its owner and the viewers of its link both see. */
 export interface PlanSummary {

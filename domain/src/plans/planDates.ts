@@ -1,5 +1,6 @@
 import { addCalendarDays, countDaysBetween, type CalendarDate } from '../common';
-import type { PlanSummary } from './plan';
+import { sortPlanItems } from './itemEdits';
+import type { PlanItem, PlanSummary } from './plan';
 
 export type PlanDates = Pick<PlanSummary, 'startDate' | 'days'>;
 
@@ -27,4 +28,14 @@ export function findPlanDay({ startDate, days }: PlanDates, date: CalendarDate):
 export function isUpcomingPlan(plan: PlanDates, today: CalendarDate): boolean {
   const endDate = getPlanEndDate(plan);
   return endDate !== null && endDate >= today;
+}
+
+/** The day that a plan opens on: today during the trip, otherwise the first that has items. */
+export function getOpeningDay(
+  plan: PlanDates,
+  items: readonly PlanItem[],
+  today: CalendarDate,
+): number | null {
+  const firstItem = sortPlanItems(items).at(0);
+  return findPlanDay(plan, today) ?? (firstItem ? firstItem.day : 1);
 }

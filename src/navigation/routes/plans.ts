@@ -13,7 +13,7 @@ export type PlansParams = {
 };
 
 export const plansRoutes: RouteTable<PlansParams> = {
-  PlanForm: { screen: PlanFormScreen },
+  PlanForm: { screen: PlanFormScreen, options: { animation: 'slide_from_bottom' } },
   PlanDetail: { screen: PlanDetailScreen },
   SharedPlan: { screen: SharedPlanScreen, path: 'plans/shared/:shareToken' },
 };

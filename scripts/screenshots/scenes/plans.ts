@@ -1,0 +1,92 @@
+import { TEST_LOGINS } from '../../../dev/testLogins';
+import type { Preview } from '../../../tests/support/preview';
+import type { Scene } from '../scene';
+
+const LIST_ROUTE: Scene['route'] = ['Tabs', { screen: 'Plans' }];
+const PLAN_ROUTE: Scene['route'] = ['PlanDetail', { planId: 'maya-lisbon' }];
+const LINK_ROUTE: Scene['route'] = ['SharedPlan', { shareToken: 'kenji-tokyo-link' }];
+
+type Step = [role: 'button' | 'radio' | 'tab', name: string | RegExp];
+
+/** Presses the controls in order, then waits for `text`. */
+function pressAndWait(steps: Step[], text: string | RegExp): NonNullable<Scene['prepare']> {
+  return async ({ page }: Preview) => {
+    for (const [role, name] of steps) await page.getByRole(role, { name }).last().click();
+    await page.getByText(text).filter({ visible: true }).first().waitFor();
+  };
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'list',
+    route: LIST_ROUTE,
+    prepare: pressAndWait([], 'Shared with me'),
+    hasNetworkStates: true,
+  },
+  {
+    name: 'list-empty',
+    login: TEST_LOGINS.newUser,
+    route: LIST_ROUTE,
+    prepare: pressAndWait([], 'No plans yet'),
+  },
+  {
+    name: 'form',
+    route: ['PlanForm', { planId: 'maya-lisbon' }],
+    prepare: pressAndWait([['button', 'Decrease Length']], /^Stops after day 2/),
+  },
+  { name: 'day', route: PLAN_ROUTE, prepare: pressAndWait([], 'Sunset'), hasNetworkStates: true },
+  {
+    name: 'interests',
+    route: PLAN_ROUTE,
+    prepare: pressAndWait([['tab', 'By interest']], 'Food'),
+  },
+  { name: 'map', route: PLAN_ROUTE, prepare: pressAndWait([['tab', 'Map']], 'Day 1') },
+  {
+    name: 'stop',
+    route: PLAN_ROUTE,
+    prepare: pressAndWait([['button', /^Miradouro/]], /^Tip from/),
+  },
+  {
+    name: 'menu',
+    route: PLAN_ROUTE,
+    prepare: pressAndWait([['button', 'Plan options']], 'Delete plan'),
+  },
+  {
+    name: 'share',
+    route: PLAN_ROUTE,
+    prepare: pressAndWait([['button', 'Share plan']], 'Revoke link'),
+  },
+  {
+    name: 'save',
+    route: ['InsightDetail', { insightId: 'insight-2' }],
+    prepare: pressAndWait(
+      [
+        ['button', /^Save to plan$/],
+        ['radio', 'Day 2'],
+      ],
+      'New plan in Lisbon',
+    ),
+  },
+  {
+    name: 'save-new-plan',
+    route: ['InsightDetail', { insightId: 'insight-40' }],
+    prepare: pressAndWait([['button', /^Save to plan$/]], 'Plan name'),
+  },
+  {
+    name: 'link',
+    route: LINK_ROUTE,
+    prepare: pressAndWait([], 'Go hungry'),
+    hasNetworkStates: true,
+  },
+  {
+    name: 'link-follow',
+    login: TEST_LOGINS.newUser,
+    route: LINK_ROUTE,
+    prepare: pressAndWait([], /^Follow$/),
+  },
+  {
+    name: 'link-revoked',
+    route: ['SharedPlan', { shareToken: 'revoked' }],
+    prepare: pressAndWait([], 'Link no longer valid'),
+  },
+];

@@ -1,0 +1,204 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { listDayItems } from '@wayleaf/domain';
+import { collection, doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { navigationRef } from '@/navigation/navigationRef';
+
+import { createTestId, findDocuments, removeDocument } from '../support/database';
+import { seedInsight } from '../support/fixtures/insights';
+import { seedPlan } from '../support/fixtures/plans';
+import { seedFollow } from '../support/fixtures/social';
+import { seedTrip } from '../support/fixtures/trips';
+import {
+  fillField,
+  LINK_ORIGIN,
+  navigate,
+  press,
+  renderApp,
+  setOnline,
+} from '../support/renderApp';
+import { createTestUser } from '../support/users';
+import { waitUntil } from '../support/waitUntil';
+
+const STOPS = [
+  { placeName: 'West', lng: -9.15 },
+  { placeName: 'East', lng: -9.11 },
+  { placeName: 'Middle', lng: -9.13 },
+];
+
+const listShownStops = () =>
+  screen.getAllByText(/^(West|Middle|East)$/).map((text) => text.props.children);
+const waitForShownStops = (names) => waitFor(() => expect(listShownStops()).toEqual(names));
+
+function waitForStoredStops(plan, names) {
+  return waitUntil(async () => {
+    const items = await findDocuments(`plans/${plan.id}/items`);
+    expect(listDayItems(items, 1).map(({ placeName }) => placeName)).toEqual(names);
+  });
+}
+
+async function openOwnPlan(fields = {}, stops = STOPS) {
+  const user = await createTestUser();
+  const plan = await seedPlan(user.id, fields, stops);
+  const app = await renderApp({ user });
+  await navigate('PlanDetail', { planId: plan.id });
+  await screen.findByText(stops[0].placeName);
+  return { ...app, user, plan };
+}
+
+test('acceptance check 8: an insight saved to day 2 appears under day 2 and on the map', async () => {
+  const [user, author] = await Promise.all([createTestUser(), createTestUser()]);
+  const [insight, plan] = await Promise.all([seedInsight(author), seedPlan(user.id, {}, [{}])]);
+  await renderApp({ user });
+  await navigate('InsightDetail', { insightId: insight.id });
+
+  await press('Save to plan');
+  await press('Day 2', 'radio');
+  await press('Save');
+  await screen.findByRole('button', { name: 'Saved to plan' });
+
+  await navigate('PlanDetail', { planId: plan.id });
+  await press('Day 2', 'radio');
+  expect(await screen.findByRole('button', { name: /^Jardim Coffee Room/ })).toBeOnTheScreen();
+  await press('Map', 'tab');
+  expect(await screen.findByLabelText('Stop 1: Jardim Coffee Room')).toBeOnTheScreen();
+});
+
+test('acceptance check 9: a follower opens the link read-only until it is revoked', async () => {
+  const { user: owner, plan, device, backend: ownerBackend } = await openOwnPlan();
+  const viewer = await createTestUser();
+  await seedFollow(viewer.id, owner.id);
+  await press('Share plan');
+  await press(/^Shared/, 'radio');
+  await screen.findByText(/plans\/shared/);
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Send link' })).toBeEnabled());
+  await press('Send link');
+  const [{ url: link }] = device.sharing.shareLink.mock.lastCall;
+  screen.unmount();
+
+  const { backend } = await renderApp({ user: viewer, link });
+  await press(/^West/);
+  await screen.findByRole('button', { name: 'Open in Maps' });
+  expect(screen.queryByRole('button', { name: /^(Add a|Remove|Move|Shorten)/ })).toBeNull();
+  screen.unmount();
+
+  await renderApp({ backend: ownerBackend });
+  await navigate('PlanDetail', { planId: plan.id });
+  await press('Share plan');
+  await press('Revoke link');
+  await screen.findByText('Link revoked. The plan is private.');
+  screen.unmount();
+
+  await renderApp({ backend, link });
+  expect(await screen.findByText('Link no longer valid')).toBeOnTheScreen();
+  const planReference = doc(backend.firestore, 'plans', plan.id);
+  const refusal = { code: 'permission-denied' };
+  await expect(getDocFromServer(planReference)).rejects.toMatchObject(refusal);
+  await expect(getDocsFromServer(collection(planReference, 'items'))).rejects.toMatchObject(
+    refusal,
+  );
+});
+
+test('a visitor follows the owner to open a link, and copies the plan', async () => {
+  const [owner, viewer] = await Promise.all([createTestUser(), createTestUser()]);
+  const shareToken = createTestId();
+  await seedPlan(owner.id, { visibility: 'shared', shareToken }, STOPS);
+  await renderApp({ user: viewer, link: `${LINK_ORIGIN}/plans/shared/${shareToken}` });
+
+  await press('Follow');
+  await press('Copy to my plans');
+
+  await screen.findByRole('button', { name: 'Add a place' });
+  const [copy] = await findDocuments('plans', { ownerId: viewer.id });
+  await waitForStoredStops(copy, ['West', 'East', 'Middle']);
+});
+
+test('a dragged stop is stored in its new position', async () => {
+  const { plan } = await openOwnPlan();
+  for (const index of STOPS.keys()) {
+    const layout = { y: index * 100, height: 100 };
+    fireEvent(screen.getByTestId(`stop-item-${index}`), 'layout', { nativeEvent: { layout } });
+  }
+
+  fireGestureHandler(getByGestureTestId('drag-item-0'), [{ translationY: 190 }]);
+
+  await waitForStoredStops(plan, ['East', 'Middle', 'West']);
+});
+
+test('shortening a route reports the saving and can be undone', async () => {
+  const { plan } = await openOwnPlan();
+
+  await press('Shorten route');
+  await screen.findByText(/^Route shortened by (1.7 km|1.1 mi)$/);
+  expect(listShownStops()).toEqual(['West', 'Middle', 'East']);
+
+  await press('Undo');
+  await waitForStoredStops(plan, ['West', 'East', 'Middle']);
+});
+
+test('a refused move rolls back with a message', async () => {
+  const { plan } = await openOwnPlan();
+  await removeDocument(`plans/${plan.id}/items/item-2`);
+
+  await press('Shorten route');
+
+  await screen.findByText(/^(You don't have permission|This is no longer available)/);
+  await waitForShownStops(['West', 'East']);
+});
+
+test('a stop can be reordered without dragging', async () => {
+  const { plan } = await openOwnPlan();
+
+  await press(/^West/);
+  await press('Move later');
+
+  await waitForStoredStops(plan, ['East', 'West', 'Middle']);
+});
+
+test('an opened plan shows its tips and route after an offline restart', async () => {
+  const insight = await seedInsight(await createTestUser());
+  const { backend, plan } = await openOwnPlan({}, [{ ...STOPS[0], insightId: insight.id }]);
+  await press('By interest', 'tab');
+  await screen.findByText(insight.title);
+  screen.unmount();
+
+  await setOnline(false);
+  await renderApp({ backend });
+  await navigate('PlanDetail', { planId: plan.id });
+
+  await screen.findByLabelText('Route map: 1 stop');
+  await press(/^West/);
+  expect(await screen.findByText(insight.body)).toBeOnTheScreen();
+});
+
+test('a first save creates a named plan in the sheet', async () => {
+  const user = await createTestUser();
+  const insight = await seedInsight(user);
+  await renderApp({ user });
+  await navigate('InsightDetail', { insightId: insight.id });
+
+  await press('Save to plan');
+  await fillField('Plan name', ' Coffee crawl ');
+  await press('Save');
+
+  await screen.findByText('Saved to Coffee crawl');
+  expect(await findDocuments('plans', { ownerId: user.id })).toMatchObject([{ days: 3 }]);
+});
+
+test('a trip offers to review the stop that its photo was taken near', async () => {
+  const user = await createTestUser();
+  const photoFields = [{ localDateTime: '2026-05-02T10:00:00' }];
+  const { trip, photos } = await seedTrip(user.id, {}, photoFields);
+  await seedPlan(user.id, { startDate: '2026-05-01' }, STOPS);
+  await renderApp({ user });
+  await navigate('TripDetail', { tripId: trip.id });
+
+  await press(/Review 1 stop from your plan/);
+  await press(/^West/);
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'ComposeInsight',
+    params: { place: { placeName: 'West' }, photoMediaIds: [photos[0].mediaId] },
+  });
+});
