@@ -48,7 +48,7 @@ export function PlaceNameForm({
       <PlaceMinimap coordinate={coordinate} category={null} className="h-28 rounded-2xl" />
       <TextField
         label="Place name"
-        placeholder="The name on the door, or your own"
+        placeholder="What is it called?"
         value={placeName}
         onChangeText={setPlaceName}
         characterLimit={INSIGHT_PLACE_NAME_MAX_LENGTH}
