@@ -67,6 +67,11 @@ service cloud.firestore {
         && value.split('/')[1] == request.auth.uid;
     }
 
+    // Only functions write an export, and no client can read or write `accountDeletions`.
+    match /dataExports/{uid} {
+      allow get: if isUser(uid);
+    }
+
     function getUsernamePath(username) {
       return /databases/$(database)/documents/usernames/$(username);
     }
@@ -94,6 +99,7 @@ service cloud.firestore {
         return user.username.matches('[a-z0-9_]{3,20}')
           && hasValidUsername(user, previous)
           && isText(user.get('bio', ''), 0, 160)
+          && isAllowedText(user.username + '\n' + user.get('bio', ''))
           && (user.get('avatarMediaId', null) == null || isOwnMediaId(user.avatarMediaId, 'public'))
           && isCountryCode(user.homeCountry)
           && isInterestList(user.interests)
@@ -131,6 +137,10 @@ service cloud.firestore {
       allow delete: if isUser(resource.data.uid) && getUsernameAfterWrite() != username;
     }
 
+    match /chatMessages/{messageId} {
+      allow read, delete: if isUser(resource.data.userId);
+    }
+
     match /cities/{cityId} {
       allow get: if isSignedIn();
     }
@@ -148,8 +158,8 @@ service cloud.firestore {
     // The patterns are those of domain/src/moderation/wordFilter.ts; a test compares them.
     function isAllowedText(text) {
       return !text.lower()
-        .replace('chinks? (of light|in the)|spic.(and|n|&).span|faggots (and|with|&) (mushy )?(peas|gravy|mash)|ob paki', ' ')
-        .matches('(?s).*((^|[^s])n+[i1!]+gg+[e3]+r|f+[a4@]+gg+[o0]+t|w[e3]tb[a4@]ck|t[o0]w[e3]lh[e3][a4@]d|z[i1]pp[e3]rh[e3][a4@]d|j[i1]gg?[a4@]b[o0][o0]|p[o0]rch ?m[o0]nk[e3]y|(^|[^a-zà-ɏ])(n+[i1!]+gg+([a4@]+h?|uh)|k[i1!]k[e3]|ch[i1!]nk|g[o0][o0]k|sp[i1!]c|p[a4@]k[i1!]|f[a4@]g|r[a4@]gh[e3][a4@]d|b[e3][a4@]n[e3]r|tr[a4@]nn(y|ie)|sh[e3]m[a4@]l[e3]|r[e3]t[a4@]rd[e3]d)[sz]?($|[^a-zà-ɏ])).*');
+        .replace('chinks? (of light|in the)|faggots (and|with|&) (mushy )?(peas|gravy|mash)|ob paki|pakis', ' ')
+        .matches('(?s).*((^|[^s])n+[i1!]+gg+[e3]+r|f+[a4@]+gg+[o0]+t|w[e3]tb[a4@]ck|t[o0]w[e3]lh[e3][a4@]d|z[i1]pp[e3]rh[e3][a4@]d|j[i1]gg?[a4@]b[o0][o0]|p[o0]rch ?m[o0]nk[e3]y|(^|[^a-zà-ɏ])(n+[i1!]+gg+([a4@]+h?|uh)|k[i1!]k[e3]|ch[i1!]nk|g[o0][o0]k|sp[i1!]cs|p[a4@]k[i1!]|f[a4@]g|r[a4@]gh[e3][a4@]d|b[e3][a4@]n[e3]r|tr[a4@]nn(y|ie)|sh[e3]m[a4@]l[e3]|r[e3]t[a4@]rd[e3]d)[sz]?($|[^a-zà-ɏ])).*');
     }
 
     // Only functions write reports and restrictions.
@@ -164,6 +174,83 @@ service cloud.firestore {
     // A moderator reviews a hidden trip, but never a private one.
     match /trips/{tripId} {
       allow get: if resource.data.visibility == 'public' && isModerator();
+    }
+
+    function isValidPlan(plan) {
+      return isText(plan.name, 1, 60)
+        && isCitySummary(plan.city)
+        && plan.cityId == plan.city.id
+        && (plan.startDate == null || isCalendarDate(plan.startDate))
+        && plan.days is int && plan.days >= 1 && plan.days <= 30
+        && plan.updatedAt == request.time;
+    }
+
+    function isValidPlanItem(item) {
+      return item.keys().hasOnly([
+          'ownerId', 'planId', 'insightId', 'placeKey', 'placeName', 'lat', 'lng', 'category', 'day',
+          'order', 'note'
+        ])
+        && (item.insightId == null || item.insightId.matches('[A-Za-z0-9_-]{1,128}'))
+        && (item.insightId == null || !item.insightId.matches('__.*'))
+        && isText(item.placeKey, 1, 200)
+        && isText(item.placeName, 1, 120)
+        && isCoordinate(item.lat, item.lng)
+        && item.category in [
+          'food', 'nightlife', 'hiddenGems', 'outdoors', 'cafes', 'art', 'localEvents', 'other'
+        ]
+        && (item.day == null || (item.day is int && item.day >= 1 && item.day <= 30))
+        && item.order is int && item.order >= 0 && item.order <= 1000000
+        && (item.note == null || isText(item.note, 1, 500));
+    }
+
+    // A batch that also writes the plan has its user checked once, there, instead of for each item.
+    function canEditPlanItems(plan) {
+      return plan.ownerId == request.auth.uid
+        && (plan.updatedAt == request.time || isActiveUser(plan.ownerId));
+    }
+
+    // A missing document passes, so that a deletion can be observed and repeated.
+    function isMissingDocument() {
+      return isSignedIn() && resource == null;
+    }
+
+    // Viewers of a share link read through a function. Only functions write `visibility`,
+    // `shareToken`, `itemCount` and `insightIds`, and the `saves` and `planViewers` collections.
+    match /plans/{planId} {
+      allow get: if isMissingDocument() || isUser(resource.data.ownerId);
+      allow list: if isUser(resource.data.ownerId);
+      allow create: if isActiveUser(request.resource.data.ownerId)
+        && request.resource.data.keys().hasOnly([
+          'ownerId', 'name', 'cityId', 'city', 'startDate', 'days', 'visibility', 'shareToken',
+          'createdAt', 'updatedAt', 'placesUpdatedAt'
+        ])
+        && isValidPlan(request.resource.data)
+        && request.resource.data.visibility == 'private'
+        && request.resource.data.shareToken == null
+        && request.resource.data.createdAt == request.time
+        && request.resource.data.placesUpdatedAt == request.time;
+      // A repeated create arrives as an update that sets `createdAt` again.
+      allow update: if isActiveUser(resource.data.ownerId)
+        && changesOnly([
+          'name', 'cityId', 'city', 'startDate', 'days', 'createdAt', 'updatedAt', 'placesUpdatedAt'
+        ])
+        && isValidPlan(request.resource.data)
+        && request.resource.data.createdAt in [resource.data.createdAt, request.time]
+        && request.resource.data.placesUpdatedAt in [resource.data.placesUpdatedAt, request.time];
+      allow delete: if isMissingDocument() || isActiveUser(resource.data.ownerId);
+
+      match /items/{itemId} {
+        allow create, update: if request.resource.data.ownerId == request.auth.uid
+          && canEditPlanItems(getAfter(/databases/$(database)/documents/plans/$(planId)).data)
+          && request.resource.data.planId == planId
+          && isValidPlanItem(request.resource.data);
+        allow delete: if isMissingDocument() || isActiveUser(resource.data.ownerId);
+      }
+    }
+
+    // Also matches the collection group query that finds which plans hold a place.
+    match /{parentPath=**}/items/{itemId} {
+      allow read: if isUser(resource.data.ownerId);
     }
 
     function hasBlocked(blockerId, blockedUserId) {
@@ -276,6 +363,8 @@ service cloud.firestore {
           && trip.photoCount <= 1000000
           && trip.visibility in ['public', 'private']
           && hasValidStories(trip)
+          && (trip.visibility == 'private'
+            || isAllowedText([trip.title, trip.story].concat(trip.dayStories.values()).join(' . ')))
           && hasValidCreationTime()
           && trip.updatedAt is timestamp;
       }
@@ -323,6 +412,7 @@ service cloud.firestore {
           && isText(photo.fingerprint, 1, 300)
           && isText(photo.get('fileSignature', ''), 0, 100)
           && isText(photo.caption, 0, 500)
+          && (photo.caption == '' || isAllowedText(photo.caption))
           && photo.status in ['uploading', 'ready', 'failed', 'needsLocation']
           && hasValidCreationTime();
       }
