@@ -6,7 +6,6 @@ import type { Scene } from '../scene';
 const DISCOVER: Scene['route'] = ['Tabs', { screen: 'Discover' }];
 const KENJI_PROFILE: Scene['route'] = ['UserProfile', { userId: 'kenji' }];
 const NEW_TRAVELER = TEST_LOGINS.newUser;
-const MAX_SCROLL_STEPS = 300;
 const LISBON_ID = '2267057';
 
 async function pressButtons({ page }: Preview, ...names: string[]): Promise<void> {
@@ -24,20 +23,6 @@ async function openFollowingTab(preview: Preview): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: 'following-feed', route: DISCOVER, prepare: openFollowingTab },
-  {
-    name: 'following-feed-trip',
-    route: DISCOVER,
-    async prepare(preview: Preview): Promise<void> {
-      const { page } = preview;
-      await openFollowingTab(preview);
-      const tripCard = page.getByRole('button', { name: /\d+ photos?$/ }).filter({ visible: true });
-      await page.mouse.move(160, 300);
-      for (let step = 0; step < MAX_SCROLL_STEPS && (await tripCard.count()) === 0; step++) {
-        await page.mouse.wheel(0, 400);
-      }
-      await tripCard.first().scrollIntoViewIfNeeded();
-    },
-  },
   { name: 'following-feed-empty', login: NEW_TRAVELER, route: DISCOVER, prepare: openFollowingTab },
   {
     name: 'followers',
