@@ -11,6 +11,13 @@ async function openUrl(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener');
 }
 
+// html2canvas finds a font's baseline with an inline image that it appends to the body. Tailwind's
+// reset makes that image a block, which would shift and clip all captured text.
+const BASELINE_PROBE_CSS = 'body > div > img { display: inline; }';
+document.head.append(
+  Object.assign(document.createElement('style'), { textContent: BASELINE_PROBE_CSS }),
+);
+
 /** Copies links to the clipboard and downloads files, in place of the system share sheet. */
 export const browserSharing: SharingDevice = {
   async shareLink({ url }) {
