@@ -4,6 +4,7 @@ import {
   getCountryFlag,
   getCountryName,
   getWorldSharePercent,
+  listCountryCodes,
   type TravelStats,
 } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
@@ -13,6 +14,7 @@ import { WorldOverview } from '@/components/geo/WorldOverview';
 import { ExpandMark } from '@/components/trips/ExpandMark';
 import { Banner, Card, QueryState, Skeleton, StatTile, Text, Touchable } from '@/components/ui';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useCommonCountryCodes } from '@/hooks/stats/useCommonCountryCodes';
 import { useStats } from '@/hooks/stats/useStats';
 
 const TILES = [
@@ -22,12 +24,13 @@ const TILES = [
   { list: 'photos', label: 'Photos', total: 'photoCount' },
 ] as const;
 
-const listCountryCodes = (stats?: TravelStats): string[] =>
-  stats?.countries.map((country) => country.countryCode) ?? [];
+interface SectionProps {
+  userId: string;
+  stats: TravelStats;
+}
 
-function CommonCountries({ stats }: { stats: TravelStats }): ReactElement | null {
-  const ownCountryCodes = new Set(listCountryCodes(useStats(useAccount().uid).data));
-  const commonCodes = listCountryCodes(stats).filter((code) => ownCountryCodes.has(code));
+function CommonCountries({ userId, stats }: SectionProps): ReactElement | null {
+  const commonCodes = useCommonCountryCodes(userId, stats);
   if (commonCodes.length === 0) return null;
   return (
     <Card variant="tinted">
@@ -43,7 +46,7 @@ function CommonCountries({ stats }: { stats: TravelStats }): ReactElement | null
   );
 }
 
-function OverviewCard({ userId, stats }: { userId: string; stats: TravelStats }): ReactElement {
+function OverviewCard({ userId, stats }: SectionProps): ReactElement {
   const navigation = useNavigation();
   const countryCodes = listCountryCodes(stats);
   const sharePercent = getWorldSharePercent(countryCodes);
@@ -105,7 +108,7 @@ export function ProfileStats({ userId }: { userId: string }): ReactElement {
               />
             ))}
           </View>
-          {userId !== uid && <CommonCountries stats={stats} />}
+          {userId !== uid && <CommonCountries userId={userId} stats={stats} />}
         </View>
       )}
     </QueryState>

@@ -38,7 +38,7 @@ function TripTiles({ trip }: { trip: Trip }): ReactElement {
 export function TripOverview({ trip, isOwner }: { trip: Trip; isOwner: boolean }): ReactElement {
   const navigation = useNavigation();
   const tripId = trip.id;
-  const canReplay = trip.cities.length > 0 && trip.photoCount > 0;
+  const canReplay = trip.cities.length > 1 || (trip.cities.length > 0 && trip.photoCount > 0);
   return (
     <>
       <HeroHeader

@@ -7,7 +7,8 @@ import { TripReplayScreen } from '@/screens/stats/TripReplayScreen';
 import type { RouteTable } from '../types';
 
 export type StatsParams = {
-  TravelMap: { userId: string };
+  /** `cityId` or `countryCode` opens the map on that place. */
+  TravelMap: { userId: string; cityId?: string; countryCode?: string };
   StatsDetail: { userId: string; list: 'countries' | 'cities' | 'trips' | 'photos' };
   ShareStats: undefined;
   AddPastTrip: undefined;
@@ -17,7 +18,7 @@ export type StatsParams = {
 export const statsRoutes: RouteTable<StatsParams> = {
   TravelMap: { screen: TravelMapScreen },
   StatsDetail: { screen: StatsDetailScreen },
-  ShareStats: { screen: ShareStatsScreen },
-  AddPastTrip: { screen: AddPastTripScreen },
-  TripReplay: { screen: TripReplayScreen },
+  ShareStats: { screen: ShareStatsScreen, options: { animation: 'slide_from_bottom' } },
+  AddPastTrip: { screen: AddPastTripScreen, options: { animation: 'slide_from_bottom' } },
+  TripReplay: { screen: TripReplayScreen, options: { animation: 'slide_from_bottom' } },
 };
