@@ -7,6 +7,7 @@ export interface StoredPhoto {
   /** `2026-05-01T09:30:00`, in UTC. */
   localDateTime: string | null;
   coordinate: Coordinate | null;
+  sizeBytes?: number;
   /** The original is in the cloud, and its download fails. */
   isInCloud?: boolean;
   isUnreadable?: boolean;

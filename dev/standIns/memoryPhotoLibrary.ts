@@ -67,6 +67,7 @@ export function createMemoryPhotoLibrary(): MemoryPhotoLibrary {
         GPSLongitude: coordinate?.lng,
       };
     },
+    getSizeBytes: async (assetId) => getOriginal(assetId).sizeBytes ?? null,
     getAssetUri: async (assetId) => getOriginal(assetId).uri,
   };
 }

@@ -31,6 +31,8 @@ export interface PhotoLibrary {
   isInCloud(assetId: string): Promise<boolean>;
   /** EXIF tags by name, with GPS. Downloads the original if it is in the cloud. */
   getExif(assetId: string): Promise<Record<string, unknown>>;
+  /** The original's size, or null if it is unknown. Downloads the original if it is in the cloud. */
+  getSizeBytes(assetId: string): Promise<number | null>;
   /** A local file with the original. Downloads it if it is in the cloud. */
   getAssetUri(assetId: string): Promise<string>;
 }

@@ -19,6 +19,7 @@ const netInfo = {
   addEventListener,
   configure() {},
   fetch: async () => networkState,
+  refresh: async () => networkState,
   useNetInfo: () => useSyncExternalStore(addEventListener, () => networkState),
   NetInfoStateType: { wifi: 'wifi', cellular: 'cellular', ethernet: 'ethernet', none: 'none' },
 };

@@ -44,8 +44,14 @@ interface ZoneClues {
 export function toInstant(localDateTime: string, { utcOffset, timeZone, lng }: ZoneClues): number {
   if (utcOffset) return Date.parse(localDateTime + utcOffset);
   const wallClockMs = toWallClockMs(localDateTime);
-  if (!timeZone) return wallClockMs - Math.round(lng / 15) * HOUR_MS;
-  // The second lookup corrects an estimate on the wrong side of a daylight-saving change.
-  const estimate = wallClockMs - getZoneOffsetMs(wallClockMs, timeZone);
-  return wallClockMs - getZoneOffsetMs(estimate, timeZone);
+  const solarInstant = wallClockMs - Math.round(lng / 15) * HOUR_MS;
+  if (!timeZone) return solarInstant;
+  try {
+    // The second lookup corrects an estimate on the wrong side of a daylight-saving change.
+    const estimate = wallClockMs - getZoneOffsetMs(wallClockMs, timeZone);
+    return wallClockMs - getZoneOffsetMs(estimate, timeZone);
+  } catch {
+    // Hermes throws for a zone that the phone's system lacks, such as Europe/Kyiv before 2022.
+    return solarInstant;
+  }
 }

@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 
 import { AccountContext } from '@/hooks/common/useAccount';
@@ -17,6 +18,9 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
   );
   const queryClient = useMemo(() => createQueryClient(account?.storage), [account]);
   useEffect(() => () => queryClient.clear(), [queryClient]);
+  useEffect(() => {
+    if (!isRestoring) void SplashScreen.hideAsync();
+  }, [isRestoring]);
 
   if (isRestoring) return null;
   return (

@@ -5,7 +5,7 @@ import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -24,16 +24,13 @@ const FONTS = {
   ...Ionicons.font,
 };
 
+// SessionProvider hides it when the first screen is known.
 void SplashScreen.preventAutoHideAsync();
 
-/** Keeps the splash screen until the fonts have loaded. After a failure, system fonts are used. */
+/** Renders nothing until the fonts have loaded. After a failure, system fonts are used. */
 function FontGate({ children }: PropsWithChildren): ReactElement | null {
   const [isLoaded, error] = useFonts(FONTS);
-  const isReady = isLoaded || !!error;
-  useEffect(() => {
-    if (isReady) void SplashScreen.hideAsync();
-  }, [isReady]);
-  return isReady ? <>{children}</> : null;
+  return isLoaded || error ? <>{children}</> : null;
 }
 
 export function UiProvider({ children }: PropsWithChildren): ReactElement {
@@ -44,7 +41,12 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement {
           <ThemeProvider>
             <FontGate>
               <ThemedStatusBar />
-              <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+              <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={() => SplashScreen.hideAsync()}
+              >
+                {children}
+              </ErrorBoundary>
               <ToastHost />
             </FontGate>
           </ThemeProvider>

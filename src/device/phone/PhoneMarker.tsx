@@ -5,6 +5,7 @@ import { MarkerView } from '@/components/geo/MarkerView';
 import type { MapMarker } from '@/device/map';
 
 import { toLatLng } from './mapConversions';
+import { useMountZIndex } from './useMountZIndex';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Long enough for the icon font to be drawn before the marker's bitmap is frozen. */
@@ -15,6 +16,7 @@ export function PhoneMarker({ marker }: { marker: MapMarker }): ReactElement {
   const { coordinate, accessibilityLabel, appearance, isSelected, onPress } = marker;
   const markerRef = useRef<NativeMarker>(null);
   const [isTracking, setIsTracking] = useState(true);
+  const zIndex = useMountZIndex();
 
   useEffect(() => {
     const timer = setTimeout(() => setIsTracking(false), TRACKING_DURATION_MS);
@@ -35,7 +37,7 @@ export function PhoneMarker({ marker }: { marker: MapMarker }): ReactElement {
       // Google Maps gives screen readers the title, and also shows it in a callout.
       title={accessibilityLabel}
       accessibilityLabel={accessibilityLabel}
-      zIndex={isSelected ? 2 : 1}
+      zIndex={zIndex}
       tracksViewChanges={isTracking}
       stopPropagation
       onPress={handlePress}

@@ -21,8 +21,16 @@ const { MapView } = createPhoneMap('google');
 const EUROPE = { lat: 45, lng: 5, latDelta: 20, lngDelta: 20 };
 const NATIVE_EUROPE = { latitude: 45, longitude: 5, latitudeDelta: 20, longitudeDelta: 20 };
 
+const createMap = (props) => <MapView accessibilityLabel="Map" initialRegion={EUROPE} {...props} />;
+const getZIndex = (label) => screen.getByLabelText(label).props.zIndex;
+
+function createMarker(name, isSelected = false) {
+  const appearance = { type: 'city' };
+  return { id: name, coordinate: EUROPE, accessibilityLabel: name, appearance, isSelected };
+}
+
 function renderMap(props) {
-  render(<MapView accessibilityLabel="Map" initialRegion={EUROPE} {...props} />);
+  render(createMap(props));
   return screen.getByLabelText('Map');
 }
 
@@ -67,13 +75,19 @@ test('does not report a press on a marker as a press on the map', () => {
 });
 
 test('stops tracking the view of a marker once it is drawn', () => {
-  const marker = {
-    id: 'a',
-    coordinate: EUROPE,
-    accessibilityLabel: 'Lyon',
-    appearance: { type: 'city' },
-  };
-  renderMap({ markers: [marker] });
+  renderMap({ markers: [createMarker('Lyon')] });
   act(() => jest.advanceTimersByTime(500));
   expect(screen.getByLabelText('Lyon').props.tracksViewChanges).toBe(false);
+});
+
+test('orders a new marker after the mounted ones, whatever its index', () => {
+  renderMap({ markers: [createMarker('Lyon')] });
+  screen.rerender(createMap({ markers: [createMarker('Arles'), createMarker('Lyon')] }));
+  expect(getZIndex('Arles')).toBeGreaterThan(getZIndex('Lyon'));
+});
+
+test('draws a newly selected marker above the deselected one', () => {
+  renderMap({ markers: [createMarker('Arles'), createMarker('Lyon', true)] });
+  screen.rerender(createMap({ markers: [createMarker('Arles', true), createMarker('Lyon')] }));
+  expect(getZIndex('Arles')).toBeGreaterThan(getZIndex('Lyon'));
 });

@@ -1,15 +1,16 @@
 import type { MapRegion } from '@wayleaf/domain';
-import { memo, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import NativeMapView, { Polygon, Polyline, type Details, type Region } from 'react-native-maps';
+import NativeMapView, { type Details, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getCountryPolygons, MIN_OUTLINE_LNG_DELTA } from '@/components/geo/countryOutlines';
-import type { MapDevice, MapViewProps } from '@/device/map';
+import { MIN_OUTLINE_LNG_DELTA } from '@/components/geo/countryOutlines';
+import type { MapDevice, MapMarker, MapViewProps } from '@/device/map';
 import { useThemeColors } from '@/hooks/ui/useThemeColors';
 import { useThemeScheme } from '@/hooks/ui/useThemeScheme';
 
-import { fromLatLng, fromNativeRegion, toLatLng, toNativeRegion } from './mapConversions';
+import { fromLatLng, fromNativeRegion, toNativeRegion } from './mapConversions';
+import { RouteLine, ShadedCountry } from './mapShapes';
 import { createMapStyle } from './mapStyle';
 import { PhoneMarker } from './PhoneMarker';
 
@@ -17,22 +18,11 @@ import { PhoneMarker } from './PhoneMarker';
 type MapProvider = 'google' | undefined;
 
 const ANIMATION_DURATION_MS = 450;
-/** 40% opacity, as the suffix of a hexadecimal colour. */
-const SHADING_ALPHA = '66';
 
-const ShadedCountry = memo(function ShadedCountry({ countryCode }: { countryCode: string }) {
-  const { brand } = useThemeColors();
-  return getCountryPolygons(countryCode).map(([outerRing, ...holes], index) => (
-    <Polygon
-      key={index}
-      coordinates={outerRing.map(toLatLng)}
-      holes={holes.map((hole) => hole.map(toLatLng))}
-      fillColor={brand + SHADING_ALPHA}
-      strokeColor={brand}
-      strokeWidth={1}
-    />
-  ));
-});
+/** Of the markers that mount together, the last is drawn on top. */
+function sortSelectedLast(markers: readonly MapMarker[]): MapMarker[] {
+  return [...markers].sort((a, b) => Number(!!a.isSelected) - Number(!!b.isSelected));
+}
 
 function PhoneMapView({
   provider,
@@ -109,16 +99,8 @@ function PhoneMapView({
       >
         {isZoomedOut &&
           shadedCountryCodes.map((code) => <ShadedCountry key={code} countryCode={code} />)}
-        {route.length > 1 && (
-          // A geodesic leg takes the shorter way around the world on every provider.
-          <Polyline
-            coordinates={route.map(toLatLng)}
-            geodesic
-            strokeColor={colors.primary}
-            strokeWidth={3}
-          />
-        )}
-        {markers.map((marker) => (
+        {route.length > 1 && <RouteLine route={route} />}
+        {sortSelectedLast(markers).map((marker) => (
           <PhoneMarker
             key={JSON.stringify([marker.id, marker.appearance, marker.isSelected])}
             marker={marker}

@@ -53,6 +53,8 @@ export const phoneMedia: MediaDevice = {
     const { status } = await new File(file.uri).upload(url, {
       httpMethod: 'PUT',
       headers: { 'Content-Type': file.contentType },
+      // iOS may defer a task of its default background session beyond the stall timeout.
+      sessionType: 'foreground',
       onProgress: ({ bytesSent }) => onProgress(bytesSent),
       signal,
     });

@@ -84,6 +84,9 @@ export const phoneMediaEncoder: MediaEncoder = {
     try {
       const contentType = blankVideoLocation(adaptFileHandle(handle, copy.size));
       return { uri: copy.uri, sizeBytes: copy.size, contentType };
+    } catch (error) {
+      copy.delete();
+      throw error;
     } finally {
       handle.close();
     }

@@ -1,14 +1,21 @@
 import { parsePhotoMetadata } from '@wayleaf/domain';
 import { isRunningInExpoGo } from 'expo';
+import { File } from 'expo-file-system';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 
 import { phonePhotoLibrary } from './photoLibrary';
 
-const mockAsset = { getExif: jest.fn(), getLocation: jest.fn(), getIsInCloud: async () => true };
+const mockAsset = {
+  getExif: jest.fn(),
+  getLocation: jest.fn(),
+  getIsInCloud: async () => true,
+  getUri: async () => 'file:///DCIM/IMG_1.DNG',
+};
 const mockExeForMetadata = jest.fn();
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 jest.mock('expo-media-library', () => ({
   AssetField: { MEDIA_TYPE: 'mediaType', CREATION_TIME: 'creationTime' },
   MediaType: { IMAGE: 'image' },
@@ -97,4 +104,12 @@ test('lists an asset whose metadata is missing', async () => {
 
 test('reports cloud-only originals on iOS only', async () => {
   expect(await phonePhotoLibrary.isInCloud('id')).toBe(Platform.OS === 'ios');
+});
+
+test.each([
+  [31_000_000, 31_000_000],
+  [Platform.select({ ios: null, android: 0 }), null],
+])('reports the file size %p as %p', async (size, expected) => {
+  File.mockImplementation(() => ({ size }));
+  expect(await phonePhotoLibrary.getSizeBytes('id')).toBe(expected);
 });

@@ -1,5 +1,6 @@
 import type { Coordinate } from '@wayleaf/domain';
 import { isRunningInExpoGo } from 'expo';
+import { File } from 'expo-file-system';
 import {
   addListener,
   Asset,
@@ -81,6 +82,11 @@ export const phonePhotoLibrary: PhotoLibrary = {
       GPSLongitude: location?.lng,
       GPSLongitudeRef: undefined,
     };
+  },
+
+  async getSizeBytes(assetId) {
+    // The size of a file that cannot be read is null, or 0 on Android.
+    return new File(await new Asset(assetId).getUri()).size || null;
   },
 
   getAssetUri: (assetId) => new Asset(assetId).getUri(),

@@ -1,8 +1,8 @@
-import { onAuthStateChanged } from 'firebase/auth';
 import { useEffect } from 'react';
 
-import { clearOtherAccounts } from '@/services/common/accountStorage';
+import { clearOtherAccounts, findStoredAccountUid } from '@/services/common/accountStorage';
 import { watchConnectivity } from '@/services/common/connectivity';
+import { watchSignedInUid } from '@/services/common/session';
 import { setSignedInUid, type SessionState } from '@/store/sessionSlice';
 
 import { useAppDispatch, useAppSelector } from './useAppStore';
@@ -16,8 +16,7 @@ export function useSession(): SessionState {
   useEffect(() => watchConnectivity(backend), [backend]);
   useEffect(
     () =>
-      onAuthStateChanged(backend.auth, (authUser) => {
-        const uid = authUser?.uid ?? null;
+      watchSignedInUid(backend.auth, findStoredAccountUid, (uid) => {
         dispatch(setSignedInUid(uid));
         void clearOtherAccounts(uid);
       }),

@@ -22,9 +22,18 @@ export interface SignInDetails {
   hasGoogle: boolean;
 }
 
-function getAuthUser({ auth }: Backend): AuthUser {
-  if (!auth.currentUser) throw new AppError('auth/user-token-expired', 'auth.currentUser is null.');
-  return auth.currentUser;
+/** Waits for the stored sign-in, because the app may open before Firebase has restored it. */
+function sendUserRequest<Result>(
+  { auth }: Backend,
+  startRequest: (authUser: AuthUser) => Promise<Result>,
+): Promise<Result> {
+  return sendRequest(async () => {
+    await auth.authStateReady();
+    if (!auth.currentUser) {
+      throw new AppError('auth/user-token-expired', 'auth.currentUser is null.');
+    }
+    return startRequest(auth.currentUser);
+  });
 }
 
 /** Reads the details that Firebase keeps on the device, so it works offline. */
@@ -39,18 +48,18 @@ export function getSignInDetails({ auth: { currentUser } }: Backend): SignInDeta
 }
 
 export async function fetchSignInDetails(backend: Backend): Promise<SignInDetails> {
-  await sendRequest(() => reload(getAuthUser(backend)));
+  await sendUserRequest(backend, (authUser) => reload(authUser));
   return getSignInDetails(backend);
 }
 
 /** Returns when this session signed in, in epoch seconds. */
 export async function fetchAuthTime(backend: Backend): Promise<number> {
-  const { claims } = await sendRequest(() => getIdTokenResult(getAuthUser(backend)));
+  const { claims } = await sendUserRequest(backend, (authUser) => getIdTokenResult(authUser));
   return Number(claims.auth_time);
 }
 
 export function sendVerificationEmail(backend: Backend): Promise<void> {
-  return sendRequest(() => sendEmailVerification(getAuthUser(backend)));
+  return sendUserRequest(backend, (authUser) => sendEmailVerification(authUser));
 }
 
 export async function reauthenticateWithPassword(
@@ -59,7 +68,9 @@ export async function reauthenticateWithPassword(
 ): Promise<void> {
   const credential = EmailAuthProvider.credential(getSignInDetails(backend).email, password);
   try {
-    await sendRequest(() => reauthenticateWithCredential(getAuthUser(backend), credential));
+    await sendUserRequest(backend, (authUser) =>
+      reauthenticateWithCredential(authUser, credential),
+    );
   } catch (error) {
     if (!WRONG_PASSWORD_CODES.includes(getErrorCode(error))) throw error;
     throw new AppError('wrong-password', 'Reauthentication refused the password.', {
@@ -70,9 +81,9 @@ export async function reauthenticateWithPassword(
 
 export async function reauthenticateWithGoogle(backend: Backend, idToken: string): Promise<void> {
   const credential = GoogleAuthProvider.credential(idToken);
-  await sendRequest(() => reauthenticateWithCredential(getAuthUser(backend), credential));
+  await sendUserRequest(backend, (authUser) => reauthenticateWithCredential(authUser, credential));
 }
 
 export function changePassword(backend: Backend, password: string): Promise<void> {
-  return sendRequest(() => updatePassword(getAuthUser(backend), password));
+  return sendUserRequest(backend, (authUser) => updatePassword(authUser, password));
 }

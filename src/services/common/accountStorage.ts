@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Auth } from 'firebase/auth';
 
+import { getSignedInUid } from './session';
+
 const ACCOUNT_KEY_PREFIX = 'account:';
 
 /** On-device storage that belongs to one account and is erased when it signs out. */
@@ -19,7 +21,7 @@ export function createAccountStorage(auth: Auth, uid: string): AccountStorage {
     getItem: (key) => AsyncStorage.getItem(prefix + key),
     async setItem(key, value) {
       // A request that finishes after sign-out must not write the account's data back.
-      if (auth.currentUser?.uid === uid) await AsyncStorage.setItem(prefix + key, value);
+      if (getSignedInUid(auth) === uid) await AsyncStorage.setItem(prefix + key, value);
     },
     removeItem: (key) => AsyncStorage.removeItem(prefix + key),
     async listKeys() {
@@ -27,6 +29,12 @@ export function createAccountStorage(auth: Auth, uid: string): AccountStorage {
       return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
     },
   };
+}
+
+/** Only the signed-in account has stored data, so any account key names it. */
+export async function findStoredAccountUid(): Promise<string | null> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.find((key) => key.startsWith(ACCOUNT_KEY_PREFIX))?.split(':')[1] ?? null;
 }
 
 /** Erases the stored data of every account except `signedInUid`. */

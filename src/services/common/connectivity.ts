@@ -16,9 +16,11 @@ export function watchConnectivity({ firestore }: Backend): () => void {
     void (isOnline ? enableNetwork(firestore) : disableNetwork(firestore));
     onlineManager.setOnline(isOnline);
   });
-  const appStateSubscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    // iOS does not report a network change that happened while the app was in the background.
+    if (state === 'active') void NetInfo.refresh();
+    focusManager.setFocused(state === 'active');
+  });
   return () => {
     unsubscribeNetInfo();
     appStateSubscription.remove();

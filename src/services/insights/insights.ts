@@ -20,6 +20,7 @@ import {
   type Subscribe,
 } from '@/services/common/documents';
 import { getErrorCode } from '@/services/common/errors';
+import { getSignedInUid } from '@/services/common/session';
 
 const PAGE_SIZE = 20;
 
@@ -90,7 +91,7 @@ export function fetchAuthorInsightPage(
   authorId: string,
   cursor: PageCursor | null,
 ): Promise<Page<Insight>> {
-  const isAuthor = backend.auth.currentUser?.uid === authorId;
+  const isAuthor = getSignedInUid(backend.auth) === authorId;
   const authorQuery = query(
     collection(backend.firestore, 'insights'),
     where('authorId', '==', authorId),

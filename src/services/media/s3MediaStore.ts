@@ -17,6 +17,7 @@ import type { MediaDevice } from '@/device/media';
 import type { Backend } from '@/services/common/backend';
 import { callFunction } from '@/services/common/callFunction';
 import { AppError } from '@/services/common/errors';
+import { getSignedInUid } from '@/services/common/session';
 
 import { encodeMedia } from './encodeMedia';
 import { generateRandomHex } from './keptFiles';
@@ -65,7 +66,7 @@ export function createS3MediaStore({
   const signedUrlLoader = createSignedUrlLoader(backend);
 
   function createId(scope: MediaScope): string {
-    const uid = backend.auth.currentUser?.uid;
+    const uid = getSignedInUid(backend.auth);
     if (!uid) throw new AppError('functions/unauthenticated', 'createId requires a current user.');
     return formatMediaId(scope, uid, generateRandomHex(mediaDevice));
   }

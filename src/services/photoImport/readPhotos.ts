@@ -51,6 +51,10 @@ async function readAsset(
     const tags = await (isInCloud
       ? sendRequest(() => library.getExif(id), CLOUD_DOWNLOAD_TIMEOUT_MS)
       : library.getExif(id));
+    const sizeBytes = await library.getSizeBytes(id);
+    if (getMediaLimitMessage({ name: fileName, type: 'photo', sizeBytes })) {
+      return { fileName, reason: 'tooLarge', asset };
+    }
     // For a file without any date tag, the library's own date becomes the suggestion.
     const exif = { DateTime: createdAt && format(createdAt, 'yyyy:MM:dd HH:mm:ss'), ...tags };
     return { fileName, uri: previewUri, width, height, exif, byteCount: null, assetId: id };

@@ -34,6 +34,7 @@ import {
 } from '@/services/common/documents';
 import { getErrorCode } from '@/services/common/errors';
 import { sendRequest } from '@/services/common/request';
+import { getSignedInUid } from '@/services/common/session';
 
 export const TRIP_PAGE_SIZE = 20;
 
@@ -76,7 +77,7 @@ export async function fetchTripPage(
   const tripsQuery = query(
     collection(firestore, 'trips'),
     where('ownerId', '==', ownerId),
-    ...(auth.currentUser?.uid === ownerId ? [] : publicFilters),
+    ...(getSignedInUid(auth) === ownerId ? [] : publicFilters),
   );
   const page = await fetchPage<Trip>(tripsQuery, {
     orderField: 'startDate',
