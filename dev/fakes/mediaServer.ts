@@ -7,6 +7,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { getMediaBucketUrl } from '../environment';
 import { FAULTS_PATH, mediaFaultSchema, type MediaFault } from './mediaFaults';
 import { createErrorResponse, S3Bucket, type S3Response } from './s3Bucket';
+import { S3MultipartUploads } from './s3MultipartUploads';
 import { verifySignature } from './s3Signature';
 
 const BUCKET_PATH = new URL(getMediaBucketUrl()).pathname;
@@ -26,6 +27,7 @@ const toObjectKey = (path: string): string =>
 
 function runOperation(
   bucket: S3Bucket,
+  uploads: S3MultipartUploads,
   request: IncomingMessage,
   url: URL,
   body: Buffer,
@@ -39,12 +41,15 @@ function runOperation(
     return createErrorResponse(403, 'AccessDenied');
   }
   if (isRead) return key ? bucket.getObject(key, headers) : bucket.listObjects(url.searchParams);
+  if (url.searchParams.has('uploads')) return uploads.startUpload(key, headers);
+  if (url.searchParams.has('uploadId'))
+    return uploads.continueUpload(method, url.searchParams, body);
   if (method === 'DELETE') return bucket.deleteObject(key);
   if (method !== 'PUT') return createErrorResponse(405, 'MethodNotAllowed');
   const copySource = headers['x-amz-copy-source'];
   return copySource
     ? bucket.copyObject(toObjectKey(String(copySource)), key)
-    : bucket.putObject(key, body, headers['content-type']);
+    : bucket.putObject(key, body, headers);
 }
 
 async function injectFault(fault: MediaFault | undefined): Promise<S3Response | null> {
@@ -63,6 +68,7 @@ export async function startMediaServer({
   port: number;
 }): Promise<MediaServer> {
   const bucket = new S3Bucket();
+  const uploads = new S3MultipartUploads(bucket);
   const faultByUid = new Map<string | undefined, MediaFault>();
 
   async function handleRequest(request: IncomingMessage): Promise<S3Response> {
@@ -81,7 +87,7 @@ export async function startMediaServer({
       '/',
     );
     const faultResponse = await injectFault(faultByUid.get(uid) ?? faultByUid.get(undefined));
-    return faultResponse ?? runOperation(bucket, request, url, body);
+    return faultResponse ?? runOperation(bucket, uploads, request, url, body);
   }
 
   const server = createServer(async (request, response) => {

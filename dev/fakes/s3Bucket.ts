@@ -4,7 +4,7 @@ const MAX_KEYS_PER_PAGE = 1000;
 
 interface StoredObject {
   body: Buffer;
-  contentType: string;
+  headers: IncomingHttpHeaders;
   lastModified: Date;
 }
 
@@ -14,7 +14,7 @@ export interface S3Response {
   body?: Buffer | string;
 }
 
-function createXmlResponse(status: number, xml: string): S3Response {
+export function createXmlResponse(status: number, xml: string): S3Response {
   return { status, headers: { 'content-type': 'application/xml' }, body: xml };
 }
 
@@ -28,15 +28,15 @@ const escapeXml = (text: string): string => text.replace(/&/g, '&amp;').replace(
 export class S3Bucket {
   private readonly objects = new Map<string, StoredObject>();
 
-  putObject(key: string, body: Buffer, contentType = 'application/octet-stream'): S3Response {
-    this.objects.set(key, { body, contentType, lastModified: new Date() });
+  putObject(key: string, body: Buffer, headers: IncomingHttpHeaders): S3Response {
+    this.objects.set(key, { body, headers, lastModified: new Date() });
     return { status: 200 };
   }
 
   copyObject(sourceKey: string, key: string): S3Response {
     const source = this.objects.get(sourceKey);
     if (!source) return createErrorResponse(404, 'NoSuchKey');
-    this.putObject(key, source.body, source.contentType);
+    this.putObject(key, source.body, source.headers);
     return createXmlResponse(200, '<CopyObjectResult></CopyObjectResult>');
   }
 
@@ -48,9 +48,11 @@ export class S3Bucket {
   getObject(key: string, { range }: IncomingHttpHeaders): S3Response {
     const object = this.objects.get(key);
     if (!object) return createErrorResponse(404, 'NoSuchKey');
+    const disposition = object.headers['content-disposition'];
     const headers = {
       'accept-ranges': 'bytes',
-      'content-type': object.contentType,
+      'content-type': object.headers['content-type'] ?? 'application/octet-stream',
+      ...(disposition && { 'content-disposition': disposition }),
       'last-modified': object.lastModified.toUTCString(),
     };
     const match = /^bytes=(\d*)-(\d*)$/.exec(range ?? '');

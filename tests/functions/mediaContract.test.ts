@@ -6,29 +6,15 @@ import { deleteMedia, deleteUserMedia } from '../../functions/src/media/storedMe
 import { runCallable } from '../support/callables';
 import { TEST_VIDEO_LOCATION, writeTemporaryFile } from '../support/mediaFiles';
 import { createMediaClient } from '../support/mediaStore';
+import { MEDIA_STORES } from '../support/mediaStores';
 
 jest.mock('@/services/common/callFunction', () => jest.requireActual('../support/mediaCallables'));
-
-const fakeStore = {
-  MEDIA_BUCKET_URL: process.env.MEDIA_BUCKET_URL,
-  MEDIA_ACCESS_KEY_ID: process.env.MEDIA_ACCESS_KEY_ID,
-  MEDIA_SECRET_ACCESS_KEY: process.env.MEDIA_SECRET_ACCESS_KEY,
-};
-const realStore = {
-  MEDIA_BUCKET_URL: process.env.S3_CONTRACT_BUCKET_URL,
-  MEDIA_ACCESS_KEY_ID: process.env.S3_CONTRACT_ACCESS_KEY_ID,
-  MEDIA_SECRET_ACCESS_KEY: process.env.S3_CONTRACT_SECRET_ACCESS_KEY,
-};
-const stores = [
-  ['the fake', fakeStore],
-  ['a real S3 server', realStore],
-].filter(([, settings]) => settings.MEDIA_BUCKET_URL);
 
 const fetchStatus = async (url, init) => (await fetch(url, init)).status;
 const fetchBytes = async (url) => Buffer.from(await (await fetch(url)).arrayBuffer());
 const listKeys = async (prefix) => (await listObjects(prefix)).objects.map(({ key }) => key);
 
-describe.each(stores)('media contract against %s', (_, settings) => {
+describe.each(MEDIA_STORES)('media contract against %s', (_, settings) => {
   let client;
   beforeEach(async () => {
     Object.assign(process.env, settings);

@@ -1,1 +1,2 @@
-export {};
+export * from './accountDeletion';
+export * from './dataExport';

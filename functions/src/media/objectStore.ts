@@ -19,6 +19,12 @@ export interface ObjectPage {
   isTruncated: boolean;
 }
 
+export interface ObjectStream {
+  body: ReadableStream<Uint8Array>;
+  sizeBytes: number;
+  contentType: string;
+}
+
 interface ListBucketResult {
   IsTruncated: string;
   Contents?: { Key: string; Size: string; LastModified: string }[];
@@ -42,13 +48,37 @@ function getObjectUrl(key: string): string {
   return `${getMediaConfig().MEDIA_BUCKET_URL.replace(/\/$/, '')}/${key}`;
 }
 
-/** Returns the response body, or null for status 404. */
-async function sendObjectRequest(key: string, init: RequestInit): Promise<Buffer | null> {
+/** Returns null for status 404. */
+async function fetchStoreResponse(key: string, init: RequestInit): Promise<Response | null> {
   const response = await createClient().fetch(getObjectUrl(key), init);
-  const body = Buffer.from(await response.arrayBuffer());
-  if (response.ok) return body;
+  if (response.ok) return response;
+  const body = await response.text();
   if (response.status === 404 && !body.includes('NoSuchBucket')) return null;
   throw new Error(`S3 ${init.method} of key=${key} returned status=${response.status}: ${body}`);
+}
+
+/** `key` may have a query string. Rejects for every unsuccessful status. */
+export async function sendStoreRequest(key: string, init: RequestInit): Promise<Response> {
+  const response = await fetchStoreResponse(key, init);
+  if (!response) throw new Error(`S3 ${init.method} of key=${key} returned status=404.`);
+  return response;
+}
+
+/** Returns the response body, or null for status 404. */
+async function sendObjectRequest(key: string, init: RequestInit): Promise<Buffer | null> {
+  const response = await fetchStoreResponse(key, init);
+  return response && Buffer.from(await response.arrayBuffer());
+}
+
+/** Returns null when the object does not exist. */
+export async function openObject(key: string): Promise<ObjectStream | null> {
+  const response = await fetchStoreResponse(key, { method: 'GET' });
+  if (!response?.body) return null;
+  return {
+    body: response.body,
+    sizeBytes: Number(response.headers.get('content-length')),
+    contentType: response.headers.get('content-type') ?? 'application/octet-stream',
+  };
 }
 
 export async function putObject(key: string, body: Uint8Array, contentType: string): Promise<void> {
@@ -66,10 +96,7 @@ export async function hasObject(key: string): Promise<boolean> {
 
 /** Copies through the function: S3's own copy needs the bucket's name, which its URL may not show. */
 export async function copyObject(sourceKey: string, targetKey: string): Promise<void> {
-  const response = await createClient().fetch(getObjectUrl(sourceKey));
-  if (!response.ok) {
-    throw new Error(`S3 GET of key=${sourceKey} returned status=${response.status}.`);
-  }
+  const response = await sendStoreRequest(sourceKey, { method: 'GET' });
   const contentType = response.headers.get('content-type') ?? 'application/octet-stream';
   await putObject(targetKey, new Uint8Array(await response.arrayBuffer()), contentType);
 }

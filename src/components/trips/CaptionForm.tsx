@@ -26,7 +26,7 @@ function CaptionFields(props: CaptionFormProps & DraftProps): ReactElement {
     resolver: zodResolver(formSchema),
     defaultValues: { caption: draft ?? photo.caption },
   });
-  const saving = useSaveCaption(photo.id, () => {
+  const saving = useSaveCaption(photo, () => {
     onDraftChange(null);
     onSaved();
   });

@@ -10,7 +10,7 @@ import { fetchCityGuide } from '@/services/guides/cityGuides';
 export function createCityGuideQueryOptions(
   backend: Backend,
   cityId: string,
-): UseQueryOptions<CityGuide> {
+): UseQueryOptions<CityGuide> & { queryFn: () => Promise<CityGuide> } {
   return {
     queryKey: createQueryKey('cityGuide', { cityId }),
     queryFn: () => fetchCityGuide(backend, cityId),

@@ -2,6 +2,8 @@ import { toCitySummary, type CitySummary } from '@wayleaf/domain';
 
 import { useStoredValue } from '@/hooks/common/useStoredValue';
 
+export const SAVED_GUIDES_KEY = 'savedGuides';
+
 interface SavedGuides {
   /** The most recently saved first. */
   savedCities: CitySummary[];
@@ -11,7 +13,7 @@ interface SavedGuides {
 
 /** The list is stored on the device, beside the offline copies of the guides that it names. */
 export function useSavedGuides(): SavedGuides {
-  const { value, isLoading, setValue } = useStoredValue<CitySummary[]>('savedGuides');
+  const { value, isLoading, setValue } = useStoredValue<CitySummary[]>(SAVED_GUIDES_KEY);
   const savedCities = value ?? [];
   const isSaved = (cityId: string): boolean => savedCities.some(({ id }) => id === cityId);
 

@@ -43,9 +43,9 @@ export function useRelocatePhotos(): TripWrite<{ photos: Photo[]; city: CitySumm
   });
 }
 
-export function useSaveCaption(photoId: string, onSaved: () => void): TripWrite<string> {
+export function useSaveCaption(photo: Photo, onSaved: () => void): TripWrite<string> {
   return useTripWrite({
-    write: (backend, caption) => updatePhotoCaption(backend, photoId, caption),
+    write: (backend, caption) => updatePhotoCaption(backend, photo, caption),
     getSuccessText: () => 'Caption saved',
     resources: ['photos'],
     onSuccess: onSaved,

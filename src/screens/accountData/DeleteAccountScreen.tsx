@@ -1,7 +1,103 @@
-// SCAFFOLD (accountData)
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
-export function DeleteAccountScreen(): ReactElement {
-  return <Text>DeleteAccount screen</Text>;
+import { DataSummaryCard, type DataSummaryRow } from '@/components/accountData/DataSummaryCard';
+import { FormIntroduction } from '@/components/accounts/FormIntroduction';
+import { ReauthenticateSheet } from '@/components/accounts/ReauthenticateSheet';
+import { SubmitError } from '@/components/accounts/SubmitError';
+import {
+  Button,
+  Card,
+  ConfirmDialog,
+  FormScreen,
+  ListRow,
+  OfflineBanner,
+  ScreenHeader,
+} from '@/components/ui';
+import { useDeleteAccount } from '@/hooks/accountData/useDeleteAccount';
+import { useCurrentUser } from '@/hooks/accounts/useCurrentUser';
+import type { ScreenProps } from '@/navigation/types';
+
+const CONSEQUENCES: DataSummaryRow[] = [
+  {
+    icon: 'eye-off',
+    accent: 'danger',
+    title: 'Your profile disappears',
+    subtitle: 'So do your insights, public trips and plan links, within a minute',
+  },
+  {
+    icon: 'trash',
+    accent: 'danger',
+    title: 'Your data is erased',
+    subtitle: 'Every trip, photo, plan and chat, within 30 days',
+  },
+  {
+    icon: 'at',
+    accent: 'danger',
+    title: 'Your username is released',
+    subtitle: 'Anyone will be able to take it',
+  },
+];
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
+  const { username } = useCurrentUser();
+  const [step, setStep] = useState<'reauthenticate' | 'confirm' | null>(null);
+  const { mutate, error, isPending } = useDeleteAccount();
+  const startDeletion = (): void => setStep('reauthenticate');
+  const closeStep = (): void => setStep(null);
+
+  const header = (
+    <>
+      <ScreenHeader title="Delete account" />
+      <OfflineBanner message="Connect to delete your account." />
+    </>
+  );
+  const footer = (
+    <>
+      <SubmitError error={error} onRetry={startDeletion} />
+      <Button
+        label="Delete my account"
+        variant="danger"
+        isLoading={isPending}
+        onPress={startDeletion}
+      />
+    </>
+  );
+
+  return (
+    <FormScreen header={header} footer={footer}>
+      <FormIntroduction
+        title="Leaving Wayleaf?"
+        message={`Deleting @${username} can't be undone. Photos in your phone's own library stay as they are.`}
+      />
+      <DataSummaryCard rows={CONSEQUENCES} />
+      <Card variant="tinted" isPadded={false}>
+        <ListRow
+          icon="archive"
+          accent="primary"
+          title="Download a copy first"
+          subtitle="Keep your trips, photos and plans"
+          className="py-1"
+          onPress={() => navigation.navigate('ExportData')}
+        />
+      </Card>
+      <ReauthenticateSheet
+        isOpen={step === 'reauthenticate'}
+        onClose={() => setStep((current) => (current === 'reauthenticate' ? null : current))}
+        onConfirmed={() => setStep('confirm')}
+      />
+      <ConfirmDialog
+        isOpen={step === 'confirm'}
+        title="Delete your account for good?"
+        message={`Everything in @${username} will be erased. You can't get it back.`}
+        confirmLabel="Delete for good"
+        cancelLabel="Keep my account"
+        isDestructive
+        onConfirm={() => {
+          closeStep();
+          mutate();
+        }}
+        onClose={closeStep}
+      />
+    </FormScreen>
+  );
 }

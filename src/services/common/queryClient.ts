@@ -1,30 +1,50 @@
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 
 import type { AccountStorage } from './accountStorage';
+import { getErrorCode } from './errors';
+import { getMirror, isMirrored, type Mirror } from './mirror';
+import { appendRemainingItems, getAllItemsKey, hasNextPage, isPagedData } from './pagedData';
 import { STALE_TIME_MS } from './queryKeys';
+import { isUnreachableError } from './unreachable';
 
-/** Increase when the shape of mirrored data changes; older entries are then fetched again. */
-const MIRROR_VERSION = '1';
-const MIRROR_KEY_PREFIX = 'mirror';
+const REFUSAL_CODES = ['permission-denied', 'functions/permission-denied'];
 
-const isMirrored = (query: Query): boolean => query.meta?.isMirrored === true;
+/** React Query keeps a query's data after an error, which would show what is no longer allowed. */
+async function discardRefusedData(query: Query, mirror: Mirror): Promise<void> {
+  query.setState({ data: undefined, dataUpdatedAt: 0 });
+  await mirror.removeEntry(query.queryKey);
+}
 
-/** With `storage`, each mirrored query is stored in a row of its own and restored on first use. */
+/** Shows the rest of a list from the offline sync's copy. The query keeps its error. */
+async function completePagedData(query: Query, mirror: Mirror): Promise<void> {
+  const { data } = query.state;
+  if (!isPagedData(data) || !hasNextPage(data)) return;
+  const allItems = await mirror.readData<{ id: string }[]>(getAllItemsKey(query.queryKey));
+  if (!allItems || query.state.data !== data) return;
+  query.setState({ data: appendRemainingItems(data, allItems), fetchMeta: null });
+}
+
+async function handleCacheEvent(event: QueryCacheNotifyEvent, mirror: Mirror): Promise<void> {
+  if (event.type !== 'updated') return;
+  const { action, query } = event;
+  if (action.type === 'success' && action.manual && isMirrored(query)) {
+    // The persister stores fetched data only; this also stores `setQueryData` updates.
+    await mirror.persister.persistQuery(query);
+  } else if (action.type === 'error' && REFUSAL_CODES.includes(getErrorCode(action.error))) {
+    await discardRefusedData(query, mirror);
+  } else if (action.type === 'error' && isUnreachableError(action.error) && isMirrored(query)) {
+    await completePagedData(query, mirror);
+  }
+}
+
+/** With `storage`, each mirrored query is stored on the device and restored on first use. */
 export function createQueryClient(storage?: AccountStorage): QueryClient {
-  const persister = experimental_createQueryPersister({
-    storage,
-    prefix: MIRROR_KEY_PREFIX,
-    buster: MIRROR_VERSION,
-    maxAge: Infinity,
-    refetchOnRestore: 'always',
-    filters: { predicate: isMirrored },
-  });
+  const mirror = storage && getMirror(storage);
   // `networkMode: 'always'` lets services reject at once when offline; the default would pause.
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
-        persister: persister.persisterFn,
+        persister: mirror?.persister.persisterFn,
         networkMode: 'always',
         refetchOnReconnect: true,
         retry: false,
@@ -33,10 +53,6 @@ export function createQueryClient(storage?: AccountStorage): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
-  // The persister stores fetched data only; this also stores `setQueryData` updates.
-  queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
-    if (event.action.manual && isMirrored(event.query)) void persister.persistQuery(event.query);
-  });
+  if (mirror) queryClient.getQueryCache().subscribe((event) => handleCacheEvent(event, mirror));
   return queryClient;
 }

@@ -5,8 +5,9 @@ import {
   limit,
   orderBy,
   query,
-  updateDoc,
+  serverTimestamp,
   where,
+  writeBatch,
   type DocumentReference,
   type Query,
   type Unsubscribe,
@@ -15,6 +16,8 @@ import {
 import type { Backend } from '@/services/common/backend';
 import { fetchPage, watchDocuments, type Page, type PageCursor } from '@/services/common/documents';
 import { sendRequest } from '@/services/common/request';
+
+import { getTripReference } from './trips';
 
 export const PHOTO_PAGE_SIZE = 60;
 const BULK_PAGE_SIZE = 500;
@@ -80,10 +83,13 @@ export async function fetchAllPhotos(backend: Backend, group: PhotoGroup): Promi
   return photos;
 }
 
+/** Also renews the trip's `updatedAt`, from which the offline sync learns of the edit. */
 export function updatePhotoCaption(
   backend: Backend,
-  photoId: string,
+  { id, tripId }: Pick<Photo, 'id' | 'tripId'>,
   caption: string,
 ): Promise<void> {
-  return sendRequest(() => updateDoc(getPhotoReference(backend, photoId), { caption }));
+  const batch = writeBatch(backend.firestore).update(getPhotoReference(backend, id), { caption });
+  if (tripId) batch.update(getTripReference(backend, tripId), { updatedAt: serverTimestamp() });
+  return sendRequest(() => batch.commit());
 }

@@ -1,0 +1,44 @@
+import { TEST_PASSWORD } from '../../../dev/testLogins';
+import { writeDocument } from '../../../tests/support/database';
+import type { Preview } from '../../../tests/support/preview';
+import { createTestUser } from '../../../tests/support/users';
+import type { Scene } from '../scene';
+
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** The record has no `mediaId`, so no function prepares an archive for it. */
+function createExportScene(status: string, expectedText: string): Scene {
+  async function openExport({ page, navigate }: Preview): Promise<void> {
+    const { id, email, password } = await createTestUser();
+    await writeDocument(`dataExports/${id}`, {
+      status,
+      progress: 0.4,
+      sizeBytes: 1_284_000_000,
+      requestedAt: new Date(),
+      expiresAt: new Date(Date.now() + WEEK_MS),
+    });
+    await page.getByLabel('Email', { exact: true }).fill(email);
+    await page.getByLabel('Password', { exact: true }).fill(password);
+    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    await page.getByRole('button', { name: 'Settings' }).waitFor();
+    await navigate('ExportData');
+    await page.getByText(expectedText).waitFor();
+  }
+  return { name: `export-${status}`, login: null, prepare: openExport };
+}
+
+async function openConfirmation({ page }: Preview): Promise<void> {
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByLabel('Current password', { exact: true }).fill(TEST_PASSWORD);
+  await page.getByRole('button', { name: 'Confirm', exact: true }).click();
+  await page.getByText('Delete your account for good?').waitFor();
+}
+
+export const scenes: Scene[] = [
+  { name: 'export', route: ['ExportData'], hasNetworkStates: true },
+  createExportScene('preparing', 'Preparing your archive'),
+  createExportScene('ready', 'Your archive is ready'),
+  createExportScene('failed', "We couldn't finish your archive"),
+  { name: 'delete', route: ['DeleteAccount'] },
+  { name: 'delete-confirm', route: ['DeleteAccount'], prepare: openConfirmation },
+];

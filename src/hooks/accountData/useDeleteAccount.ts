@@ -1,0 +1,15 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+
+import { showToast } from '@/components/ui';
+import { useBackendMutation } from '@/hooks/accounts/useBackendMutation';
+import { useSignOut } from '@/hooks/accounts/useSignOut';
+import { deleteAccount } from '@/services/accountData/accountData';
+
+/** Signs out afterwards, which erases the account's data from the device. */
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const signOut = useSignOut();
+  return useBackendMutation(deleteAccount, () => {
+    signOut();
+    showToast('Your account has been deleted');
+  });
+}
