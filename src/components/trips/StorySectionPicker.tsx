@@ -7,6 +7,7 @@ import {
 } from '@wayleaf/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ListRow, SelectField, Sheet } from '@/components/ui';
 
@@ -30,6 +31,7 @@ function formatPreview(text: string): string {
 /** Chooses between the whole trip and each of its days, with or without photos. */
 export function StorySectionPicker(props: StorySectionPickerProps): ReactElement {
   const { trip, section, getText, onChange } = props;
+  const { bottom } = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
   const sections = useMemo(() => {
     const dates = Array.from({ length: countTripDays(trip) }, (_, index) =>
@@ -58,7 +60,7 @@ export function StorySectionPicker(props: StorySectionPickerProps): ReactElement
         <FlatList
           data={sections}
           keyExtractor={(option) => option}
-          contentContainerClassName="pb-10"
+          contentContainerStyle={{ paddingBottom: bottom + 16 }}
           renderItem={({ item: option }) => (
             <ListRow
               aria-label={getLabel(option)}

@@ -92,6 +92,11 @@ test('writes the text into the shared file', async () => {
   expect(File.mock.results[0].value.write).toHaveBeenCalledWith('Day 1');
 });
 
+test('replaces the characters that Android rejects in a file URI', async () => {
+  await phoneSharing.shareTextFile('Rome[2]^.gpx', 'application/gpx+xml', '');
+  expect(File).toHaveBeenCalledWith('file:///cache', 'Rome-2--.gpx');
+});
+
 test('keeps a file whose name contains a slash in the cache directory', async () => {
   await phoneSharing.shareTextFile('Lisbon/Porto.ics', 'text/calendar', '');
   expect(shareAsync).toHaveBeenCalledWith('file:///cache/Lisbon-Porto.ics', {

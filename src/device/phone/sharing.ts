@@ -5,8 +5,11 @@ import { captureRef } from 'react-native-view-shot';
 
 import type { SharingDevice } from '@/device/sharing';
 
-/** `fileName` may come from a title that a user typed, and must not name another directory. */
-const sanitizeFileName = (fileName: string): string => fileName.replace(/[/\\:*?"<>|#%]/g, '-');
+/**
+ * `fileName` may come from a title that a user typed. It must not name another directory, and on
+ * Android `java.net.URI` rejects brackets and carets, which expo-file-system leaves unescaped.
+ */
+const sanitizeFileName = (fileName: string): string => fileName.replace(/[/\\:*?"<>|#%[\]^]/g, '-');
 
 export const phoneSharing: SharingDevice = {
   async shareLink({ url, message }) {
