@@ -18,6 +18,7 @@ import {
   setDoc,
   updateDoc,
   where,
+  writeBatch,
 } from 'firebase/firestore';
 
 import { buildItemDocument, buildPlanDocument } from '../support/fixtures/plans';
@@ -40,6 +41,13 @@ const updatePlan = (uid, fields = { name: 'New name' }) =>
 const createItem = (uid, fields = {}) =>
   setDoc(getReference(uid, 'plans/plan/items/new'), buildItemDocument('owner', 'plan', fields));
 
+function moveItemInBatch(uid) {
+  return writeBatch(getDatabase(uid))
+    .update(getReference(uid, ITEM_PATH), { day: 3 })
+    .update(getReference(uid, PLAN_PATH), { updatedAt: serverTimestamp() })
+    .commit();
+}
+
 beforeEach(() =>
   seedDocuments({
     [PLAN_PATH]: buildPlanDocument('owner', { visibility: 'shared', shareToken: 'token' }),
@@ -56,6 +64,7 @@ const WRITES = [
   ['delete a plan', (uid) => deleteDoc(getReference(uid, PLAN_PATH))],
   ['create an item', createItem],
   ['update an item', (uid) => updateDoc(getReference(uid, ITEM_PATH), { day: 2 })],
+  ['update an item with its plan', moveItemInBatch],
   ['delete an item', (uid) => deleteDoc(getReference(uid, ITEM_PATH))],
 ];
 const READS = [

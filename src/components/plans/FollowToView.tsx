@@ -6,7 +6,10 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/media/Avatar';
 import { FollowButton } from '@/components/social/FollowButton';
 import { Text } from '@/components/ui';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useDependencies } from '@/hooks/common/useDependencies';
 import { getFollowQueryKey } from '@/hooks/social/followQueries';
+import { fetchIsFollowing } from '@/services/social/follows';
 
 interface FollowToViewProps {
   owner: UserSummary;
@@ -15,10 +18,12 @@ interface FollowToViewProps {
 }
 
 export function FollowToView({ owner, onFollowed }: FollowToViewProps): ReactElement {
-  // Observes the saved follow, which `FollowButton` fetches. Its own state is optimistic.
-  const { data: isFollowSaved } = useQuery<boolean>({
+  const { backend } = useDependencies();
+  const { uid } = useAccount();
+  // The link opens only once the follow is stored, and `useFollow` reports a tap before that.
+  const { data: isFollowSaved } = useQuery({
     queryKey: getFollowQueryKey(owner.id),
-    enabled: false,
+    queryFn: () => fetchIsFollowing(backend, { followerId: uid, followeeId: owner.id }),
   });
   useEffect(() => {
     if (isFollowSaved) onFollowed();

@@ -29,7 +29,7 @@ export function OtherCityPlans({
           size="medium"
           label={isExpanded ? 'Show more plans' : 'Choose another plan'}
           isLoading={plans.isFetchingNextPage}
-          className="-my-1 self-start"
+          className="-mx-1 -my-2 self-start"
           onPress={isExpanded ? plans.loadNextPage : () => setIsExpanded(true)}
         />
       )}

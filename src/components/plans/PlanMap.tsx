@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { MapView } from '@/components/geo/MapView';
 import { RouteSketch } from '@/components/geo/RouteSketch';
-import { Card, ScreenScrollView } from '@/components/ui';
+import { ScreenScrollView } from '@/components/ui';
 import type { MapHandle } from '@/device/map';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useClusteredMarkers } from '@/hooks/geo/useClusteredMarkers';
@@ -43,17 +43,19 @@ function InteractiveMap({ items, day, onPressStop }: PlanMapProps): ReactElement
   }));
   return (
     <View className="flex-1">
-      <MapView
-        ref={mapRef}
-        accessibilityLabel="Map of the plan"
-        initialRegion={region}
-        markers={[...clusteredMarkers, ...routeMarkers]}
-        route={route}
-        onRegionChange={setRegion}
-      />
-      <Card variant="floating" isPadded={false} className="absolute inset-x-4 top-3 px-3.5">
+      <View className="px-4 pt-1.5">
         <DayHeader day={day} stops={stops} />
-      </Card>
+      </View>
+      <View className="flex-1">
+        <MapView
+          ref={mapRef}
+          accessibilityLabel="Map of the plan"
+          initialRegion={region}
+          markers={[...clusteredMarkers, ...routeMarkers]}
+          route={route}
+          onRegionChange={setRegion}
+        />
+      </View>
     </View>
   );
 }

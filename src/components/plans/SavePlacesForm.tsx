@@ -72,7 +72,6 @@ export function SavePlacesForm({
   return (
     <>
       {sortedPlans.map(renderPlan)}
-      <OtherCityPlans excludedPlans={cityPlans} renderPlan={renderPlan} />
       <NewPlanOption
         cityName={city.name}
         isSelected={!selectedPlan}
@@ -80,6 +79,7 @@ export function SavePlacesForm({
       />
       {!selectedPlan && <PlanNameField control={control} />}
       {!selectedPlan && <PlanLengthField control={control} />}
+      <OtherCityPlans excludedPlans={cityPlans} renderPlan={renderPlan} />
       <DayPicker
         dayCount={dayCount}
         value={day}

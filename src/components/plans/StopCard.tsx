@@ -42,10 +42,10 @@ export function StopCard({
           <Text weight="semibold" numberOfLines={2}>
             {item.placeName}
           </Text>
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
             {badge ?? <CategoryBadge category={item.category} />}
             {!!caption && (
-              <Text variant="caption" tone="muted" numberOfLines={1} className="flex-1">
+              <Text variant="caption" tone="muted" numberOfLines={1} className="min-w-16 flex-1">
                 {caption}
               </Text>
             )}

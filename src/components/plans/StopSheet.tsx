@@ -53,7 +53,7 @@ export function StopSheet({
           size="medium"
           icon="navigate-outline"
           label="Open in Maps"
-          className="flex-1"
+          className="shrink grow"
           onPress={openInMaps}
         />
         {editor && (
@@ -62,7 +62,7 @@ export function StopSheet({
             size="medium"
             icon="create-outline"
             label={note ? 'Edit note' : 'Add a note'}
-            className="flex-1"
+            className="shrink grow"
             onPress={() => setIsEditingNote(true)}
           />
         )}

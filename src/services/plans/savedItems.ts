@@ -4,6 +4,7 @@ import { collectionGroup, limit, query, where } from 'firebase/firestore';
 
 import type { Backend } from '@/services/common/backend';
 import { fetchDocuments } from '@/services/common/documents';
+import { getSignedInUid } from '@/services/common/session';
 
 /** The most values that Firestore's `in` filter takes. */
 const MAX_BATCH_SIZE = 30;
@@ -17,7 +18,7 @@ async function fetchItemsByPlaceKeys(
   const items = await fetchDocuments<PlanItem>(
     query(
       collectionGroup(firestore, 'items'),
-      where('ownerId', '==', auth.currentUser?.uid),
+      where('ownerId', '==', getSignedInUid(auth)),
       where('placeKey', 'in', listUnique(placeKeys)),
       limit(PLAN_ITEM_QUERY_LIMIT),
     ),
