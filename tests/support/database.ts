@@ -14,6 +14,7 @@ import {
 } from 'firebase/firestore/lite';
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/environment';
+import { waitUntil } from './waitUntil';
 
 // The emulator skips the rules for the token "owner". Unlike the Admin SDK, this client also
 // loads under the phone presets. A `Date` value is stored as a timestamp.
@@ -24,13 +25,16 @@ export function createTestId(prefix = 't') {
   return `${prefix}${Math.random().toString(36).slice(2, 12)}`;
 }
 
-/** Merges `fields` into the document, bypassing the rules. */
+/**
+ * Merges `fields` into the document, bypassing the rules. Unlike the app's client, this one does
+ * not retry a write that a trigger's transaction has locked out, so the retry is here.
+ */
 export function writeDocument(path: string, fields: object) {
-  return setDoc(doc(database, path), fields, { merge: true });
+  return waitUntil(() => setDoc(doc(database, path), fields, { merge: true }));
 }
 
 export function removeDocument(path: string) {
-  return deleteDoc(doc(database, path));
+  return waitUntil(() => deleteDoc(doc(database, path)));
 }
 
 export async function readDocument(path: string): Promise<DocumentData | null> {

@@ -1,6 +1,11 @@
 // jest-expo replaces the network globals with stubs.
 Object.assign(globalThis, globalThis.hostNetwork);
 
+// React calls both for every element: the preset's clock is a mock that records each call, and
+// Jest captures 100 stack frames.
+performance.now = () => Date.now();
+Error.stackTraceLimit = 10;
+
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
