@@ -333,6 +333,10 @@ service cloud.firestore {
           && route.cities.size() <= 500;
       }
 
+      function isTimeRange(range) {
+        return range.size() == 2 && range.from is number && range.to is number;
+      }
+
       function hasValidStories(trip) {
         return isText(trip.story, 0, 5000)
           && trip.dayStories is map
@@ -343,7 +347,7 @@ service cloud.firestore {
       function isValidTrip(trip) {
         return trip.keys().hasOnly([
             'ownerId', 'title', 'startDate', 'endDate', 'countryCodes', 'cityIds', 'cities',
-            'manualRoute', 'coverPhotoId', 'coverMediaId', 'photoCount', 'visibility',
+            'manualRoute', 'timeRange', 'coverPhotoId', 'coverMediaId', 'photoCount', 'visibility',
             'moderationStatus', 'story', 'dayStories', 'createdAt', 'updatedAt'
           ])
           && isActiveUser(trip.ownerId)
@@ -352,6 +356,7 @@ service cloud.firestore {
           && (!('manualRoute' in trip)
             || (trip.manualRoute.keys().hasOnly(['startDate', 'endDate', 'cities'])
               && hasValidRoute(trip.manualRoute)))
+          && (trip.get('timeRange', null) == null || isTimeRange(trip.timeRange))
           && trip.countryCodes is list
           && trip.countryCodes.join(',').matches('([A-Z]{2}(,[A-Z]{2}){0,249})?')
           && trip.cityIds is list
