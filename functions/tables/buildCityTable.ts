@@ -19,6 +19,7 @@ function hashInputs(): string {
     ...readdirSync(__dirname).map((fileName) => path.join(__dirname, fileName)),
     path.join(__dirname, '../src/geo/tableFormat.ts'),
     path.join(__dirname, '../../domain/src/geo/placeNames.ts'),
+    path.join(__dirname, '../../domain/src/geo/countries.json'),
     PLACES_PATH,
     REGIONS_PATH,
   ];
@@ -43,6 +44,8 @@ function encodeAreas(areas: Area[]): TableFiles {
 }
 
 async function buildTableFiles(): Promise<TableFiles> {
+  // Started first, because sharp draws it on another thread.
+  const landMask = buildLandMask();
   const places = readPlaces().sort((a, b) => a.id - b.id);
   const getRegion = createRegionLookup(places);
   const searchEntries = buildSearchEntries(places, getRegion);
@@ -67,7 +70,7 @@ async function buildTableFiles(): Promise<TableFiles> {
     ...encodeTextColumn('name', names),
     ...encodeAreas(areas),
     'spatialIndex.bin': new Uint8Array(spatialIndex.data),
-    'landMask.bin': await buildLandMask(),
+    'landMask.bin': await landMask,
     ...encodeTextColumn('searchName', searchNames),
     'searchRow.bin': SEARCH_COLUMNS.searchRow.from(searchEntries, ({ row }) => row),
     'searchNameType.bin': SEARCH_COLUMNS.searchNameType.from(searchEntries, (e) => e.nameType),

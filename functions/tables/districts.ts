@@ -2,11 +2,9 @@ import { getDistanceKm, groupBy } from '@wayleaf/domain';
 import type KDBush from 'kdbush';
 
 import { findRowsAround } from '../src/geo/spatialIndex';
-import { getUrbanRadiusKm } from '../src/geo/tableFormat';
-import type { Place } from './places';
+import { getUrbanRadiusKm, MIN_WELL_KNOWN_NAME_COUNT } from '../src/geo/tableFormat';
+import { FEATURE_CODE, type Place } from './places';
 
-const SECTION_FEATURE_CODE = 'PPLX';
-const CAPITAL_FEATURE_CODE = 'PPLC';
 /** A capital is a district only of a city this many times its size, as New Delhi is of Delhi. */
 const MIN_CAPITAL_RATIO = 20;
 /** Level 0 is the country, which is the city in Hong Kong and Singapore. */
@@ -27,6 +25,11 @@ const DEFAULT_LIMITS = { minCompactShare: 0.6, coreReach: 0.6 };
 const US_COUNTY_LIMITS = { minCompactShare: 0.9, coreReach: 0.5 };
 /** Below this size, a subdivision with a code of its own is a neighbour and not a borough. */
 const MIN_METROPOLIS_POPULATION = 3_000_000;
+/** A place with at most this many alternate names is little known beyond its own area. */
+const MAX_MINOR_NAME_COUNT = 1;
+const MINOR_SUBURB_REACH = 0.8;
+/** A little-known place ranks below a city that is up to this many times smaller. */
+const MAX_DUPLICATE_RATIO = 2;
 /** Here the second level is the municipality, and deeper codes are its wards or parishes. */
 const COUNTRIES_WITH_WARD_CODES = ['CN', 'JP', 'KR', 'PT', 'TW'];
 
@@ -43,6 +46,22 @@ const getDivisionKey = ({ countryCode, adminCodes }: Place, level: number): stri
 const getLimits = ({ countryCode, adminCodes }: Place): typeof DEFAULT_LIMITS =>
   countryCode === 'US' && adminCodes[1] ? US_COUNTY_LIMITS : DEFAULT_LIMITS;
 
+const isMinor = (place: Place): boolean => place.alternateNames.length <= MAX_MINOR_NAME_COUNT;
+
+/** Travelers name the city for its little-known suburbs, even those that are municipalities. */
+function isMinorSuburbOf(place: Place, city: Place): boolean {
+  const isCityOfItsOwn =
+    place.population >= MIN_CITY_POPULATION && place.population < city.population;
+  return (
+    isMinor(place) && !isCityOfItsOwn && city.alternateNames.length >= MIN_WELL_KNOWN_NAME_COUNT
+  );
+}
+
+/** GeoNames gives some districts their whole city's population, as it does New South Memphis. */
+function getRankingPopulation(place: Place): number {
+  return isMinor(place) ? place.population / MAX_DUPLICATE_RATIO : place.population;
+}
+
 function hasConflictingDivision(place: Place, city: Place): boolean {
   return place.adminCodes.some(
     (code, index) => code && city.adminCodes[index] && code !== city.adminCodes[index],
@@ -50,13 +69,19 @@ function hasConflictingDivision(place: Place, city: Place): boolean {
 }
 
 /** The level of the widest division that consists of `city` alone, such as Greater London. */
-function findCityLevel(city: Place, divisions: Map<string, Place[]>[]): number | undefined {
+function findCityLevel(
+  city: Place,
+  neighbors: Place[],
+  divisions: Map<string, Place[]>[],
+): number | undefined {
   const reachKm = getUrbanRadiusKm(city.population) * DIVISION_REACH;
   const { minCompactShare } = getLimits(city);
+  const nearPlaces = neighbors.filter((place) => getDistanceKm(place, city) <= reachKm);
   return ADMIN_LEVELS.find((level) => {
     if (level > 0 && !city.adminCodes[level - 1]) return false;
-    const members = divisions[level].get(getDivisionKey(city, level)) ?? [];
-    const nearCount = members.filter((member) => getDistanceKm(member, city) <= reachKm).length;
+    const key = getDivisionKey(city, level);
+    const members = divisions[level].get(key) ?? [];
+    const nearCount = nearPlaces.filter((place) => getDivisionKey(place, level) === key).length;
     return nearCount >= members.length * minCompactShare;
   });
 }
@@ -64,11 +89,14 @@ function findCityLevel(city: Place, divisions: Map<string, Place[]>[]): number |
 function isDistrictOf(place: Place, city: Place, cityLevel: number | undefined): boolean {
   const radiusKm = getUrbanRadiusKm(city.population);
   const distanceKm = getDistanceKm(place, city);
-  if (place.featureCode === SECTION_FEATURE_CODE) {
+  if (place.featureCode === FEATURE_CODE.section) {
     return distanceKm <= Math.max(MIN_SECTION_DISTANCE_KM, radiusKm * SECTION_REACH);
   }
   if (city.population < MIN_CITY_POPULATION) return false;
   const isOtherMunicipality = hasConflictingDivision(place, city);
+  if (isMinorSuburbOf(place, city) && distanceKm <= radiusKm * MINOR_SUBURB_REACH) return true;
+  // GeoNames lists the seats of a city's wards without a population.
+  if (place.population === 0 && !isOtherMunicipality && distanceKm <= radiusKm) return true;
   if (
     cityLevel !== undefined &&
     getDivisionKey(place, cityLevel) === getDivisionKey(city, cityLevel)
@@ -97,21 +125,25 @@ export function assignCityRows(places: Place[], spatialIndex: KDBush): number[] 
   const bestScores = cityRows.map((cityRow, row) => (cityRow === row ? Infinity : 0));
   const rowsByPopulation = [...places.keys()]
     .filter((row) => places[row].population >= MIN_TOWN_POPULATION)
-    .sort((a, b) => places[b].population - places[a].population);
+    .sort((a, b) => getRankingPopulation(places[b]) - getRankingPopulation(places[a]));
 
   for (const cityRow of rowsByPopulation) {
     const city = places[cityRow];
-    if (cityRows[cityRow] !== cityRow || city.featureCode === SECTION_FEATURE_CODE) continue;
+    if (cityRows[cityRow] !== cityRow || city.featureCode === FEATURE_CODE.section) continue;
     const radiusKm = getUrbanRadiusKm(city.population);
-    const cityLevel =
-      city.population >= MIN_CITY_POPULATION ? findCityLevel(city, divisions) : undefined;
     const reachKm = Math.max(MIN_SECTION_DISTANCE_KM, radiusKm * SECTION_REACH);
-    for (const row of findRowsAround(spatialIndex, city, reachKm)) {
+    const neighborRows = findRowsAround(spatialIndex, city, reachKm);
+    const neighbors = neighborRows.map((row) => places[row]);
+    const cityLevel =
+      city.population >= MIN_CITY_POPULATION
+        ? findCityLevel(city, neighbors, divisions)
+        : undefined;
+    for (const row of neighborRows) {
       const place = places[row];
+      const sizeRatio = place.featureCode === FEATURE_CODE.capital ? MIN_CAPITAL_RATIO : 1;
       const isCandidate =
         place.countryCode === city.countryCode &&
-        place.population * (place.featureCode === CAPITAL_FEATURE_CODE ? MIN_CAPITAL_RATIO : 1) <
-          city.population;
+        getRankingPopulation(place) * sizeRatio < getRankingPopulation(city);
       if (!isCandidate || !isDistrictOf(place, city, cityLevel)) continue;
       const score = getDistanceKm(place, city) / radiusKm;
       if (score < bestScores[row]) [bestScores[row], cityRows[row]] = [score, cityRow];

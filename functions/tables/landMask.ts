@@ -21,7 +21,8 @@ function readLand(): MultiPolygon {
 
 export async function buildLandMask(): Promise<Uint8Array> {
   const { width, height } = LAND_MASK;
-  const projection = geoEquirectangular().fitSize([width, height], { type: 'Sphere' });
+  // The outlines are denser than the cells, so resampling them would only cost time.
+  const projection = geoEquirectangular().fitSize([width, height], { type: 'Sphere' }).precision(0);
   const outline = geoPath(projection).digits(1)(readLand());
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <path d="${outline}" stroke="black" stroke-width="${2 * COASTAL_MARGIN_CELLS}" stroke-linejoin="round"/>

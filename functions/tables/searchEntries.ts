@@ -1,7 +1,8 @@
-import { normalizePlaceName } from '@wayleaf/domain';
+import { getCountryName, listUnique, normalizePlaceName } from '@wayleaf/domain';
 
 import { NAME_TYPE } from '../src/geo/tableFormat';
-import type { Place } from './places';
+import cityAliases from './cityAliases.json';
+import { FEATURE_CODE, type Place } from './places';
 
 export interface SearchEntry {
   name: string;
@@ -9,27 +10,31 @@ export interface SearchEntry {
   nameType: number;
 }
 
-const REGION_SEAT_FEATURE_CODE = 'PPLA';
+const aliasesByCityId = new Map(cityAliases.map(({ cityId, aliases }) => [cityId, aliases]));
 
-/** Adds the other spelling of "Saint" and "St". */
-function listSpellings(name: string): string[] {
-  const text = normalizePlaceName(name);
-  return [text, text.replace(/^saint /, 'st '), text.replace(/^st /, 'saint ')];
+/** A search for "Bavaria" or "Maldives" offers the seat or the capital. */
+function listGovernedAreaNames(place: Place, getRegion: (place: Place) => string | null): string[] {
+  if (place.featureCode === FEATURE_CODE.capital) return [getCountryName(place.countryCode)];
+  return place.featureCode === FEATURE_CODE.regionSeat ? [getRegion(place) ?? ''] : [];
 }
 
-function listPlaceEntries(place: Place, row: number, region: string | null): SearchEntry[] {
-  const typeByName = new Map<string, number>();
-  const addNames = (names: string[], nameType: number): void => {
-    for (const name of names.flatMap(listSpellings)) {
-      if (name && !typeByName.has(name)) typeByName.set(name, nameType);
-    }
-  };
-  addNames([place.name, place.asciiName], NAME_TYPE.primary);
-  addNames(place.alternateNames, NAME_TYPE.alternate);
-  // A search for "Bali" or "Tuscany" offers the region's seat.
-  if (region && place.featureCode === REGION_SEAT_FEATURE_CODE)
-    addNames([region], NAME_TYPE.region);
-  return [...typeByName].map(([name, nameType]) => ({ name, row, nameType }));
+function listPlaceEntries(place: Place, row: number, areaNames: string[]): SearchEntry[] {
+  const toEntries = (names: string[], nameType: number, excludedNames: string[]): SearchEntry[] =>
+    listUnique(names.map(normalizePlaceName))
+      .filter((name) => name && !excludedNames.includes(name))
+      .map((name) => ({ name, row, nameType }));
+  const primaryEntries = toEntries(
+    listUnique([place.name, place.asciiName]),
+    NAME_TYPE.primary,
+    [],
+  );
+  const primaryNames = primaryEntries.map(({ name }) => name);
+  return [
+    ...primaryEntries,
+    ...toEntries(place.alternateNames, NAME_TYPE.alternate, primaryNames),
+    ...toEntries(areaNames, NAME_TYPE.region, primaryNames),
+    ...toEntries(aliasesByCityId.get(place.id) ?? [], NAME_TYPE.alias, []),
+  ];
 }
 
 /** Sorted by UTF-16 code unit, the order in which the search compares names. */
@@ -38,6 +43,6 @@ export function buildSearchEntries(
   getRegion: (place: Place) => string | null,
 ): SearchEntry[] {
   return places
-    .flatMap((place, row) => listPlaceEntries(place, row, getRegion(place)))
+    .flatMap((place, row) => listPlaceEntries(place, row, listGovernedAreaNames(place, getRegion)))
     .sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
 }

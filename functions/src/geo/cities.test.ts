@@ -9,6 +9,9 @@ describe('geocodeCoordinate', () => {
     ['the centre of a satellite town', 48.8, 2.13, 'Versailles'],
     ['a city beside a larger one', -22.9, -43.12, 'Niterói'],
     ['an unincorporated area', 36.12, -115.17, 'Las Vegas'],
+    ['a little-known suburb', -31.99, 115.75, 'Perth'],
+    ['the seat of a ward', 29.66, 91.12, 'Lhasa'],
+    ["a district listed with its city's population", 35.05, -90.03, 'Memphis'],
     ['a microstate', 41.9, 12.45, 'Vatican City'],
   ])('names the city for %s', async (_, lat, lng, name) => {
     expect((await geocodeCoordinate({ lat, lng })).city.name).toBe(name);

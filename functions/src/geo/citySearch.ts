@@ -7,13 +7,13 @@ import {
 } from '@wayleaf/domain';
 
 import { cityRows, getArea, getCity, nameCounts, populations } from './cityTable';
+import { listSingleEdits, listSpellings } from './nameVariants';
 import { findLowerBound, readNumberColumn, readTextColumn } from './tableFiles';
-import { NAME_TYPE, SEARCH_COLUMNS, type Area } from './tableFormat';
+import { MIN_WELL_KNOWN_NAME_COUNT, NAME_TYPE, SEARCH_COLUMNS, type Area } from './tableFormat';
 
 interface Match {
   row: number;
   nameType: number;
-  isExact: boolean;
   score: number;
 }
 
@@ -22,6 +22,7 @@ const BONUS_BY_NAME_TYPE: Record<number, { exact: number; prefix: number }> = {
   [NAME_TYPE.primary]: { exact: 2, prefix: 0 },
   [NAME_TYPE.alternate]: { exact: 0.5, prefix: -2 },
   [NAME_TYPE.region]: { exact: 1, prefix: -3 },
+  [NAME_TYPE.alias]: { exact: 6, prefix: -2 },
 };
 const DISTRICT_PENALTY = 1;
 /** An alternate name is not shown, so a match on one puzzles unless it is nearly the best. */
@@ -42,15 +43,25 @@ function getProminence(row: number): number {
   return Math.log10((populations[row] + 100) * Math.sqrt(nameCounts[row])) - penalty;
 }
 
+function toMatch(index: number, isExact: boolean): Match {
+  const [row, nameType] = [searchRows[index], nameTypes[index]];
+  const bonus = BONUS_BY_NAME_TYPE[nameType][isExact ? 'exact' : 'prefix'];
+  return { row, nameType, score: getProminence(row) + bonus };
+}
+
+function listExactMatches(name: string): Match[] {
+  const matches: Match[] = [];
+  for (let index = findFirstEntry(name); searchNames.getText(index) === name; index++) {
+    matches.push(toMatch(index, true));
+  }
+  return matches;
+}
+
+/** The names that start with `prefix` and are longer. */
 function listPrefixMatches(prefix: string): Match[] {
-  const start = findFirstEntry(prefix);
-  const exactEnd = findFirstEntry(`${prefix}\u0000`);
-  return Array.from({ length: findFirstEntry(`${prefix}\uffff`) - start }, (_, offset) => {
-    const index = start + offset;
-    const [row, nameType, isExact] = [searchRows[index], nameTypes[index], index < exactEnd];
-    const bonus = BONUS_BY_NAME_TYPE[nameType][isExact ? 'exact' : 'prefix'];
-    return { row, nameType, isExact, score: getProminence(row) + bonus };
-  });
+  const start = findFirstEntry(`${prefix}\u0000`);
+  const length = findFirstEntry(`${prefix}\uffff`) - start;
+  return Array.from({ length }, (_, offset) => toMatch(start + offset, false));
 }
 
 /** Whether `qualifier` starts the area's region, its country, or the region and then the country. */
@@ -64,15 +75,22 @@ function isAreaMatch({ countryCode, region, regionCode }: Area, qualifier: strin
 }
 
 /** Reads "porto portugal" as a whole name, and as a name followed by a region or country. */
-function listQueryMatches(text: string): Match[] {
+function listNameMatches(text: string, listVariants: (name: string) => string[]): Match[] {
   const words = text.split(' ');
-  const qualifiedMatches = words.slice(1).flatMap((_, index) => {
+  return words.flatMap((_, index) => {
     const qualifier = words.slice(index + 1).join(' ');
-    return listPrefixMatches(words.slice(0, index + 1).join(' ')).filter(
-      ({ row, isExact }) => isExact && isAreaMatch(getArea(row), qualifier),
-    );
+    return listVariants(words.slice(0, index + 1).join(' '))
+      .flatMap(listExactMatches)
+      .filter(({ row }) => !qualifier || isAreaMatch(getArea(row), qualifier));
   });
-  return [...listPrefixMatches(text), ...qualifiedMatches];
+}
+
+/** Only a well-known place is offered for a typo: most strings are one edit from some village. */
+function listTypoMatches(text: string): Match[] {
+  return listNameMatches(text, listSingleEdits).filter(
+    ({ row, nameType }) =>
+      nameType === NAME_TYPE.alias || nameCounts[row] >= MIN_WELL_KNOWN_NAME_COUNT,
+  );
 }
 
 function rankRows(matches: Match[]): number[] {
@@ -90,19 +108,24 @@ function rankRows(matches: Match[]): number[] {
 
 export function searchCityTable(query: string, limit: number): City[] {
   const text = normalizePlaceName(query);
-  return text ? rankRows(listQueryMatches(text)).slice(0, limit).map(getCity) : [];
+  if (!text) return [];
+  const matches = [
+    ...listNameMatches(text, listSpellings),
+    ...listSpellings(text).flatMap(listPrefixMatches),
+  ];
+  return rankRows(matches.length > 0 ? matches : listTypoMatches(text))
+    .slice(0, limit)
+    .map(getCity);
 }
 
 export function findCityByExactName(name: string, countryCode?: string): City | null {
   const text = normalizePlaceName(name);
   if (!text) return null;
   const [row] = rankRows(
-    listPrefixMatches(text).filter(
-      (match) =>
-        match.isExact &&
-        match.nameType !== NAME_TYPE.region &&
-        (!countryCode || getArea(match.row).countryCode === countryCode),
-    ),
+    listSpellings(text)
+      .flatMap(listExactMatches)
+      .filter(({ nameType }) => nameType === NAME_TYPE.primary || nameType === NAME_TYPE.alternate)
+      .filter((match) => !countryCode || getArea(match.row).countryCode === countryCode),
   );
   return row === undefined ? null : getCity(row);
 }

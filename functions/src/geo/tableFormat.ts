@@ -20,7 +20,11 @@ export const SEARCH_COLUMNS = {
   searchNameType: Uint8Array,
 };
 
-export const NAME_TYPE = { primary: 0, alternate: 1, region: 2 } as const;
+/** `region` is a region's or country's name, on its seat. `alias` comes from `cityAliases.json`. */
+export const NAME_TYPE = { primary: 0, alternate: 1, region: 2, alias: 3 } as const;
+
+/** A place with at least this many alternate names is known abroad. */
+export const MIN_WELL_KNOWN_NAME_COUNT = 20;
 
 /** The attributes that many rows share. */
 export interface Area {
