@@ -40,9 +40,25 @@ test('states the facts and the gap for a country without written text', () => {
 });
 
 test('names the services that have no confirmed number', () => {
-  expect(composeCountryGuide('CD').sections.emergency).toBe(
-    'Police: 118. We have no confirmed ambulance or fire number, so ask when you arrive.',
+  expect(composeCountryGuide('TD').sections.emergency).toBe(
+    'Police: 17. Fire: 18. We have no confirmed ambulance number, so ask when you arrive.',
   );
+});
+
+test('lists a verified emergency number before the one that it supersedes', () => {
+  expect(composeCountryGuide('PE').emergencyNumbers).toEqual([
+    { label: 'Police', number: '105' },
+    { label: 'Ambulance', number: '106' },
+    { label: 'Fire', number: '116' },
+    { label: 'Ambulance (backup number)', number: '110' },
+  ]);
+});
+
+test('omits a superseded emergency number that belongs to another service', () => {
+  expect(composeCountryGuide('CG').emergencyNumbers).toEqual([
+    { label: 'Police', number: '117' },
+    { label: 'Fire', number: '118' },
+  ]);
 });
 
 test('has no city notes or sights for a city without written text', async () => {

@@ -89,15 +89,29 @@ describe('emergency numbers', () => {
     TM:001 UZ:102 UZ:103 UZ:101 VU:111 VU:113 YT:17 YT:18
   `;
 
-  test("are in libphonenumber's short-number data, apart from its known gaps", () => {
+  const VERIFIED_NUMBERS_UNKNOWN_TO_LIBPHONENUMBER = `
+    BI:118 CD:112 ET:907 GI:999 GW:119 LK:1990 MR:101 NA:112 NG:112 PE:106 SN:1515 SR:113
+    SR:110 TT:811 TV:999 TV:000 ZM:992
+  `;
+
+  function listUnknownNumbers(field) {
     const shortNumberInfo = ShortNumberInfo.getInstance();
-    const unknownNumbers = Object.entries(factsByCountry).flatMap(([countryCode, { emergency }]) =>
-      listUnique(Object.values(emergency))
+    return Object.entries(factsByCountry).flatMap(([countryCode, facts]) =>
+      listUnique(Object.values(facts[field] ?? {}))
         .filter((number) => number && !shortNumberInfo.isEmergencyNumber(number, countryCode))
         .map((number) => `${countryCode}:${number}`),
     );
-    expect(unknownNumbers).toEqual(NUMBERS_UNKNOWN_TO_LIBPHONENUMBER.trim().split(/\s+/));
-  });
+  }
+
+  test.each([
+    ['emergency', NUMBERS_UNKNOWN_TO_LIBPHONENUMBER],
+    ['verifiedEmergency', VERIFIED_NUMBERS_UNKNOWN_TO_LIBPHONENUMBER],
+  ])(
+    "in %s are in libphonenumber's short-number data, apart from its known gaps",
+    (field, gaps) => {
+      expect(listUnknownNumbers(field)).toEqual(gaps.trim().split(/\s+/));
+    },
+  );
 
   test.each([
     ['PT', '112'],

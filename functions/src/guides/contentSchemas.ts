@@ -56,6 +56,12 @@ export const countryFactsSchema = z
       /** A number for all services that exists beside the direct ones. */
       general: phoneNumberSchema.optional(),
     }),
+    /** Official numbers that differ from those in `emergency`, and take precedence over them. */
+    verifiedEmergency: z
+      .object({ police: phoneNumberSchema, ambulance: phoneNumberSchema, fire: phoneNumberSchema })
+      .partial()
+      .strict()
+      .optional(),
   })
   .strict();
 
