@@ -1,5 +1,5 @@
 import { MAX_CITY_QUERY_LENGTH, type City, type CitySummary } from '@wayleaf/domain';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,9 +22,6 @@ interface CityPickerSheetProps<Suggestion> extends CityListProps<Suggestion> {
   onClose: () => void;
   title?: string;
 }
-
-/** Longer than the sheet's entrance: focusing a field that is off screen scrolls its ancestors. */
-const FOCUS_DELAY_MS = 500;
 
 function CityResults<Suggestion extends CitySummary>({
   text,
@@ -68,19 +65,12 @@ function CityResults<Suggestion extends CitySummary>({
   );
 }
 
-function CityPicker<Suggestion extends CitySummary>(
-  props: CityListProps<Suggestion>,
-): ReactElement {
+function CityPicker<Suggestion extends CitySummary>({
+  inputRef,
+  ...listProps
+}: CityListProps<Suggestion> & { inputRef: Ref<TextInput> }): ReactElement {
   const [text, setText] = useState('');
   const { bottom } = useSafeAreaInsets();
-  const inputRef = useRef<TextInput>(null);
-  const hasSuggestions = !!props.suggestions?.length;
-
-  useEffect(() => {
-    if (hasSuggestions) return;
-    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [hasSuggestions]);
 
   return (
     <>
@@ -96,7 +86,7 @@ function CityPicker<Suggestion extends CitySummary>(
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom }}
       >
-        <CityResults {...props} text={text} />
+        <CityResults {...listProps} text={text} />
         <GeoNamesCredit />
       </KeyboardAwareScrollView>
     </>
@@ -110,10 +100,25 @@ export function CityPickerSheet<Suggestion extends CitySummary = City>({
   title = 'Choose a city',
   ...listProps
 }: CityPickerSheetProps<Suggestion>): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+
+  // Focusing a field that is still off screen scrolls its ancestors. A keyboard hides suggestions.
+  function focusSearchField(): void {
+    if (!listProps.suggestions?.length) inputRef.current?.focus();
+  }
+
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title} size="full" isScrollable={false}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onOpened={focusSearchField}
+      title={title}
+      size="full"
+      isScrollable={false}
+    >
       <CityPicker
         {...listProps}
+        inputRef={inputRef}
         onSelect={(city) => {
           onSelect(city);
           onClose();

@@ -14,6 +14,8 @@ import { Text } from './Text';
 export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
   onClose: () => void;
+  /** Called when the sheet has slid into place. */
+  onOpened?: () => void;
   title: string;
   footer?: ReactNode;
   size?: 'content' | 'full';
@@ -25,6 +27,7 @@ export interface SheetProps extends PropsWithChildren {
 
 function OpenSheet({
   onClose,
+  onOpened,
   title,
   footer,
   size = 'content',
@@ -59,6 +62,7 @@ function OpenSheet({
         isFullHeight={size === 'full'}
         isDismissible={!hasUnsavedChanges}
         isContentDraggable={isScrollable}
+        onOpened={onOpened}
         onDismiss={onClose}
       >
         {size === 'content' ? (

@@ -23,6 +23,7 @@ interface SheetModalProps extends PropsWithChildren {
   /** Whether a swipe or a press on the backdrop closes the sheet. */
   isDismissible: boolean;
   isContentDraggable: boolean;
+  onOpened?: () => void;
   onDismiss: () => void;
 }
 
@@ -44,6 +45,7 @@ export function SheetModal({
   isFullHeight,
   isDismissible,
   isContentDraggable,
+  onOpened,
   onDismiss,
   children,
 }: SheetModalProps): ReactElement {
@@ -90,6 +92,7 @@ export function SheetModal({
       handleComponent={Handle}
       backgroundComponent={Background}
       backdropComponent={renderBackdrop}
+      onChange={(snapIndex) => snapIndex === 0 && onOpened?.()}
       // The library also reports the end of the exit animation, when another sheet may be open.
       onDismiss={() => modalRef.current && onDismiss()}
     >
