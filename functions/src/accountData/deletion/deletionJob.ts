@@ -17,7 +17,7 @@ export function getDeletionJobReference(uid: string): DocumentReference {
 }
 
 /** Every step is safe to repeat. What other users can see goes first. */
-async function eraseAccount(uid: string): Promise<void> {
+export async function eraseAccount(uid: string): Promise<void> {
   await deleteInsights(uid);
   await deleteAuthUser(uid);
   // A trigger corrects the other users' counts.

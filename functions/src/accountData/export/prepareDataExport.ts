@@ -1,5 +1,6 @@
 import { EXPORT_TIMEOUT_SECONDS, getDataExportPath, type DataExport } from '@wayleaf/domain';
 import { onDocumentWritten } from 'firebase-functions/firestore';
+import * as logger from 'firebase-functions/logger';
 
 import { MEDIA_SECRETS } from '../../common/config';
 import { firestore } from '../../common/firestore';
@@ -58,8 +59,8 @@ export const prepareDataExport = onDocumentWritten(
       if (previousMediaId) await deleteObject(previousMediaId);
       await storeArchive(uid, mediaId);
     } catch (error) {
+      logger.error(`The export with mediaId=${mediaId} failed.`, error);
       await updateExport(uid, mediaId, { status: 'failed' });
-      throw error;
     }
   },
 );
