@@ -20,6 +20,8 @@ const FREQUENCY_SATURATION = 0.5;
 const SECONDARY_MATCH_WEIGHT = 0.25;
 /** Keeps the weights of rare and common terms apart in a city with few insights. */
 const PRIOR_ITEM_COUNT = 10;
+/** A quiet bookshop is a poor answer to "a quiet breakfast", however rare quiet places are. */
+const MISSING_SUBJECT_FACTOR = 0.5;
 const MIN_SHARE_OF_BEST_SCORE = 0.4;
 const MIN_DIRECT_COVERAGE = 0.5;
 const MIN_CLOSE_COVERAGE = 0.6;
@@ -75,9 +77,14 @@ export function rankItems<Item extends SearchableText>(
       const frequencies = countTermFrequencies(item);
       const results = query.map((clause) => scoreClause(clause, frequencies, statistics));
       const directWeight = sumValues(keyWeights.filter((_, index) => results[index].isDirect));
+      const subjectResults = results.filter((_, index) => query[index].type === 'concept');
+      const lacksSubject =
+        subjectResults.length > 0 && subjectResults.every(({ score }) => score === 0);
       const hit = {
         item,
-        score: sumValues(results.map(({ score }) => score)),
+        score:
+          sumValues(results.map(({ score }) => score)) *
+          (lacksSubject ? MISSING_SUBJECT_FACTOR : 1),
         coverage: directWeight / sumValues(keyWeights),
       };
       const isRelevant = results.some(({ score }, index) => score > 0 && keyWeights[index] > 0);

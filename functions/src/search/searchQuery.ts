@@ -16,7 +16,8 @@ export interface Alternative {
 
 /** One thing that the text asks for. */
 export interface Clause {
-  type: 'concept' | 'name' | 'word';
+  /** A `preference`, such as "quiet", qualifies the `concept` that it stands next to. */
+  type: 'concept' | 'preference' | 'name' | 'word';
   alternatives: Alternative[];
 }
 
@@ -53,7 +54,7 @@ function createConceptClause(match: ConceptMatch, words: string[]): Clause {
     .filter((id) => getConcept(id).broader.length > 0);
   const relatedIds = concepts.flatMap(({ related }) => related);
   return {
-    type: 'concept',
+    type: concepts.every(({ isPreference }) => isPreference) ? 'preference' : 'concept',
     alternatives: [
       ...toAlternatives(match.conceptIds, WEIGHTS.concept, true),
       ...literals.map((word) =>

@@ -36,7 +36,7 @@ export const scenes: Scene[] = [
     name: 'insights',
     route: ASSISTANT,
     async prepare({ page }: Preview): Promise<void> {
-      await showAnswers(page, ['Where can I find a calm breakfast?']);
+      await showAnswers(page, ['Where can I get a calm breakfast?']);
       await page.getByRole('button', { name: 'Add to itinerary' }).last().waitFor();
     },
   },
@@ -48,11 +48,12 @@ export const scenes: Scene[] = [
       showAnswers(page, ['50 euros in yen', 'Is there a castle?', 'Who won the cup?']),
   },
   {
-    name: 'question-offline',
+    name: 'question-failed',
     route: ASSISTANT,
     async prepare({ page }: Preview): Promise<void> {
-      await showAnswers(page, []);
-      await page.context().setOffline(true);
+      await page.route('**/askAssistant', (route) =>
+        route.fulfill({ json: {}, headers: { 'access-control-allow-origin': '*' } }),
+      );
       await sendQuestion(page, 'Where is a good sunset?');
       await page.getByRole('button', { name: 'Retry' }).first().waitFor();
     },

@@ -4,7 +4,7 @@ import { listUnmatchedWords, matchConcepts } from '../../search/conceptMatches';
 import { isCloseHit, isDirectHit, rankCollection, type SearchHit } from '../../search/ranking';
 import { parseSearchQuery, type SearchQuery } from '../../search/searchQuery';
 import { compilePatterns } from '../questions/patterns';
-import { OPEN_REQUEST_PATTERN } from '../questions/travelIntent';
+import { OPEN_REQUEST_PATTERN } from '../questions/intentPatterns';
 import {
   joinNames,
   joinSentences,
