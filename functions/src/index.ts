@@ -2,7 +2,6 @@ export * from './accountData';
 export * from './accounts';
 export * from './assistant';
 export * from './compose';
-export * from './discoverMap';
 export * from './geo';
 export * from './guides';
 export * from './insights';
