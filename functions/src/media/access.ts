@@ -3,6 +3,7 @@ import {
   isActiveUser,
   isPublicMediaId,
   listUnique,
+  MAX_IN_FILTER_VALUES,
   splitIntoChunks,
   type Photo,
   type Trip,
@@ -10,7 +11,6 @@ import {
 } from '@wayleaf/domain';
 
 import { firestore, toEntity } from '../common/firestore';
-import { MAX_IN_FILTER_VALUES } from './references';
 
 async function fetchPhotos(mediaIds: string[]): Promise<Photo[]> {
   const snapshots = await Promise.all(

@@ -1,9 +1,7 @@
-import { isPublicMediaId, splitIntoChunks } from '@wayleaf/domain';
+import { isPublicMediaId, MAX_IN_FILTER_VALUES, splitIntoChunks } from '@wayleaf/domain';
 
 import { firestore } from '../common/firestore';
 import { deleteMedia } from './storedMedia';
-
-export const MAX_IN_FILTER_VALUES = 30;
 
 /** Every field in which a document refers to stored media. */
 const REFERENCE_FIELDS = [

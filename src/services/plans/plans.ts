@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   isPlanOfTrip,
+  MAX_IN_FILTER_VALUES,
   PLAN_ITEM_QUERY_LIMIT,
   PLAN_MAX_DAYS,
   type Plan,
@@ -23,7 +24,6 @@ import type { Backend } from '@/services/common/backend';
 import { fetchDocuments, fetchPage, type Page, type PageCursor } from '@/services/common/documents';
 
 const PAGE_SIZE = 12;
-const IN_FILTER_MAX_VALUES = 30;
 
 export function getPlanReference({ firestore }: Backend, planId: string): DocumentReference {
   return doc(firestore, 'plans', planId);
@@ -66,7 +66,7 @@ export async function fetchTripPlans(backend: Backend, trip: Trip): Promise<Plan
     queryPlans(
       backend,
       trip.ownerId,
-      where('cityId', 'in', trip.cityIds.slice(0, IN_FILTER_MAX_VALUES)),
+      where('cityId', 'in', trip.cityIds.slice(0, MAX_IN_FILTER_VALUES)),
       where('startDate', '>', addCalendarDays(trip.startDate, -PLAN_MAX_DAYS)),
       where('startDate', '<=', trip.endDate),
       limit(PAGE_SIZE),

@@ -1,13 +1,16 @@
-import { getPlaceKey, listUnique, PLAN_ITEM_QUERY_LIMIT, type PlanItem } from '@wayleaf/domain';
+import {
+  getPlaceKey,
+  listUnique,
+  MAX_IN_FILTER_VALUES,
+  PLAN_ITEM_QUERY_LIMIT,
+  type PlanItem,
+} from '@wayleaf/domain';
 import DataLoader from 'dataloader';
 import { collectionGroup, limit, query, where } from 'firebase/firestore';
 
 import type { Backend } from '@/services/common/backend';
 import { fetchDocuments } from '@/services/common/documents';
 import { getSignedInUid } from '@/services/common/session';
-
-/** The most values that Firestore's `in` filter takes. */
-const MAX_BATCH_SIZE = 30;
 
 const loaderByBackend = new WeakMap<Backend, DataLoader<string, PlanItem[]>>();
 
@@ -32,7 +35,7 @@ export function fetchSavedItems(backend: Backend, placeKey: string): Promise<Pla
     loaderByBackend.get(backend) ??
     new DataLoader((placeKeys: readonly string[]) => fetchItemsByPlaceKeys(backend, placeKeys), {
       cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
+      maxBatchSize: MAX_IN_FILTER_VALUES,
     });
   loaderByBackend.set(backend, loader);
   return loader.load(placeKey);

@@ -1,8 +1,7 @@
-import { isActiveUser, type ReportTarget, type User } from '@wayleaf/domain';
+import { isActiveUser, MAX_IN_FILTER_VALUES, type ReportTarget, type User } from '@wayleaf/domain';
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { firestore, toEntity } from '../../common/firestore';
-import { MAX_IN_FILTER_VALUES } from '../../media/references';
 import {
   getTargetReference,
   queryOpenReports,
