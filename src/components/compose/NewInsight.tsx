@@ -2,9 +2,8 @@ import { createInsightDraft, type DraftPrefill } from '@wayleaf/domain';
 import { useState, type ReactElement } from 'react';
 
 import { Button, EmptyState, Screen, ScreenScrollView } from '@/components/ui';
-import { useDependencies } from '@/hooks/common/useDependencies';
+import { useDocumentId } from '@/hooks/common/useDocumentId';
 import type { DraftStore } from '@/hooks/compose/useStoredDraft';
-import { createDocumentId } from '@/services/common/documents';
 
 import { ComposeHeader } from './ComposeHeader';
 import { InsightComposer } from './InsightComposer';
@@ -17,9 +16,8 @@ interface NewInsightProps {
 
 /** When prefilled fields would replace a stored draft, the user chooses between the two. */
 export function NewInsight({ prefill, draftStore, onPublished }: NewInsightProps): ReactElement {
-  const { backend } = useDependencies();
   const isPrefilled = !!prefill.city || !!prefill.photoMediaIds?.length;
-  const [insightId] = useState(() => createDocumentId(backend));
+  const insightId = useDocumentId();
   const [conflictingDraft] = useState(isPrefilled ? draftStore.storedDraft : null);
   const [choice, setChoice] = useState<'draft' | 'prefill' | null>(null);
 

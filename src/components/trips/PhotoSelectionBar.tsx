@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { CityPickerSheet } from '@/components/geo/CityPickerSheet';
 import { BottomBar, Button, Sheet, Text } from '@/components/ui';
-import { useDependencies } from '@/hooks/common/useDependencies';
+import { useDocumentId } from '@/hooks/common/useDocumentId';
 import { useMovePhotos, useRelocatePhotos } from '@/hooks/trips/usePhotoMutations';
 import type { PhotoSelection } from '@/hooks/trips/usePhotoSelection';
-import { createDocumentId } from '@/services/common/documents';
 
 import { DeletePhotosDialog } from './DeletePhotosDialog';
 import { MoveTargetList } from './MoveTargetList';
@@ -19,9 +18,8 @@ interface PhotoSelectionBarProps {
 
 /** The actions on the selected photos. A failed action keeps the selection. */
 export function PhotoSelectionBar({ selection, trip }: PhotoSelectionBarProps): ReactElement {
-  const { backend } = useDependencies();
   // One id for the whole selection, so that a retry cannot create a second trip.
-  const [newTripId] = useState(() => createDocumentId(backend));
+  const newTripId = useDocumentId();
   const [overlay, setOverlay] = useState<'move' | 'relocate' | 'delete' | null>(null);
   const move = useMovePhotos();
   const relocation = useRelocatePhotos();

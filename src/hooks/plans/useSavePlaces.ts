@@ -9,9 +9,9 @@ import {
 } from '@wayleaf/domain';
 
 import { showToast } from '@/components/ui';
+import { useDocumentId } from '@/hooks/common/useDocumentId';
 
 import { useCreatePlan } from './useCreatePlan';
-import { useDocumentId } from './useDocumentId';
 import { useEditPlanItems } from './useEditPlanItems';
 
 interface PlaceSaver {

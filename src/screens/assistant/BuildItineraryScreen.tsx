@@ -28,8 +28,8 @@ import {
 import { useCurrentUser } from '@/hooks/accounts/useCurrentUser';
 import { useAssistantCity } from '@/hooks/assistant/useAssistantCity';
 import { useItineraryProposal } from '@/hooks/assistant/useItineraryProposal';
+import { useDocumentId } from '@/hooks/common/useDocumentId';
 import { useCreatePlan } from '@/hooks/plans/useCreatePlan';
-import { useDocumentId } from '@/hooks/plans/useDocumentId';
 import type { ScreenProps } from '@/navigation/types';
 
 export function BuildItineraryScreen({

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { useDependencies } from '@/hooks/common/useDependencies';
 import { createDocumentId } from '@/services/common/documents';
+
+import { useDependencies } from './useDependencies';
 
 /** One id for the component's lifetime, so that a retry or a double tap writes one record. */
 export function useDocumentId(): string {
