@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button, FormTextField, showErrorToast, showToast } from '@/components/ui';
-import { useBackendMutation } from '@/hooks/accounts/useBackendMutation';
+import { useBackendMutation } from '@/hooks/common/useBackendMutation';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { requestEmailCode, signInWithEmailCode } from '@/services/accounts/signIn';
 

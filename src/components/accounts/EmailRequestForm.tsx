@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button, FormTextField } from '@/components/ui';
-import { useBackendMutation } from '@/hooks/accounts/useBackendMutation';
+import { useBackendMutation } from '@/hooks/common/useBackendMutation';
 import type { Backend } from '@/services/common/backend';
 
 import { EMAIL_FIELD_PROPS } from './credentialFieldProps';

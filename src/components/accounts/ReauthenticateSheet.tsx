@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button, FormTextField, Sheet, Text } from '@/components/ui';
-import { useBackendMutation } from '@/hooks/accounts/useBackendMutation';
+import { useBackendMutation } from '@/hooks/common/useBackendMutation';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import {
   getSignInDetails,

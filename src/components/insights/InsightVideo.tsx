@@ -2,7 +2,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useIsInForeground } from '@/hooks/insights/useIsInForeground';
+import { useIsInForeground } from '@/hooks/common/useIsInForeground';
 import { useMediaUrl } from '@/hooks/media/useMediaUrl';
 
 interface PlaybackProps {

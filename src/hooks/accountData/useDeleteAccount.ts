@@ -1,8 +1,8 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { showToast } from '@/components/ui';
-import { useBackendMutation } from '@/hooks/accounts/useBackendMutation';
 import { useSignOut } from '@/hooks/accounts/useSignOut';
+import { useBackendMutation } from '@/hooks/common/useBackendMutation';
 import { deleteAccount } from '@/services/accountData/accountData';
 
 /** Signs out afterwards, which erases the account's data from the device. */

@@ -1,10 +1,9 @@
 import { useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { playHaptic, showToast } from '@/components/ui';
+import { useBackendMutation } from '@/hooks/common/useBackendMutation';
 import { changePassword } from '@/services/accounts/credentials';
 import { createQueryKey } from '@/services/common/queryKeys';
-
-import { useBackendMutation } from './useBackendMutation';
 
 export function useChangePassword(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();

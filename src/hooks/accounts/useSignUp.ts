@@ -1,9 +1,9 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { PasswordCredentials } from '@wayleaf/domain';
 
+import { useBackendMutation } from '@/hooks/common/useBackendMutation';
 import { signUpWithPassword } from '@/services/accounts/signIn';
 
-import { useBackendMutation } from './useBackendMutation';
 import { useSendVerificationEmail } from './useSendVerificationEmail';
 
 export function useSignUp(): UseMutationResult<void, Error, PasswordCredentials> {

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 
-import { useBackendMutation } from '@/hooks/accounts/useBackendMutation';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useBackendMutation } from '@/hooks/common/useBackendMutation';
 import { createUserRecord } from '@/services/accounts/users';
 import { getErrorCode } from '@/services/common/errors';
 import { createQueryKey } from '@/services/common/queryKeys';

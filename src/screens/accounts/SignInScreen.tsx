@@ -16,7 +16,7 @@ import { OtherSignInMethods } from '@/components/accounts/OtherSignInMethods';
 import { SignInArtwork } from '@/components/accounts/SignInArtwork';
 import { SubmitError } from '@/components/accounts/SubmitError';
 import { Button, FormTextField, Screen, Text } from '@/components/ui';
-import { useBackendMutation } from '@/hooks/accounts/useBackendMutation';
+import { useBackendMutation } from '@/hooks/common/useBackendMutation';
 import type { SignedOutScreenProps } from '@/navigation/signedOutTypes';
 import { signInWithPassword } from '@/services/accounts/signIn';
 

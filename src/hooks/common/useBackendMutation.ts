@@ -1,7 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useDependencies } from '@/hooks/common/useDependencies';
 import type { Backend } from '@/services/common/backend';
+
+import { useDependencies } from './useDependencies';
 
 /**
  * Runs a service call as a mutation. `onSuccess` also runs after the component has unmounted,
