@@ -1,14 +1,7 @@
 import { askAssistantContract, type CallableInput, type ChatMessage } from '@wayleaf/domain';
-import {
-  collection,
-  doc,
-  limit,
-  query,
-  where,
-  writeBatch,
-  type Query,
-  type Unsubscribe,
-} from 'firebase/firestore';
+import { collection, doc, limit, query, where, writeBatch, type Query } from 'firebase/firestore';
+
+import { waitForData } from '@/services/common/waitForData';
 
 import type { Backend } from '../common/backend';
 import { callFunction } from '../common/callFunction';
@@ -45,7 +38,7 @@ export function fetchChatPage(
   });
 }
 
-async function waitForExchange(
+function waitForExchange(
   backend: Backend,
   userId: string,
   messageId: string,
@@ -57,18 +50,7 @@ async function waitForExchange(
       limit(MESSAGES_PER_EXCHANGE),
     ),
   );
-  let unsubscribe: Unsubscribe | undefined;
-  const listen = (): Promise<ChatMessage[]> =>
-    new Promise((resolve, reject) => {
-      unsubscribe = subscribe((messages) => {
-        if (messages.some(({ role }) => role === 'assistant')) resolve(messages);
-      }, reject);
-    });
-  try {
-    return await sendRequest(listen);
-  } finally {
-    unsubscribe?.();
-  }
+  return waitForData(subscribe, (messages) => messages.some(({ role }) => role === 'assistant'));
 }
 
 /** Resolves with the reply and then its question, once a listener has delivered them. */

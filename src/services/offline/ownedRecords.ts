@@ -8,7 +8,8 @@ import {
 } from 'firebase/firestore';
 
 import type { Backend } from '@/services/common/backend';
-import { fetchPage, type Page, type PageCursor } from '@/services/common/documents';
+import { fetchPage } from '@/services/common/documents';
+import { fetchAllItems } from '@/services/common/fetchAllItems';
 import { sendRequest } from '@/services/common/request';
 
 const PAGE_SIZE = 100;
@@ -18,20 +19,15 @@ export interface OwnedRecord {
   updatedAt: number;
 }
 
-async function fetchAllRecords<Entity>(recordsQuery: Query): Promise<Entity[]> {
-  const records: Entity[] = [];
-  let cursor: PageCursor | null = null;
-  do {
-    const page: Page<Entity> = await fetchPage<Entity>(recordsQuery, {
+function fetchAllRecords<Entity>(recordsQuery: Query): Promise<Entity[]> {
+  return fetchAllItems((cursor) =>
+    fetchPage<Entity>(recordsQuery, {
       orderField: 'updatedAt',
       direction: 'desc',
       pageSize: PAGE_SIZE,
       cursor,
-    });
-    records.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return records;
+    }),
+  );
 }
 
 /**

@@ -3,6 +3,7 @@ import { collection, deleteDoc, doc, serverTimestamp, writeBatch } from 'firebas
 
 import type { Backend } from '@/services/common/backend';
 import { fetchPage, type Page, type PageCursor } from '@/services/common/documents';
+import { fetchAllItems } from '@/services/common/fetchAllItems';
 import { sendRequest } from '@/services/common/request';
 
 import { getFollowReference } from './follows';
@@ -23,15 +24,8 @@ async function fetchBlockedIdPage(
   return { items: items.map(({ id }) => id), nextCursor };
 }
 
-export async function fetchBlockedUserIds(backend: Backend, uid: string): Promise<string[]> {
-  const userIds: string[] = [];
-  let cursor: PageCursor | null = null;
-  do {
-    const page: Page<string> = await fetchBlockedIdPage(backend, uid, ID_PAGE_SIZE, cursor);
-    userIds.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return userIds;
+export function fetchBlockedUserIds(backend: Backend, uid: string): Promise<string[]> {
+  return fetchAllItems((cursor) => fetchBlockedIdPage(backend, uid, ID_PAGE_SIZE, cursor));
 }
 
 export async function fetchBlockedUserPage(

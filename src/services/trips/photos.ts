@@ -10,12 +10,13 @@ import {
   writeBatch,
   type DocumentReference,
   type Query,
-  type Unsubscribe,
 } from 'firebase/firestore';
 
 import type { Backend } from '@/services/common/backend';
 import { fetchPage, watchDocuments, type Page, type PageCursor } from '@/services/common/documents';
+import { fetchAllItems } from '@/services/common/fetchAllItems';
 import { sendRequest } from '@/services/common/request';
+import { waitForData } from '@/services/common/waitForData';
 
 import { getTripReference } from './trips';
 
@@ -45,16 +46,7 @@ export function createFirstPhotoQuery(backend: Backend, group: PhotoGroup): Quer
 
 export async function waitUntilGroupIsEmpty(backend: Backend, group: PhotoGroup): Promise<void> {
   const subscribe = watchDocuments<Photo>(createFirstPhotoQuery(backend, group));
-  let unsubscribe: Unsubscribe | undefined;
-  const watchGroup = (): Promise<void> =>
-    new Promise((resolve, reject) => {
-      unsubscribe = subscribe((photos) => photos.length === 0 && resolve(), reject);
-    });
-  try {
-    await sendRequest(watchGroup, UNASSIGN_TIMEOUT_MS);
-  } finally {
-    unsubscribe?.();
-  }
+  await waitForData(subscribe, (photos) => photos.length === 0, UNASSIGN_TIMEOUT_MS);
 }
 
 /** Oldest first. */
@@ -72,15 +64,8 @@ export function fetchPhotoPage(
   });
 }
 
-export async function fetchAllPhotos(backend: Backend, group: PhotoGroup): Promise<Photo[]> {
-  const photos: Photo[] = [];
-  let cursor: PageCursor | null = null;
-  do {
-    const page: Page<Photo> = await fetchPhotoPage(backend, group, cursor, BULK_PAGE_SIZE);
-    photos.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return photos;
+export function fetchAllPhotos(backend: Backend, group: PhotoGroup): Promise<Photo[]> {
+  return fetchAllItems((cursor) => fetchPhotoPage(backend, group, cursor, BULK_PAGE_SIZE));
 }
 
 /** Also renews the trip's `updatedAt`, from which the offline sync learns of the edit. */
