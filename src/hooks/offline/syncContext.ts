@@ -2,8 +2,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { AccountStorage } from '@/services/common/accountStorage';
 import type { Backend } from '@/services/common/backend';
-import { AppError } from '@/services/common/errors';
-import { isUnreachableError } from '@/services/common/unreachable';
+import { AppError, isUnreachableError } from '@/services/common/errors';
 import type { Mirror } from '@/services/common/mirror';
 import type { AccountMedia } from '@/services/media/offlineThumbnails';
 

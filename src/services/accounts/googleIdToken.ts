@@ -1,12 +1,10 @@
-import { onlineManager } from '@tanstack/react-query';
-
 import type { GoogleSignIn } from '@/device/googleSignIn';
 import { AppError } from '@/services/common/errors';
-import { sendRequest } from '@/services/common/request';
+import { assertOnline, sendRequest } from '@/services/common/request';
 
 /** Resolves to null when the user cancels. */
 export async function requestGoogleIdToken(googleSignIn: GoogleSignIn): Promise<string | null> {
-  if (!onlineManager.isOnline()) throw new AppError('offline', 'The device has no connection.');
+  assertOnline();
   try {
     const authorization = await googleSignIn.authorize();
     return authorization && (await sendRequest(authorization.fetchIdToken));

@@ -15,6 +15,7 @@ export class AppError extends Error {
 export const OFFLINE_TEXT = "You're offline";
 
 const OFFLINE_CODES = ['offline', 'unavailable', 'auth/network-request-failed'];
+const TIMEOUT_CODES = ['timeout', 'functions/deadline-exceeded'];
 const TIMEOUT_TEXT = 'Wayleaf is taking too long to answer. Please try again.';
 const REFUSED_TEXT = "You don't have permission to do that.";
 const WRONG_CREDENTIALS_TEXT = "That email and password don't match.";
@@ -57,6 +58,17 @@ export function getErrorDetails(error: unknown): CallableErrorDetails {
 
 export function isOfflineError(error: unknown): boolean {
   return OFFLINE_CODES.includes(getErrorCode(error));
+}
+
+/** True when the server gave no answer, as opposed to an error of its own. */
+export function isUnreachableError(error: unknown): boolean {
+  return isOfflineError(error) || TIMEOUT_CODES.includes(getErrorCode(error));
+}
+
+/** A rejection handler for a read whose refusal by the rules means that there is nothing to show. */
+export function ignorePermissionDenied(error: unknown): null {
+  if (getErrorCode(error) === 'permission-denied') return null;
+  throw error;
 }
 
 /** The only conversion from an error to text that a user sees. */

@@ -1,11 +1,10 @@
 import { QueryClient, type Query, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 
 import type { AccountStorage } from './accountStorage';
-import { getErrorCode } from './errors';
+import { getErrorCode, isUnreachableError } from './errors';
 import { getMirror, isMirrored, type Mirror } from './mirror';
 import { appendRemainingItems, getAllItemsKey, hasNextPage, isPagedData } from './pagedData';
 import { STALE_TIME_MS } from './queryKeys';
-import { isUnreachableError } from './unreachable';
 
 const REFUSAL_CODES = ['permission-denied', 'functions/permission-denied'];
 

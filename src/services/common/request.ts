@@ -5,6 +5,10 @@ import { AppError } from './errors';
 /** Below the 10 seconds within which every screen must reach a clear state. */
 export const REQUEST_TIMEOUT_MS = 8000;
 
+export function assertOnline(): void {
+  if (!onlineManager.isOnline()) throw new AppError('offline', 'The device has no connection.');
+}
+
 export async function withTimeout<Result>(
   task: Promise<Result>,
   timeoutMs: number,
@@ -31,6 +35,6 @@ export async function sendRequest<Result>(
   startRequest: () => Promise<Result>,
   timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Result> {
-  if (!onlineManager.isOnline()) throw new AppError('offline', 'The device has no connection.');
+  assertOnline();
   return withTimeout(startRequest(), timeoutMs);
 }

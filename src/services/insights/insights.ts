@@ -19,7 +19,7 @@ import {
   type PageCursor,
   type Subscribe,
 } from '@/services/common/documents';
-import { getErrorCode } from '@/services/common/errors';
+import { ignorePermissionDenied } from '@/services/common/errors';
 import { getSignedInUid } from '@/services/common/session';
 
 const PAGE_SIZE = 20;
@@ -46,12 +46,8 @@ function omitDeleted(insight: Insight | null): Insight | null {
 
 /** Null when the insight is missing, deleted, or hidden from this user. */
 export async function fetchInsight(backend: Backend, insightId: string): Promise<Insight | null> {
-  try {
-    return omitDeleted(await fetchDocument<Insight>(getInsightReference(backend, insightId)));
-  } catch (error) {
-    if (getErrorCode(error) === 'permission-denied') return null;
-    throw error;
-  }
+  const reference = getInsightReference(backend, insightId);
+  return omitDeleted(await fetchDocument<Insight>(reference).catch(ignorePermissionDenied));
 }
 
 export function watchInsight(backend: Backend, insightId: string): Subscribe<Insight | null> {

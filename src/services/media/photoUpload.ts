@@ -4,7 +4,7 @@ import { doc, updateDoc } from 'firebase/firestore';
 import type { PhotoLibrary } from '@/device/photoLibrary';
 import type { Backend } from '@/services/common/backend';
 import { fetchDocument } from '@/services/common/documents';
-import { AppError, getErrorCode, getErrorDetails } from '@/services/common/errors';
+import { AppError, getErrorDetails, ignorePermissionDenied } from '@/services/common/errors';
 import { sendRequest } from '@/services/common/request';
 
 import type { MediaStore } from './mediaStore';
@@ -43,14 +43,9 @@ export function setPhotoStatus(
   return sendRequest(() => updateDoc(doc(firestore, 'photos', photoId), { status }));
 }
 
-async function fetchOwnPhoto({ firestore }: Backend, photoId: string): Promise<Photo | null> {
-  try {
-    return await fetchDocument<Photo>(doc(firestore, 'photos', photoId));
-  } catch (error) {
-    // The rules cannot find the owner of a deleted photo, so they deny the read.
-    if (getErrorCode(error) === 'permission-denied') return null;
-    throw error;
-  }
+function fetchOwnPhoto({ firestore }: Backend, photoId: string): Promise<Photo | null> {
+  // The rules cannot find the owner of a deleted photo, so they deny the read.
+  return fetchDocument<Photo>(doc(firestore, 'photos', photoId)).catch(ignorePermissionDenied);
 }
 
 async function resolveOriginal(

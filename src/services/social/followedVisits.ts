@@ -9,7 +9,7 @@ import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 
 import type { Backend } from '@/services/common/backend';
 import { fetchDocuments, fetchPage, type Page, type PageCursor } from '@/services/common/documents';
-import { getErrorCode } from '@/services/common/errors';
+import { ignorePermissionDenied } from '@/services/common/errors';
 
 import { fetchProfiles } from './travelers';
 
@@ -37,13 +37,8 @@ async function fetchLatestTrip(
     orderBy('startDate', 'desc'),
     limit(1),
   );
-  try {
-    const [trip] = await fetchDocuments<Trip>(tripQuery);
-    return trip ? sanitizeTripCities(trip) : null;
-  } catch (error) {
-    if (getErrorCode(error) === 'permission-denied') return null;
-    throw error;
-  }
+  const trips = await fetchDocuments<Trip>(tripQuery).catch(ignorePermissionDenied);
+  return trips?.length ? sanitizeTripCities(trips[0]) : null;
 }
 
 async function fetchVisit(

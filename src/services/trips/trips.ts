@@ -32,7 +32,7 @@ import {
   type PageCursor,
   type Subscribe,
 } from '@/services/common/documents';
-import { getErrorCode } from '@/services/common/errors';
+import { ignorePermissionDenied } from '@/services/common/errors';
 import { sendRequest } from '@/services/common/request';
 import { getSignedInUid } from '@/services/common/session';
 
@@ -49,13 +49,9 @@ export function getTripReference({ firestore }: Backend, tripId: string): Docume
 
 /** Null for a deleted, private or hidden trip, which the rules refuse alike. */
 export async function fetchTrip(backend: Backend, tripId: string): Promise<Trip | null> {
-  try {
-    const trip = await fetchDocument<Trip>(getTripReference(backend, tripId));
-    return trip && sanitizeTripCities(trip);
-  } catch (error) {
-    if (getErrorCode(error) === 'permission-denied') return null;
-    throw error;
-  }
+  const reference = getTripReference(backend, tripId);
+  const trip = await fetchDocument<Trip>(reference).catch(ignorePermissionDenied);
+  return trip && sanitizeTripCities(trip);
 }
 
 export function watchTrip(backend: Backend, tripId: string): Subscribe<Trip | null> {
