@@ -3,10 +3,10 @@ import type { Insight } from '@wayleaf/domain';
 import { useState, type ReactElement } from 'react';
 
 import { ReportSheet } from '@/components/moderation/ReportSheet';
-import { ActionSheet, ConfirmDialog, IconButton, showErrorToast } from '@/components/ui';
+import { ActionSheet, ConfirmDialog, IconButton } from '@/components/ui';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useAccount } from '@/hooks/common/useAccount';
-import { useDependencies } from '@/hooks/common/useDependencies';
+import { useShareLink } from '@/hooks/common/useShareLink';
 import { useDeleteInsight } from '@/hooks/insights/useDeleteInsight';
 
 import { RANKING_TITLE, RankingSheet } from './RankingSheet';
@@ -28,13 +28,12 @@ export function InsightMenu({
   onDeleted,
 }: InsightMenuProps): ReactElement {
   const navigation = useNavigation();
-  const { device, linkOrigin } = useDependencies();
+  const shareLink = useShareLink();
   const isAuthor = useAccount().uid === insight.authorId;
   const deletion = useDeleteInsight(insight.id, onDeleted);
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = (): void => setOverlay(null);
 
-  const link = { url: `${linkOrigin}/insights/${insight.id}`, message: insight.title };
   const actions: (SheetAction | false)[] = [
     isRanked && {
       label: RANKING_TITLE,
@@ -44,7 +43,7 @@ export function InsightMenu({
     insight.status === 'published' && {
       label: 'Share link',
       icon: 'share-outline',
-      onPress: () => void device.sharing.shareLink(link).catch(showErrorToast),
+      onPress: () => shareLink(`/insights/${insight.id}`, insight.title),
     },
     isAuthor && {
       label: 'Edit insight',

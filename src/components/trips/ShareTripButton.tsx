@@ -1,18 +1,17 @@
 import type { Trip } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 
-import { IconButton, showErrorToast } from '@/components/ui';
-import { useDependencies } from '@/hooks/common/useDependencies';
+import { IconButton } from '@/components/ui';
+import { useShareLink } from '@/hooks/common/useShareLink';
 
 export function ShareTripButton({ trip }: { trip: Trip }): ReactElement {
-  const { device, linkOrigin } = useDependencies();
-  const link = { url: `${linkOrigin}/trips/${trip.id}`, message: `${trip.title} on Wayleaf` };
+  const shareLink = useShareLink();
   return (
     <IconButton
       variant="overlay"
       icon="share-outline"
       label="Share link"
-      onPress={() => void device.sharing.shareLink(link).catch(showErrorToast)}
+      onPress={() => shareLink(`/trips/${trip.id}`, `${trip.title} on Wayleaf`)}
     />
   );
 }

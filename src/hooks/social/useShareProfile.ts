@@ -1,11 +1,9 @@
 import type { UserSummary } from '@wayleaf/domain';
 
-import { showErrorToast } from '@/components/ui';
-import { useDependencies } from '@/hooks/common/useDependencies';
+import { useShareLink } from '@/hooks/common/useShareLink';
 
 /** The link names the user's id, so it still works after a change of username. */
 export function useShareProfile({ id, username }: UserSummary): () => void {
-  const { device, linkOrigin } = useDependencies();
-  const link = { url: `${linkOrigin}/users/${id}`, message: `@${username} on Wayleaf` };
-  return () => void device.sharing.shareLink(link).catch(showErrorToast);
+  const shareLink = useShareLink();
+  return () => shareLink(`/users/${id}`, `@${username} on Wayleaf`);
 }
