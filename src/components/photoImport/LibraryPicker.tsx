@@ -21,7 +21,7 @@ import {
 } from '@/components/ui';
 import type { LibraryAsset } from '@/device/photoLibrary';
 import { useLibraryAssets } from '@/hooks/photoImport/useLibraryAssets';
-import { usePhotoSelection } from '@/hooks/photoImport/usePhotoSelection';
+import { usePhotoIdSelection } from '@/hooks/photoImport/usePhotoIdSelection';
 
 import { SelectablePhotoGrid, type PhotoSection } from './SelectablePhotoGrid';
 
@@ -78,7 +78,7 @@ export function LibraryPicker({
   onPickFiles,
 }: LibraryPickerProps): ReactElement {
   const assetsQuery = useLibraryAssets();
-  const selection = usePhotoSelection(SELECTION_LIMIT);
+  const selection = usePhotoIdSelection(SELECTION_LIMIT);
   const sections = useMemo(() => toDaySections(assetsQuery.data ?? []), [assetsQuery.data]);
   const selectedAssets = (assetsQuery.data ?? []).filter(({ id }) => selection.selectedIds.has(id));
   const hasSelection = selectedAssets.length > 0;

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SelectionMark, Text, Touchable } from '@/components/ui';
-import type { PhotoIdSelection } from '@/hooks/photoImport/usePhotoSelection';
+import { type PhotoIdSelection } from '@/hooks/photoImport/usePhotoIdSelection';
 
 import { PhotoThumbnail } from './PhotoThumbnail';
 

@@ -20,7 +20,7 @@ import {
 } from '@/components/photoImport/SelectablePhotoGrid';
 import { BottomBar, Button, playHaptic, Text } from '@/components/ui';
 import { useAppDispatch } from '@/hooks/common/useAppStore';
-import { usePhotoSelection } from '@/hooks/photoImport/usePhotoSelection';
+import { usePhotoIdSelection } from '@/hooks/photoImport/usePhotoIdSelection';
 import type { ScreenProps } from '@/navigation/types';
 import { importDraftActions } from '@/store/importDraftSlice';
 
@@ -32,7 +32,7 @@ interface IncompletePhotosProps {
 
 function IncompletePhotos({ draft, field, onComplete }: IncompletePhotosProps): ReactElement {
   const dispatch = useAppDispatch();
-  const selection = usePhotoSelection();
+  const selection = usePhotoIdSelection();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const allIds = listPhotosMissing(draft, field).map(({ id }) => id);
   const hasSelection = selection.selectedIds.size > 0;

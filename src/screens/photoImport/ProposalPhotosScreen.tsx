@@ -19,7 +19,7 @@ import {
 } from '@/components/photoImport/SelectablePhotoGrid';
 import { BottomBar, Button, Text } from '@/components/ui';
 import { useAppDispatch } from '@/hooks/common/useAppStore';
-import { usePhotoSelection } from '@/hooks/photoImport/usePhotoSelection';
+import { usePhotoIdSelection } from '@/hooks/photoImport/usePhotoIdSelection';
 import type { ScreenProps } from '@/navigation/types';
 import { importDraftActions } from '@/store/importDraftSlice';
 
@@ -40,7 +40,7 @@ function ProposalEditor({
 }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const selection = usePhotoSelection();
+  const selection = usePhotoIdSelection();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const photos = draft.proposals.find(({ id }) => id === proposalId)?.photos ?? [];
   const photoIds = photos.map(({ id }) => id).filter((id) => selection.selectedIds.has(id));

@@ -12,7 +12,7 @@ interface SelectionLimit {
   onExceed: () => void;
 }
 
-export function usePhotoSelection(limit?: SelectionLimit): PhotoIdSelection {
+export function usePhotoIdSelection(limit?: SelectionLimit): PhotoIdSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
 
   function togglePhotos(photoIds: readonly string[]): void {
