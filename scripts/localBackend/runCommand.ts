@@ -10,7 +10,7 @@ export function addCleanup(cleanup: Cleanup): void {
   cleanups.push(cleanup);
 }
 
-export function exitCommand(exitCode: number): Promise<never> {
+function exitCommand(exitCode: number): Promise<never> {
   exitTask ??= (async () => {
     for (const cleanup of cleanups.reverse()) await cleanup();
     process.exit(exitCode);

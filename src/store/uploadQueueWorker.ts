@@ -14,7 +14,7 @@ import {
 } from './uploadQueueSlice';
 
 /** Each upload holds a decoded photo in memory while it encodes. */
-export const UPLOAD_CONCURRENCY = 3;
+const UPLOAD_CONCURRENCY = 3;
 const DEFAULT_RETRY_DELAYS_MS = [500, 2000];
 /** Progress is rounded to this step, which bounds the number of store updates. */
 const PROGRESS_STEP = 0.1;

@@ -5,7 +5,7 @@ async function fetchJson(url) {
 }
 
 /** The messages that the mail catcher has received for `email`, newest first. */
-export function fetchMessages(email) {
+function fetchMessages(email) {
   return fetchJson(`http://${LOOPBACK_HOST}:${PORTS.inbox}/?to=${encodeURIComponent(email)}`);
 }
 

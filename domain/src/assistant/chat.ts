@@ -6,7 +6,7 @@ import type { Sight } from '../guides';
 
 export const ASSISTANT_DAILY_LIMIT = 30;
 export const ASSISTANT_MAX_CITATIONS = 3;
-export const QUESTION_MAX_LENGTH = 500;
+const QUESTION_MAX_LENGTH = 500;
 export const DAILY_LIMIT_TEXT = 'Daily limit reached';
 
 export type AssistantTopic =

@@ -10,7 +10,7 @@ import {
 import { mediaIdSchema, VIDEO_MAX_SECONDS } from '../media';
 
 export const INSIGHT_TITLE_MAX_LENGTH = 80;
-export const INSIGHT_BODY_MIN_LENGTH = 30;
+const INSIGHT_BODY_MIN_LENGTH = 30;
 export const INSIGHT_BODY_MAX_LENGTH = 2000;
 export const INSIGHT_PLACE_NAME_MAX_LENGTH = 120;
 export const INSIGHT_MEDIA_MAX_COUNT = 6;
@@ -68,5 +68,3 @@ export const insightContentSchema = coordinateSchema.extend({
   /** Opts in to "Was here in May 2026". The server derives the month from a public trip. */
   showsVisit: z.boolean().default(false),
 });
-
-export type InsightContent = z.output<typeof insightContentSchema>;

@@ -10,7 +10,7 @@ import {
 } from '../geo';
 import type { Insight } from '../insights';
 
-export const MAP_CACHE_MAX_COUNT = 100;
+const MAP_CACHE_MAX_COUNT = 100;
 /** About 13 km from north to south, for a city whose extent is not known. */
 const CITY_DELTA_DEGREES = 0.12;
 

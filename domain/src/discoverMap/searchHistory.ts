@@ -1,6 +1,6 @@
 import type { City, CitySummary } from '../geo';
 
-export const SEARCH_HISTORY_MAX_COUNT = 10;
+const SEARCH_HISTORY_MAX_COUNT = 10;
 
 /** Stored on the device only. `city` lets an entry be opened offline. */
 export interface SearchHistoryEntry {

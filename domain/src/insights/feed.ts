@@ -2,7 +2,7 @@ import { CATEGORIES, type Category } from '../common';
 import type { Insight } from './insight';
 
 export const FEED_PAGE_SIZE = 20;
-export const INTEREST_BOOST = 1.5;
+const INTEREST_BOOST = 1.5;
 
 type RankedInsight = Pick<Insight, 'id' | 'category' | 'rankScore'>;
 

@@ -1,4 +1,4 @@
-export const RANK_HALF_LIFE_MS = 14 * 24 * 60 * 60 * 1000;
+const RANK_HALF_LIFE_MS = 14 * 24 * 60 * 60 * 1000;
 
 /**
  * The logarithm of the feed score, less a term that is equal for all insights at any instant.

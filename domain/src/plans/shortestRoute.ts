@@ -2,7 +2,7 @@ import { getDistanceKm, getRouteLengthKm, type Coordinate } from '../common';
 import { sortByNearestNeighbor } from './itinerary';
 
 /** The exact search takes O(n² · 2ⁿ) steps, which blocks a phone's UI beyond this many stops. */
-export const EXACT_ROUTE_MAX_STOPS = 14;
+const EXACT_ROUTE_MAX_STOPS = 14;
 /** Ignores gains that are floating-point noise, on which 2-opt would not terminate. */
 const MIN_GAIN_KM = 1e-9;
 

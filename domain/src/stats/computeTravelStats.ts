@@ -4,7 +4,7 @@ import { countDaysAwayByYear } from './daysAway';
 import type { TravelStats, TravelTotals, VisitCounts } from './travelStats';
 
 /** Keeps a stats document below Firestore's 1 MiB. The totals count every city regardless. */
-export const STATS_MAX_CITY_COUNT = 4000;
+const STATS_MAX_CITY_COUNT = 4000;
 
 export const STATS_TRIP_FIELDS = [
   'startDate',

@@ -81,5 +81,4 @@ export const phrasebookSchema = z
   .min(MIN_PHRASE_COUNT);
 
 export type CityContent = z.infer<typeof cityContentSchema>;
-export type CountryContent = z.infer<typeof countryContentSchema>;
 export type CountryFacts = z.infer<typeof countryFactsSchema>;

@@ -31,7 +31,7 @@ async function updateSaveRecord(insightId: string, userId: string): Promise<void
   });
 }
 
-export async function updateSaveCount(insightId: string): Promise<void> {
+async function updateSaveCount(insightId: string): Promise<void> {
   const countQuery = firestore.collection('saves').where('insightId', '==', insightId).count();
   await firestore.runTransaction(async (transaction) => {
     const insight = await transaction.get(firestore.doc(`insights/${insightId}`));

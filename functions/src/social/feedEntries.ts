@@ -17,7 +17,7 @@ import { firestore, toEntity } from '../common/firestore';
 import { writeInPages } from './pagedWrites';
 
 /** How many of a followee's latest insights, and of their latest trips, a new follow adds. */
-export const BACKFILL_COUNT = 20;
+const BACKFILL_COUNT = 20;
 
 export type FeedContent = Pick<FeedEntry, 'followeeId' | 'contentType' | 'contentId'>;
 

@@ -9,7 +9,7 @@ import { OUTLINED_COUNTRY_CODES } from './countryOutlines';
 import type { Point } from './projection';
 import { findSmallCountryPoint, getWorldPath, projectOnWorld, WORLD_SIZE } from './worldProjection';
 
-export const WORLD_OVERVIEW_ASPECT_RATIO = WORLD_SIZE.width / WORLD_SIZE.height;
+const WORLD_OVERVIEW_ASPECT_RATIO = WORLD_SIZE.width / WORLD_SIZE.height;
 
 export type WorldOverviewColors = Record<
   'land' | 'border' | 'visited' | 'pin' | 'pinBorder',

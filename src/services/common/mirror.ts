@@ -12,7 +12,7 @@ import { isPagedData, keepFirstPage } from './pagedData';
 const MIRROR_VERSION = 'v1';
 const KEY_PREFIX = `${MIRROR_VERSION}-`;
 /** The bound, in characters, on the entries that are not the user's own. */
-export const MAX_EVICTABLE_LENGTH = 10_000_000;
+const MAX_EVICTABLE_LENGTH = 10_000_000;
 
 export const isMirrored = (query: Query): boolean => query.meta?.isMirrored === true;
 

@@ -1,7 +1,7 @@
 import { onAuthStateChanged, type Auth } from 'firebase/auth';
 
 /** Firebase checks a stored sign-in with its server first, and waits 60 s for the response. */
-export const RESTORE_TIMEOUT_MS = 2000;
+const RESTORE_TIMEOUT_MS = 2000;
 
 const provisionalUidByAuth = new WeakMap<Auth, string | null>();
 

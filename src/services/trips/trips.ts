@@ -36,7 +36,7 @@ import { ignorePermissionDenied } from '@/services/common/errors';
 import { sendRequest } from '@/services/common/request';
 import { getSignedInUid } from '@/services/common/session';
 
-export const TRIP_PAGE_SIZE = 20;
+const TRIP_PAGE_SIZE = 20;
 
 export type NewTrip = Pick<Trip, 'id' | 'ownerId' | 'title' | 'visibility' | 'manualRoute'>;
 export type TripChanges = Partial<
