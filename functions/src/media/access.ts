@@ -2,6 +2,7 @@ import {
   getMediaOwnerId,
   isActiveUser,
   isPublicMediaId,
+  isTripPublic,
   listUnique,
   MAX_IN_FILTER_VALUES,
   splitIntoChunks,
@@ -39,9 +40,7 @@ async function listPublishedMediaIds(mediaIds: string[]): Promise<string[]> {
   ]);
   const activeOwnerIds = new Set(owners.filter(isActiveUser).map(({ id }) => id));
   const ownerIdByPublicTripId = new Map<string | null, string>(
-    trips
-      .filter((trip) => trip.visibility === 'public' && trip.moderationStatus === 'visible')
-      .map((trip) => [trip.id, trip.ownerId]),
+    trips.filter(isTripPublic).map((trip) => [trip.id, trip.ownerId]),
   );
   return photos
     .filter(

@@ -1,10 +1,11 @@
-import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import type { Category, FeedCursor, Insight } from '@wayleaf/domain';
 
 import { useCurrentUser } from '@/hooks/accounts/useCurrentUser';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { usePagedQuery, type PagedQuery } from '@/hooks/common/usePagedQuery';
 import { useStoredValue } from '@/hooks/common/useStoredValue';
+import { keepFirstPage, type PagedData } from '@/services/common/pagedData';
 import { createQueryKey, STALE_TIME_MS } from '@/services/common/queryKeys';
 import { fetchFeedPage } from '@/services/insights/feed';
 
@@ -15,10 +16,6 @@ const STORED_PAGE_VERSION = 1;
 
 /** A background refetch reads every loaded page again and reorders the cards under the reader. */
 const FEED_FRESHNESS = { staleTime: STALE_TIME_MS.long };
-
-function keepFirstPage(data?: InfiniteData<unknown>): InfiniteData<unknown> | undefined {
-  return data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
-}
 
 /** The ranked feed. Only its first page is stored, and shows until the server has answered. */
 export function useFeed(category: Category | null): PagedQuery<Insight> {
@@ -40,7 +37,7 @@ export function useFeed(category: Category | null): PagedQuery<Insight> {
     ...query,
     data: useUnblockedInsights(query.data ?? storedPage.value ?? undefined),
     refetch: () => {
-      queryClient.setQueryData(queryKey, keepFirstPage);
+      queryClient.setQueryData<PagedData>(queryKey, (data) => data && keepFirstPage(data));
       return query.refetch();
     },
   };
