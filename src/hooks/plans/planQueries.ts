@@ -1,4 +1,4 @@
-import type { InfiniteData, QueryClient, QueryKey, QueryMeta } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import {
   getPlaceKey,
   listUnique,
@@ -10,24 +10,13 @@ import {
   type SharedPlanResult,
 } from '@wayleaf/domain';
 
+import type { MirroredOptions, MirroredPageOptions } from '@/hooks/common/mirroredQueries';
 import type { Backend } from '@/services/common/backend';
 import { fetchDocument, type Page, type PageCursor } from '@/services/common/documents';
 import { createQueryKey, MIRRORED } from '@/services/common/queryKeys';
 import { fetchPublishedInsights } from '@/services/insights/insights';
 import { fetchPlanItems, fetchPlanPage, getPlanReference } from '@/services/plans/plans';
 import { fetchSharedPlanPage, openSharedPlan } from '@/services/plans/sharedPlans';
-
-// The screens and the offline sync share these options, so both fill the same mirror entries.
-
-interface MirroredOptions<Data> {
-  queryKey: QueryKey;
-  meta: QueryMeta;
-  queryFn: () => Promise<Data>;
-}
-
-interface MirroredPageOptions<Data, Cursor> extends Omit<MirroredOptions<Data>, 'queryFn'> {
-  fetchPage: (cursor: Cursor | null) => Promise<Data>;
-}
 
 export function getPlansQueryOptions(
   backend: Backend,

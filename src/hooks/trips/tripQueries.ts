@@ -1,24 +1,17 @@
-import type { QueryClient, QueryKey, QueryMeta } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import type { Photo, Trip } from '@wayleaf/domain';
 
+import type { MirroredOptions, MirroredPageOptions } from '@/hooks/common/mirroredQueries';
 import type { Backend } from '@/services/common/backend';
 import type { Page, PageCursor } from '@/services/common/documents';
 import { createQueryKey, MIRRORED } from '@/services/common/queryKeys';
 import { fetchPhotoPage, type PhotoGroup } from '@/services/trips/photos';
 import { fetchTrip, fetchTripPage } from '@/services/trips/trips';
 
-// The screens and the offline sync share these options, so both fill the same mirror entries.
-
-interface MirroredQuery {
-  queryKey: QueryKey;
-  meta: QueryMeta;
-}
-
-interface PagedOptions<Entity> extends MirroredQuery {
-  fetchPage: (cursor: PageCursor | null) => Promise<Page<Entity>>;
-}
-
-export function getTripsQueryOptions(backend: Backend, ownerId: string): PagedOptions<Trip> {
+export function getTripsQueryOptions(
+  backend: Backend,
+  ownerId: string,
+): MirroredPageOptions<Page<Trip>, PageCursor> {
   return {
     queryKey: createQueryKey('trips', { ownerId }),
     fetchPage: (cursor) => fetchTripPage(backend, ownerId, cursor),
@@ -29,7 +22,7 @@ export function getTripsQueryOptions(backend: Backend, ownerId: string): PagedOp
 export function getTripQueryOptions(
   backend: Backend,
   tripId: string,
-): MirroredQuery & { queryFn: () => Promise<Trip | null> } {
+): MirroredOptions<Trip | null> {
   return {
     queryKey: createQueryKey('trip', { tripId }),
     queryFn: () => fetchTrip(backend, tripId),
@@ -40,7 +33,7 @@ export function getTripQueryOptions(
 export function getPhotosQueryOptions(
   backend: Backend,
   { ownerId, tripId }: PhotoGroup,
-): PagedOptions<Photo> {
+): MirroredPageOptions<Page<Photo>, PageCursor> {
   return {
     queryKey: createQueryKey('photos', { ownerId, tripId }),
     fetchPage: (cursor) => fetchPhotoPage(backend, { ownerId, tripId }, cursor),
