@@ -3,7 +3,7 @@ import { captureRef } from 'react-native-view-shot';
 import { showToast } from '@/components/ui';
 import type { SharingDevice } from '@/device/sharing';
 
-function downloadFile(uri: string, fileName: string): void {
+function saveToDownloads(uri: string, fileName: string): void {
   Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
 }
 
@@ -24,9 +24,9 @@ export const browserSharing: SharingDevice = {
     await navigator.clipboard.writeText(url);
     showToast('Link copied');
   },
-  shareFile: async (uri, mimeType) => downloadFile(uri, `wayleaf.${mimeType.split('/')[1]}`),
+  shareFile: async (uri, mimeType) => saveToDownloads(uri, `wayleaf.${mimeType.split('/')[1]}`),
   shareTextFile: async (fileName, mimeType, text) =>
-    downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName),
+    saveToDownloads(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName),
   captureView: (viewRef, size) =>
     captureRef(viewRef, { format: 'png', result: 'data-uri', ...size }),
   openUrl,

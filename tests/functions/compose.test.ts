@@ -33,9 +33,9 @@ afterEach(async () => {
   await Promise.all(insights.map(({ id }) => removeDocument(`insights/${id}`)));
 });
 
-const publish = (fields = {}, user = author) =>
+const callPublishInsight = (fields = {}, user = author) =>
   runCallable(publishInsight, user, { ...request, ...fields });
-const remove = (user = author) =>
+const callDeleteInsight = (user = author) =>
   runCallable(deleteInsight, user, { insightId: request.insightId });
 const readInsight = () => readDocument(`insights/${request.insightId}`);
 const updateInsight = (fields) => writeDocument(`insights/${request.insightId}`, fields);
@@ -48,7 +48,7 @@ async function uploadPhoto(scope = 'public', uid = author.id) {
 
 describe('publishInsight', () => {
   test('stores a published insight with its author, city and rank score', async () => {
-    expect(await publish()).toEqual({ insightId: request.insightId });
+    expect(await callPublishInsight()).toEqual({ insightId: request.insightId });
     const insight = await readInsight();
     expect(insight).toMatchObject({
       status: 'published',
@@ -60,57 +60,61 @@ describe('publishInsight', () => {
   });
 
   test('ignores server-written and unknown fields in the request', async () => {
-    await publish({ saveCount: 99, sponsored: true });
+    await callPublishInsight({ saveCount: 99, sponsored: true });
     const { saveCount, sponsored } = await readInsight();
     expect({ saveCount, sponsored }).toEqual({ saveCount: 0, sponsored: undefined });
   });
 
   test('creates nothing for a 10-character body', async () => {
-    await expect(publish({ body: 'Very good.' })).rejects.toThrow('at least 30 characters');
+    await expect(callPublishInsight({ body: 'Very good.' })).rejects.toThrow(
+      'at least 30 characters',
+    );
     expect(await readInsight()).toBeNull();
   });
 
   test('stores one insight for two concurrent calls', async () => {
     const media = [await uploadPhoto()];
-    await Promise.all([publish({ media }), publish({ media })]);
+    await Promise.all([callPublishInsight({ media }), callPublishInsight({ media })]);
     expect(await findDocuments('insights', { authorId: author.id })).toHaveLength(1);
   });
 
   test('keeps the creation time and saves through an edit', async () => {
-    await publish();
+    await callPublishInsight();
     await updateInsight({ saveCount: 3 });
     const { createdAt } = await readInsight();
-    await publish({ title: 'Edited' });
+    await callPublishInsight({ title: 'Edited' });
     expect(await readInsight()).toMatchObject({ title: 'Edited', saveCount: 3, createdAt });
   });
 
   test('keeps an edited insight hidden', async () => {
-    await publish();
+    await callPublishInsight();
     await updateInsight({ status: 'hidden' });
-    await publish({ title: 'Edited' });
+    await callPublishInsight({ title: 'Edited' });
     expect((await readInsight()).status).toBe('hidden');
   });
 
   test('refuses to edit a deleted insight', async () => {
-    await publish();
-    await remove();
-    await expect(publish()).rejects.toMatchObject({ code: 'failed-precondition' });
+    await callPublishInsight();
+    await callDeleteInsight();
+    await expect(callPublishInsight()).rejects.toMatchObject({ code: 'failed-precondition' });
   });
 
   test("refuses to edit another author's insight", async () => {
-    await publish();
-    await expect(publish({}, await createTestUser())).rejects.toMatchObject({
+    await callPublishInsight();
+    await expect(callPublishInsight({}, await createTestUser())).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });
 
   test('refuses a new insight, but not an edit, above the daily limit', async () => {
-    await publish();
+    await callPublishInsight();
     await enforceRateLimit(author.id, 'createInsight', NEW_INSIGHT_RATE_LIMIT, 49);
-    await expect(publish({ insightId: createTestId() })).rejects.toMatchObject({
+    await expect(callPublishInsight({ insightId: createTestId() })).rejects.toMatchObject({
       code: 'resource-exhausted',
     });
-    await expect(publish({ title: 'Edited' })).resolves.toEqual({ insightId: request.insightId });
+    await expect(callPublishInsight({ title: 'Edited' })).resolves.toEqual({
+      insightId: request.insightId,
+    });
   });
 });
 
@@ -119,34 +123,38 @@ describe('media', () => {
     ['private media', () => uploadPhoto('private')],
     ["another user's media", () => uploadPhoto('public', createTestId())],
   ])('refuses %s', async (_, createMedia) => {
-    await expect(publish({ media: [await createMedia()] })).rejects.toMatchObject({
+    await expect(callPublishInsight({ media: [await createMedia()] })).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });
 
   test('refuses media that was not uploaded', async () => {
     const mediaId = generateMediaId('public', author.id);
-    await expect(publish({ media: [{ mediaId, type: 'photo' }] })).rejects.toMatchObject({
-      details: { mediaId },
-    });
+    await expect(callPublishInsight({ media: [{ mediaId, type: 'photo' }] })).rejects.toMatchObject(
+      {
+        details: { mediaId },
+      },
+    );
   });
 
   test('refuses media of another insight', async () => {
     const media = [await uploadPhoto()];
-    await publish({ insightId: createTestId(), media });
-    await expect(publish({ media })).rejects.toMatchObject({ code: 'already-exists' });
+    await callPublishInsight({ insightId: createTestId(), media });
+    await expect(callPublishInsight({ media })).rejects.toMatchObject({ code: 'already-exists' });
   });
 
   test("refuses the author's avatar", async () => {
     const avatar = await uploadPhoto();
     await writeDocument(`users/${author.id}`, { avatarMediaId: avatar.mediaId });
-    await expect(publish({ media: [avatar] })).rejects.toMatchObject({ code: 'already-exists' });
+    await expect(callPublishInsight({ media: [avatar] })).rejects.toMatchObject({
+      code: 'already-exists',
+    });
   });
 
   test('deletes only the media that an edit removes', async () => {
     const [kept, removed] = await Promise.all([uploadPhoto(), uploadPhoto()]);
-    await publish({ media: [kept, removed] });
-    await publish({ media: [kept] });
+    await callPublishInsight({ media: [kept, removed] });
+    await callPublishInsight({ media: [kept] });
     expect([await hasObject(kept.mediaId), await hasObject(removed.mediaId)]).toEqual([
       true,
       false,
@@ -157,8 +165,8 @@ describe('media', () => {
 describe('deleteInsight', () => {
   test('erases the content and the media', async () => {
     const photo = await uploadPhoto();
-    await publish({ media: [photo] });
-    await remove();
+    await callPublishInsight({ media: [photo] });
+    await callDeleteInsight();
     expect(await readInsight()).toEqual({
       id: request.insightId,
       authorId: author.id,
@@ -169,14 +177,14 @@ describe('deleteInsight', () => {
   });
 
   test('succeeds when it is repeated', async () => {
-    await publish();
-    await remove();
-    await expect(remove()).resolves.toEqual({});
+    await callPublishInsight();
+    await callDeleteInsight();
+    await expect(callDeleteInsight()).resolves.toEqual({});
   });
 
   test("refuses another author's insight", async () => {
-    await publish();
-    await expect(remove(await createTestUser())).rejects.toMatchObject({
+    await callPublishInsight();
+    await expect(callDeleteInsight(await createTestUser())).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });
@@ -188,13 +196,13 @@ describe('visitedMonth', () => {
       { city: PORTO, localDateTime: '2025-04-29T09:00:00' },
       { city: LISBON, localDateTime: '2025-05-02T09:00:00' },
     ]);
-    await publish({ showsVisit: true });
+    await callPublishInsight({ showsVisit: true });
     expect((await readInsight()).visitedMonth).toBe('2025-05');
   });
 
   test('stays null without the opt-in', async () => {
     await seedTrip(author.id, { visibility: 'public' });
-    await publish();
+    await callPublishInsight();
     expect((await readInsight()).visitedMonth).toBeNull();
   });
 
@@ -204,14 +212,14 @@ describe('visitedMonth', () => {
     ['in the future', { visibility: 'public', startDate: '2999-01-01', endDate: '2999-01-02' }],
   ])('is refused when the only trip is %s', async (_, tripFields) => {
     await seedTrip(author.id, tripFields);
-    await expect(publish({ showsVisit: true })).rejects.toMatchObject({
+    await expect(callPublishInsight({ showsVisit: true })).rejects.toMatchObject({
       details: { field: 'showsVisit' },
     });
   });
 
   test('is cleared when the trip becomes private', async () => {
     const { trip } = await seedTrip(author.id, { visibility: 'public' });
-    await publish({ showsVisit: true });
+    await callPublishInsight({ showsVisit: true });
     await writeDocument(`trips/${trip.id}`, { visibility: 'private' });
     await waitUntil(async () => expect((await readInsight()).visitedMonth).toBeNull());
   });
@@ -220,7 +228,7 @@ describe('visitedMonth', () => {
     const earlierDates = { startDate: '2024-03-01', endDate: '2024-03-05' };
     await seedTrip(author.id, { visibility: 'public', ...earlierDates });
     const { trip } = await seedTrip(author.id, { visibility: 'public' });
-    await publish({ showsVisit: true });
+    await callPublishInsight({ showsVisit: true });
     await writeDocument(`trips/${trip.id}`, { visibility: 'private' });
     await recomputeVisits(trip.id);
     expect((await readInsight()).visitedMonth).toBe('2024-03');
@@ -228,7 +236,7 @@ describe('visitedMonth', () => {
 });
 
 test('updates the embedded author after a rename', async () => {
-  await publish();
+  await callPublishInsight();
   const username = createTestId('u');
   await writeDocument(`users/${author.id}`, { username });
   await waitUntil(async () => expect((await readInsight()).author.username).toBe(username));

@@ -184,8 +184,8 @@ describe('useDiscardGuard', () => {
 
 test("runs a toast's action", async () => {
   const undo = jest.fn();
-  const remove = () => showToast('Removed', { action: { label: 'Undo', onPress: undo } });
-  renderUi(<Button label="Remove" onPress={remove} />);
+  const showUndoToast = () => showToast('Removed', { action: { label: 'Undo', onPress: undo } });
+  renderUi(<Button label="Remove" onPress={showUndoToast} />);
   await pressButton('Remove');
   await pressButton('Undo');
   expect(undo).toHaveBeenCalledTimes(1);

@@ -6,7 +6,7 @@ const CITY = { id: '2267057', name: 'Lisbon', countryCode: 'PT', lat: 38.73, lng
 const PLACE = { insightId: null, placeName: 'Ramiro', lat: 38.72, lng: -9.14, category: 'food' };
 const EMPTY_DRAFT = createInsightDraft('a', {});
 
-const withValues = (values) => ({ ...EMPTY_DRAFT, values: { ...EMPTY_DRAFT.values, ...values } });
+const createDraft = (values) => ({ ...EMPTY_DRAFT, values: { ...EMPTY_DRAFT.values, ...values } });
 
 describe('createInsightDraft', () => {
   test('prefills the place and its category', () => {
@@ -24,12 +24,12 @@ describe('createInsightDraft', () => {
 
 describe('hasDraftChanges', () => {
   test('ignores whitespace', () => {
-    expect(hasDraftChanges(withValues({ body: ' \n' }), EMPTY_DRAFT)).toBe(false);
+    expect(hasDraftChanges(createDraft({ body: ' \n' }), EMPTY_DRAFT)).toBe(false);
   });
 
   test.each([{ title: 'A' }, { body: 'A' }, { rating: 3 }, { category: 'art' }])(
     'detects %j',
-    (values) => expect(hasDraftChanges(withValues(values), EMPTY_DRAFT)).toBe(true),
+    (values) => expect(hasDraftChanges(createDraft(values), EMPTY_DRAFT)).toBe(true),
   );
 });
 

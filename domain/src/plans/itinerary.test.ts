@@ -11,7 +11,7 @@ const createStops = (longitudes) => longitudes.map((lng) => ({ id: String(lng), 
 const createRow = (stopCount) => createStops(Array.from({ length: stopCount }, (_, lng) => lng));
 const listLongitudes = (stops) => stops.map(({ lng }) => lng);
 const degrees = fc.integer({ min: 0, max: 1000 }).map((step) => step / 10000);
-const stopLists = (minLength, maxLength) =>
+const createStopListArbitrary = (minLength, maxLength) =>
   fc.array(fc.record({ lat: degrees, lng: degrees }), { minLength, maxLength, size: 'max' });
 
 function listPermutations(values) {
@@ -58,7 +58,7 @@ describe('findShortestRoute', () => {
 
   test('equals brute force', () => {
     fc.assert(
-      fc.property(stopLists(1, 8), ([first, ...rest]) => {
+      fc.property(createStopListArbitrary(1, 8), ([first, ...rest]) => {
         const lengths = listPermutations(rest).map((route) => getRouteLengthKm([first, ...route]));
         const lengthKm = getRouteLengthKm(findShortestRoute([first, ...rest]));
         expect(lengthKm).toBeCloseTo(Math.min(...lengths), 6);
@@ -69,7 +69,7 @@ describe('findShortestRoute', () => {
 
   test('is never longer than nearest neighbour or the given order', () => {
     fc.assert(
-      fc.property(stopLists(0, 40), (stops) => {
+      fc.property(createStopListArbitrary(0, 40), (stops) => {
         const boundKm = Math.min(...[stops, sortByNearestNeighbor(stops)].map(getRouteLengthKm));
         expect(getRouteLengthKm(findShortestRoute(stops))).toBeLessThan(boundKm + TOLERANCE_KM);
       }),
@@ -79,7 +79,7 @@ describe('findShortestRoute', () => {
 
   test('keeps the first stop and every other stop', () => {
     fc.assert(
-      fc.property(stopLists(1, 40), (stops) => {
+      fc.property(createStopListArbitrary(1, 40), (stops) => {
         const indexes = findShortestRoute(stops).map((stop) => stops.indexOf(stop));
         expect(indexes[0]).toBe(0);
         expect(indexes.toSorted((first, second) => first - second)).toEqual([...stops.keys()]);

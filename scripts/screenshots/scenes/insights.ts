@@ -7,7 +7,7 @@ async function pressButton({ page }: Preview, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name }).filter({ visible: true }).first().click();
 }
 
-async function searchFor({ page }: Preview, text: string, tab: string): Promise<void> {
+async function searchInTab({ page }: Preview, text: string, tab: string): Promise<void> {
   await page.getByRole('searchbox').fill(text);
   await page.getByRole('tab', { name: tab }).click();
   await page.getByRole('progressbar').waitFor({ state: 'hidden' });
@@ -48,11 +48,11 @@ export const scenes: Scene[] = [
   {
     name: 'search-insights',
     route: ['Search'],
-    prepare: (preview) => searchFor(preview, 'coffee', 'Insights'),
+    prepare: (preview) => searchInTab(preview, 'coffee', 'Insights'),
   },
   {
     name: 'search-cities',
     route: ['Search'],
-    prepare: (preview) => searchFor(preview, 'porto', 'Cities'),
+    prepare: (preview) => searchInTab(preview, 'porto', 'Cities'),
   },
 ];

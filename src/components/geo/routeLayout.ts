@@ -70,7 +70,7 @@ function listLabelBoxes(pin: Point, neighbors: Point[], width: number, size: Siz
 }
 
 /** Omits a label that repeats an earlier one or that would cover a pin or another label. */
-function placeLabels(stops: readonly RouteStop[], pins: Point[], size: Size): RouteLabel[] {
+function layOutLabels(stops: readonly RouteStop[], pins: Point[], size: Size): RouteLabel[] {
   const occupiedBoxes = pins.map((pin) => ({
     ...pin,
     width: 2 * PIN_RADIUS,
@@ -103,6 +103,6 @@ export function layOutRoute(stops: readonly RouteStop[], size: Size): RouteLayou
       : null,
     routePath: toRoutePath(viewport, stops),
     pins,
-    labels: placeLabels(stops, pins, size),
+    labels: layOutLabels(stops, pins, size),
   };
 }

@@ -19,7 +19,7 @@ export function hashSeed(seed: string): number {
   return hash >>> 0;
 }
 
-const fillBelow = (ridge: string): string => `${ridge}V${LANDSCAPE_HEIGHT}H0Z`;
+const closePathAtBottom = (ridge: string): string => `${ridge}V${LANDSCAPE_HEIGHT}H0Z`;
 
 /** The same `seed` always gives the same landscape. */
 export function createLandscape(seed: string): Landscape {
@@ -39,9 +39,9 @@ export function createLandscape(seed: string): Landscape {
 
   return {
     sun: { cx: drawInteger(110, 290), cy: drawInteger(84, 112), r: drawInteger(22, 30) },
-    mountains: fillBelow(`M${ridgePoints.join('L')}`),
-    hills: fillBelow(createHill(178)),
-    foreground: fillBelow(createHill(216)),
+    mountains: closePathAtBottom(`M${ridgePoints.join('L')}`),
+    hills: closePathAtBottom(createHill(178)),
+    foreground: closePathAtBottom(createHill(216)),
     trail: `M${trailX} ${LANDSCAPE_HEIGHT}c36 -18 -8 -36 26 -50s60 -8 84 -20`,
   };
 }

@@ -19,19 +19,19 @@ jest.mock('expo-image-picker', () => ({}));
 jest.mock('expo-video', () => ({}));
 
 const readText = (uri) => readFileSync(toFilePath(uri), 'latin1');
-const keepText = (text, path) => phoneMedia.keepFile(writeTemporaryFile(text), path);
+const keepTextFile = (text, path) => phoneMedia.keepFile(writeTemporaryFile(text), path);
 
 describe('kept files', () => {
   beforeEach(() => phoneMedia.deletePath(''));
 
   test('replaces the file at a path', async () => {
-    await keepText('first', 'maya/drafts/a.jpg');
-    await keepText('second', 'maya/drafts/a.jpg');
+    await keepTextFile('first', 'maya/drafts/a.jpg');
+    await keepTextFile('second', 'maya/drafts/a.jpg');
     expect(readText(await phoneMedia.findFile('maya/drafts/a.jpg'))).toBe('second');
   });
 
   test('finds a file after an update has moved the documents directory', async () => {
-    await keepText('photo', 'maya/drafts/a.jpg');
+    await keepTextFile('photo', 'maya/drafts/a.jpg');
     const movedDirectory = new Directory(createTemporaryPath());
     renameSync(Paths.document.path, movedDirectory.path);
     Paths.document = movedDirectory;
@@ -48,8 +48,8 @@ describe('kept files', () => {
   });
 
   test("deletes one account's directory", async () => {
-    await keepText('photo', 'maya/drafts/a.jpg');
-    await keepText('photo', 'sam/drafts/b.jpg');
+    await keepTextFile('photo', 'maya/drafts/a.jpg');
+    await keepTextFile('photo', 'sam/drafts/b.jpg');
     await phoneMedia.deletePath('maya');
     expect(await phoneMedia.listDirectory('')).toEqual(['sam']);
   });

@@ -3,12 +3,12 @@ export type PaceRequest = <Result>(
   signal?: AbortSignal,
 ) => Promise<Result>;
 
-/** Starts requests in order, `intervalMs` apart. One that is aborted while it waits uses no turn. */
+/** Starts requests in order, `intervalMs` apart. One that is aborted while it waits uses no slot. */
 export function createRequestPacer(intervalMs: number): PaceRequest {
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  let lastSlot: Promise<unknown> = Promise.resolve();
   let lastStartedAt = -Infinity;
 
-  async function waitForTurn(signal?: AbortSignal): Promise<void> {
+  async function waitForSlot(signal?: AbortSignal): Promise<void> {
     // Bounded by `intervalMs` because the user can set the device's clock back.
     const delayMs = Math.min(intervalMs, lastStartedAt + intervalMs - Date.now());
     if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
@@ -17,8 +17,8 @@ export function createRequestPacer(intervalMs: number): PaceRequest {
   }
 
   return (startRequest, signal) => {
-    const turn = lastTurn.then(() => waitForTurn(signal));
-    lastTurn = turn.catch(() => undefined);
-    return turn.then(startRequest);
+    const slot = lastSlot.then(() => waitForSlot(signal));
+    lastSlot = slot.catch(() => undefined);
+    return slot.then(startRequest);
   };
 }
