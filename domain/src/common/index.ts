@@ -4,5 +4,6 @@ export * from './categories';
 export * from './collections';
 export * from './coordinates';
 export * from './firestoreLimits';
+export * from './hashText';
 export * from './identifiers';
 export * from './text';

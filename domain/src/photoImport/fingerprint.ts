@@ -1,3 +1,4 @@
+import { hashText } from '../common';
 import { parsePhotoMetadata, readTextTag, type ExifTags } from './photoMetadata';
 
 export interface PhotoFile {
@@ -19,13 +20,8 @@ export interface PhotoIdentity {
   fileSignature?: string;
 }
 
-/** 32-bit FNV-1a, in hexadecimal. */
-function hashText(text: string): string {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index += 1) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  }
-  return (hash >>> 0).toString(16).padStart(8, '0');
+function hashToHex(text: string): string {
+  return hashText(text).toString(16).padStart(8, '0');
 }
 
 /** The digits after the decimal point of the capture time, without trailing zeros. */
@@ -40,12 +36,12 @@ export function createPhotoIdentity(file: PhotoFile): PhotoIdentity {
   const { localDateTime, lat } = parsePhotoMetadata(file.exif);
   // Platforms disagree on whether the dimensions of a rotated photo are swapped.
   const dimensions = `${Math.max(file.width, file.height)}x${Math.min(file.width, file.height)}`;
-  const nameHash = hashText(file.fileName.replace(/\.\w+$/, '').toLowerCase());
+  const nameHash = hashToHex(file.fileName.replace(/\.\w+$/, '').toLowerCase());
   if (!localDateTime) {
-    return { fingerprint: `file-${nameHash}${hashText(`${dimensions}:${file.byteCount}`)}` };
+    return { fingerprint: `file-${nameHash}${hashToHex(`${dimensions}:${file.byteCount}`)}` };
   }
   const subseconds = readSubseconds(file.exif);
-  const captureHash = hashText(`${subseconds}:${readTextTag(file.exif?.Model)}`);
+  const captureHash = hashToHex(`${subseconds}:${readTextTag(file.exif?.Model)}`);
   const fingerprint = `${localDateTime.replace(/\D/g, '')}-${captureHash}`;
   if (subseconds) return { fingerprint };
   const fileSignature = [dimensions, lat !== null, nameHash, file.byteCount ?? ''].join(':');

@@ -1,9 +1,8 @@
-import { INTERESTS, type User } from '@wayleaf/domain';
+import { hashText, INTERESTS, type User } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { hashSeed } from '@/components/ui/landscape';
 import { useAccentColors } from '@/hooks/ui/useAccentColors';
 
 import { MediaImage } from './MediaImage';
@@ -17,7 +16,7 @@ interface AvatarProps {
 }
 
 function Initial({ username, size }: { username: string; size: number }): ReactElement {
-  const { color, tint } = useAccentColors(INTERESTS[hashSeed(username) % INTERESTS.length]);
+  const { color, tint } = useAccentColors(INTERESTS[hashText(username) % INTERESTS.length]);
   return (
     <View className="flex-1 items-center justify-center" style={{ backgroundColor: tint }}>
       <Text

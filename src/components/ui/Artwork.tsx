@@ -1,11 +1,11 @@
-import { CATEGORIES, type Category } from '@wayleaf/domain';
+import { CATEGORIES, hashText, type Category } from '@wayleaf/domain';
 import { useId, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { ARTWORK_PALETTES, POSTER_COLORS } from '@/constants/theme';
 
-import { createLandscape, hashSeed, LANDSCAPE_HEIGHT, LANDSCAPE_WIDTH } from './landscape';
+import { createLandscape, LANDSCAPE_HEIGHT, LANDSCAPE_WIDTH } from './landscape';
 
 interface ArtworkProps extends Pick<ViewProps, 'className' | 'style'> {
   /** Selects the shapes, and the palette when `category` and `countryCode` are absent. */
@@ -25,7 +25,7 @@ export function Artwork({
   const gradientId = useId();
   const landscape = useMemo(() => createLandscape(seed), [seed]);
   const palette =
-    ARTWORK_PALETTES[category ?? CATEGORIES[hashSeed(countryCode ?? seed) % CATEGORIES.length]];
+    ARTWORK_PALETTES[category ?? CATEGORIES[hashText(countryCode ?? seed) % CATEGORIES.length]];
   return (
     <View aria-hidden className={`overflow-hidden ${className}`} style={style}>
       <Svg

@@ -1,3 +1,5 @@
+import { hashText } from '@wayleaf/domain';
+
 export const LANDSCAPE_WIDTH = 400;
 export const LANDSCAPE_HEIGHT = 260;
 
@@ -10,22 +12,13 @@ export interface Landscape {
   trail: string;
 }
 
-/** Returns a deterministic unsigned 32-bit hash (FNV-1a). */
-export function hashSeed(seed: string): number {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < seed.length; index++) {
-    hash = Math.imul(hash ^ seed.charCodeAt(index), 0x01000193);
-  }
-  return hash >>> 0;
-}
-
 const closePathAtBottom = (ridge: string): string => `${ridge}V${LANDSCAPE_HEIGHT}H0Z`;
 
 /** The same `seed` always gives the same landscape. */
 export function createLandscape(seed: string): Landscape {
   let drawCount = 0;
   const drawInteger = (min: number, max: number): number =>
-    min + (hashSeed(`${drawCount++}:${seed}`) % (max - min + 1));
+    min + (hashText(`${drawCount++}:${seed}`) % (max - min + 1));
 
   const peakOffset = drawInteger(0, 1);
   const ridgePoints = [0, 65, 130, 200, 270, 335, 400].map((x, index, all) => {
