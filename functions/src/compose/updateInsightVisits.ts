@@ -1,8 +1,7 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
 import { firestore } from '../common/firestore';
+import { hasChangedFields } from '../common/snapshots';
 import { findVisit } from './visits';
 
 const VISIT_SOURCE_FIELDS = ['visibility', 'moderationStatus', 'cityIds', 'startDate', 'endDate'];
@@ -24,9 +23,6 @@ export const updateInsightVisitsOnTripWrite = onDocumentWritten(
   { document: 'trips/{tripId}', retry: true },
   async ({ data, params }) => {
     if (data?.before.get('visibility') !== 'public') return;
-    const isUnchanged = VISIT_SOURCE_FIELDS.every((field) =>
-      isDeepStrictEqual(data.before.get(field), data.after.get(field)),
-    );
-    if (!isUnchanged) await recomputeVisits(params.tripId);
+    if (hasChangedFields(data, VISIT_SOURCE_FIELDS)) await recomputeVisits(params.tripId);
   },
 );

@@ -2,6 +2,7 @@ import type { ReportTarget } from '@wayleaf/domain';
 import type { DocumentReference, DocumentSnapshot, Query } from 'firebase-admin/firestore';
 
 import { firestore } from '../common/firestore';
+import { isMissingOrDeleted } from '../common/snapshots';
 
 /** `insights.hiddenBy`, which decides what undoes the hiding. */
 export type HiddenBy = 'reports' | 'moderator' | 'suspension';
@@ -15,7 +16,7 @@ export function getTargetOwnerId(
   { targetType }: ReportTarget,
   snapshot: DocumentSnapshot,
 ): string | null {
-  if (!snapshot.exists || snapshot.get('status') === 'deleted') return null;
+  if (isMissingOrDeleted(snapshot)) return null;
   if (targetType === 'user') return snapshot.id;
   return snapshot.get(targetType === 'insight' ? 'authorId' : 'ownerId');
 }

@@ -1,4 +1,5 @@
 import { firestore } from '../common/firestore';
+import { isMissingOrDeleted } from '../common/snapshots';
 
 const FOLLOW_FIELD_BY_COUNT = { followerCount: 'followeeId', followingCount: 'followerId' };
 
@@ -11,7 +12,7 @@ export function recomputeFollowCount(
     .where(FOLLOW_FIELD_BY_COUNT[countField], '==', uid);
   return firestore.runTransaction(async (transaction) => {
     const user = await transaction.get(firestore.doc(`users/${uid}`));
-    if (!user.exists || user.get('status') === 'deleted') return;
+    if (isMissingOrDeleted(user)) return;
     const { count } = (await transaction.get(follows.count())).data();
     if (user.get(countField) !== count) transaction.update(user.ref, { [countField]: count });
   });

@@ -12,6 +12,7 @@ import {
 import type { Timestamp } from 'firebase-admin/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
+import { isMissingOrDeleted } from '../common/snapshots';
 
 export const STATS_SOURCE_FIELDS = [...STATS_TRIP_FIELDS, 'visibility', 'moderationStatus'];
 
@@ -32,7 +33,7 @@ export async function recomputeStats(ownerId: string, changedAt?: Timestamp): Pr
       privateReference,
       publicReference,
     );
-    if (!user.exists || user.get('status') === 'deleted') return;
+    if (isMissingOrDeleted(user)) return;
     const tripsReadAt: Timestamp | undefined = privateStats.get('tripsReadAt');
     if (changedAt && tripsReadAt && tripsReadAt > changedAt) return;
 

@@ -1,18 +1,13 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
+import { hasChangedFields } from '../common/snapshots';
 import { recomputeStats, STATS_SOURCE_FIELDS } from './recomputeStats';
 
 export const updateStatsOnTripWrite = onDocumentWritten(
   { document: 'trips/{tripId}', retry: true },
   async ({ data }) => {
-    if (!data) return;
+    if (!data || !hasChangedFields(data, STATS_SOURCE_FIELDS)) return;
     const { before, after } = data;
-    const isUnchanged = STATS_SOURCE_FIELDS.every((field) =>
-      isDeepStrictEqual(before.get(field), after.get(field)),
-    );
-    if (isUnchanged) return;
     if (after.exists) await recomputeStats(after.get('ownerId'), after.updateTime);
     else await recomputeStats(before.get('ownerId'));
   },
