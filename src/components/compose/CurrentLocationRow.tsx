@@ -2,7 +2,7 @@ import type { Coordinate } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 
 import { ListRow, Spinner } from '@/components/ui';
-import { useUserLocation } from '@/hooks/compose/useUserLocation';
+import { useUserLocation } from '@/hooks/geo/useUserLocation';
 
 interface CurrentLocationRowProps {
   onLocated: (coordinate: Coordinate) => void;

@@ -11,7 +11,7 @@ import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'rea
 
 import type { MapHandle } from '@/device/map';
 import { useCurrentUser } from '@/hooks/accounts/useCurrentUser';
-import { useUserLocation, type UserLocation } from '@/hooks/compose/useUserLocation';
+import { useUserLocation, type UserLocation } from '@/hooks/geo/useUserLocation';
 
 import { useMapViewport, type MapViewport } from './useMapViewport';
 

@@ -6,7 +6,7 @@ import type { LocationPermission } from '@/device/location';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { getErrorCode } from '@/services/common/errors';
 import { createQueryKey } from '@/services/common/queryKeys';
-import { locateUser, LOCATION_REFUSED_CODE } from '@/services/compose/locateUser';
+import { locateUser, LOCATION_REFUSED_CODE } from '@/services/geo/locateUser';
 
 export interface UserLocation {
   /** Undefined until the system has reported it. */
