@@ -1,4 +1,4 @@
-import { getFollowPath } from '@wayleaf/domain';
+import { FEED_TRIP_RATE_LIMIT, getFollowPath } from '@wayleaf/domain';
 
 import { createBlock, deleteBlock } from '@/services/social/blocks';
 import { fetchFollowedVisitPage } from '@/services/social/followedVisits';
@@ -6,7 +6,12 @@ import { fetchFollowingFeedPage } from '@/services/social/followingFeed';
 import { createFollow, deleteFollow } from '@/services/social/follows';
 
 import { firestore } from '../../functions/src/common/firestore';
-import { endFollowsOnBlock, updateFollowDataOnFollowWrite } from '../../functions/src/social';
+import { enforceRateLimit } from '../../functions/src/common/rateLimit';
+import {
+  endFollowsOnBlock,
+  updateFeedsOnTripWrite,
+  updateFollowDataOnFollowWrite,
+} from '../../functions/src/social';
 import {
   addToFollowerFeeds,
   removeFromFollowerFeeds,
@@ -188,6 +193,17 @@ describe('the Following feed', () => {
     await waitForEntryCount(2);
 
     expect((await fetchTitles()).titles).toEqual(['Trip', 'Insight']);
+  });
+
+  test("omits a traveler's 51st public trip of the day", async () => {
+    await followAndWait();
+    await enforceRateLimit(followee.id, 'publishTrip', FEED_TRIP_RATE_LIMIT, 50);
+    const reference = firestore.doc(`trips/${createTestId()}`);
+    const before = await reference.get();
+    await seedPublicTrip({ id: reference.id });
+    await updateFeedsOnTripWrite.run({ data: { before, after: await reference.get() } });
+
+    expect(await listEntries()).toEqual([]);
   });
 
   test('omits private, hidden and deleted content at once, and then its entries', async () => {

@@ -1,3 +1,8 @@
+import type { RateLimit } from '../common';
+
+/** How many of one user's trips enter their followers' feeds. Later ones stay on the profile. */
+export const FEED_TRIP_RATE_LIMIT: RateLimit = { maxCalls: 50, windowSeconds: 24 * 60 * 60 };
+
 export type FeedContentType = 'insight' | 'trip';
 
 /** `feedEntries/{followerId}_{contentType}_{contentId}`: one row of a user's Following feed. */

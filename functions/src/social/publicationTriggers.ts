@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { FeedContentType } from '@wayleaf/domain';
+import { FEED_TRIP_RATE_LIMIT, type FeedContentType } from '@wayleaf/domain';
 import type { DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 import { onDocumentWritten, type Change } from 'firebase-functions/firestore';
+import { HttpsError } from 'firebase-functions/https';
 
+import { enforceRateLimit } from '../common/rateLimit';
 import { addToFollowerFeeds, getPublisherId, removeFromFollowerFeeds } from './feedEntries';
 import { listCityIds, updateCitiesForAllFollowers } from './followeeCities';
 
@@ -11,6 +13,17 @@ import { listCityIds, updateCitiesForAllFollowers } from './followeeCities';
 function getPublicationTime({ before, after }: Change<DocumentSnapshot>): Timestamp {
   const wasPrivate = before.get('visibility') === 'private';
   return wasPrivate && after.updateTime ? after.updateTime : after.get('createdAt');
+}
+
+/** The app writes trips directly, so no callable limits them as `publishInsight` limits insights. */
+async function isWithinTripLimit(ownerId: string): Promise<boolean> {
+  try {
+    await enforceRateLimit(ownerId, 'publishTrip', FEED_TRIP_RATE_LIMIT);
+    return true;
+  } catch (error) {
+    if (error instanceof HttpsError && error.code === 'resource-exhausted') return false;
+    throw error;
+  }
 }
 
 async function updateFeeds(
@@ -25,7 +38,7 @@ async function updateFeeds(
   if (previousPublisherId) {
     await removeFromFollowerFeeds({ ...content, followeeId: previousPublisherId });
   }
-  if (publisherId) {
+  if (publisherId && (contentType === 'insight' || (await isWithinTripLimit(publisherId)))) {
     await addToFollowerFeeds({ ...content, followeeId: publisherId }, getPublicationTime(change));
   }
 }
