@@ -17,6 +17,12 @@ interface CompositeIndex {
   fields: IndexField[];
 }
 
+interface FieldOverride {
+  collectionGroup: string;
+  fieldPath: string;
+  indexes: (Omit<IndexField, 'fieldPath'> & { queryScope: string })[];
+}
+
 type ReportedIndex = Omit<CompositeIndex, 'collectionGroup'> & { name: string };
 
 /** The fields before the last are equality filters, whose order in an index does not matter. */
@@ -28,6 +34,22 @@ function describeIndex({ collectionGroup, queryScope, fields }: CompositeIndex):
   return `${collectionGroup} (${queryScope}): ${[...descriptions.sort(), lastField].join(', ')}`;
 }
 
+/** An index on one field of a collection group is declared as an override of that field. */
+function readDeclaredIndexes(): CompositeIndex[] {
+  const file: { indexes: CompositeIndex[]; fieldOverrides: FieldOverride[] } = JSON.parse(
+    readFileSync('firestore.indexes.json', 'utf8'),
+  );
+  const singleFieldIndexes = file.fieldOverrides.flatMap(
+    ({ collectionGroup, fieldPath, indexes }) =>
+      indexes.map(({ queryScope, ...mode }) => ({
+        collectionGroup,
+        queryScope,
+        fields: [{ fieldPath, ...mode }],
+      })),
+  );
+  return [...file.indexes, ...singleFieldIndexes];
+}
+
 async function fetchUsedIndexes(): Promise<CompositeIndex[]> {
   const response = await fetch(INDEX_USAGE_URL);
   const { reports = [] }: { reports?: { index: ReportedIndex }[] } = await response.json();
@@ -36,10 +58,7 @@ async function fetchUsedIndexes(): Promise<CompositeIndex[]> {
 
 /** The emulator answers every query, whereas production refuses one that has no index. */
 export async function assertIndexCoverage(): Promise<void> {
-  const { indexes }: { indexes: CompositeIndex[] } = JSON.parse(
-    readFileSync('firestore.indexes.json', 'utf8'),
-  );
-  const declaredIndexes = new Set(indexes.map(describeIndex));
+  const declaredIndexes = new Set(readDeclaredIndexes().map(describeIndex));
   const usedIndexes = (await fetchUsedIndexes()).map(describeIndex);
   const missingIndexes = usedIndexes.filter((index) => !declaredIndexes.has(index));
   if (missingIndexes.length > 0) {
