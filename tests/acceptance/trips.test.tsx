@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { findDocuments, readDocument, writeDocument } from '../support/database';
@@ -83,6 +84,21 @@ test('a grid cell loads the thumbnail', async () => {
   const cell = await screen.findByRole('button', { name: PORTO_PHOTO_LABEL });
   const image = await within(cell).findByTestId('media-image', { includeHiddenElements: true });
   expect(JSON.stringify(image.props.source)).toContain(`${portugal.photos[1].mediaId}_thumbnail`);
+});
+
+test("a trip does not report the failed upload of another trip's photo", async () => {
+  const { photos } = await seedTrip(owner.id, {}, [{ ...ROME_PHOTOS[0], status: 'uploading' }]);
+  const { id: photoId, mediaId } = photos[0];
+  const upload = { photoId, mediaId, name: 'a.jpg', uri: 'file:///missing.jpg', assetId: null };
+  await AsyncStorage.setItem(`account:${owner.id}:uploadQueue`, JSON.stringify([upload]));
+  await renderApp({ user: owner });
+  await navigate('Tabs', { screen: 'Profile' });
+  await screen.findByText("1 photo didn't upload");
+
+  await navigate('TripDetail', { tripId: portugal.trip.id });
+  await screen.findByRole('button', { name: PORTO_PHOTO_LABEL });
+
+  expect(screen.queryByText("1 photo didn't upload")).toBeNull();
 });
 
 test('renaming stores the trimmed title', async () => {

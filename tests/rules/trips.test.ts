@@ -162,6 +162,7 @@ describe('trip fields', () => {
       title: '😀'.repeat(TRIP_TITLE_MAX_LENGTH / 2),
       story: '東'.repeat(TRIP_STORY_MAX_LENGTH),
       dayStories: createDayStories(DAY_STORIES_MAX_LENGTH),
+      timeRange: { from: 1, to: 2 },
       manualRoute: { startDate: '2024-02-29', endDate: '2024-02-29', cities: [LISBON] },
     });
     const cities = Array(TRIP_ROUTE_MAX_LENGTH).fill(LISBON);
@@ -177,6 +178,7 @@ describe('trip fields', () => {
     ['a route over the limit', { cities: Array(TRIP_ROUTE_MAX_LENGTH + 1).fill(LISBON) }],
     ['a date that does not exist', { startDate: '2026-02-30' }],
     ['an end before the start', { endDate: '2026-04-30' }],
+    ['a time range with an unknown field', { timeRange: { from: 1, to: 2, note: 'a' } }],
     ['a malformed country code', { countryCodes: ['Portugal'] }],
     ["another user's media as the cover", { coverMediaId: OTHER_MEDIA_ID }],
     ['a slur in a public title', { visibility: 'public', title: SLUR }],

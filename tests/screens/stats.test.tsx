@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/navigationRef';
+import * as photoService from '@/services/trips/photos';
 
 import { findDocuments } from '../support/database';
 import { LISBON, PORTO, ROME, seedTrip } from '../support/fixtures/trips';
@@ -60,6 +61,15 @@ test("another user's photo list omits private trips", async () => {
   expect(await screen.findByRole('button', { name: /^Photo: Porto/ })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: '2 photos' })).toBeOnTheScreen();
   expect(screen.queryByText('Roman holiday')).toBeNull();
+});
+
+test('the photo list reads only the 6 photos that it shows of a trip', async () => {
+  const fetchPhotoPage = jest.spyOn(photoService, 'fetchPhotoPage');
+  await openScreen('StatsDetail', { userId: owner.id, list: 'photos' }, await createTestUser());
+  await screen.findByRole('button', { name: /^Photo: Porto/ });
+
+  expect(fetchPhotoPage.mock.calls.map(([, , , pageSize]) => pageSize)).toEqual([6]);
+  fetchPhotoPage.mockRestore();
 });
 
 test('the share image leaves out private trips until they are switched on', async () => {

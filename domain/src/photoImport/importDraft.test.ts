@@ -109,9 +109,25 @@ describe('additions', () => {
     ['2026-05-11', 'saved'],
     ['2026-05-15', 'saved'],
     ['2026-05-16', undefined],
-  ])('adds a photo of %s to trip %s', (date, expected) => {
+  ])('without a timeRange, adds a photo of %s to trip %s', (date, expected) => {
     const draft = buildDraft([buildDraftPhoto('a', `${date}T10:00:00`, PORTO)], {
       existingTrips: [trip],
+    });
+    expect(getDestinationTrip(draft, draft.proposals[0])?.id).toBe(expected);
+  });
+
+  test.each([
+    ['2026-05-07T09:59:59', undefined],
+    ['2026-05-07T10:00:00', 'saved'],
+    ['2026-05-15T10:00:00', 'saved'],
+    ['2026-05-15T10:00:01', undefined],
+  ])('by the 72-hour rule, adds a photo of %s to trip %s', (localDateTime, expected) => {
+    const timeRange = {
+      from: Date.parse('2026-05-10T10:00:00+01:00'),
+      to: Date.parse('2026-05-12T10:00:00+01:00'),
+    };
+    const draft = buildDraft([buildDraftPhoto('a', localDateTime, PORTO)], {
+      existingTrips: [{ ...trip, timeRange }],
     });
     expect(getDestinationTrip(draft, draft.proposals[0])?.id).toBe(expected);
   });

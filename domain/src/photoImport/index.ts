@@ -2,6 +2,7 @@ export * from './draftPhoto';
 export * from './duplicates';
 export * from './fingerprint';
 export * from './grouping';
+export * from './homes';
 export * from './importDraft';
 export * from './journeys';
 export * from './photoEdits';

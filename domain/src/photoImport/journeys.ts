@@ -26,7 +26,7 @@ function removeResidencePhotos<Item extends ScannedPhoto>(photos: readonly Item[
   return [...photosByCity.values()].filter((cityPhotos) => !isResidence(cityPhotos)).flat();
 }
 
-/** Groups the photos that a library scan found abroad. The newest journey comes first. */
+/** Groups the photos that a library scan found away from home. The newest journey comes first. */
 export function groupIntoJourneys<Item extends ScannedPhoto>(photos: readonly Item[]): Item[][] {
   return groupPhotosByGap(removeResidencePhotos(photos)).reverse();
 }

@@ -1,17 +1,22 @@
 import { countDaysBetween, listUnique, type CalendarDate } from '../common';
 import type { Trip } from '../trips';
 import { getLocalDate, type CompletePhoto } from './draftPhoto';
+import { TRIP_GAP_MS } from './grouping';
+import { DAY_MS } from './timeZones';
 import { createTripName } from './tripNames';
 
-/** The 72-hour gap in calendar days, because a saved trip has dates but no instants. */
-export const ADDITION_MAX_GAP_DAYS = 3;
+/** The most calendar days that 72 hours can span, as time zones differ by up to 26 hours. */
+export const ADDITION_MAX_GAP_DAYS = 5;
 
 export interface DateRange {
   startDate: CalendarDate;
   endDate: CalendarDate;
 }
 
-export type ExistingTrip = Pick<Trip, 'id' | 'title' | 'startDate' | 'endDate' | 'visibility'>;
+export type ExistingTrip = Pick<
+  Trip,
+  'id' | 'title' | 'startDate' | 'endDate' | 'timeRange' | 'visibility'
+>;
 
 export interface TripProposal {
   id: number;
@@ -46,15 +51,23 @@ function countGapDays(range: DateRange, other: DateRange): number {
   );
 }
 
-/** The saved trip that `photos` overlap or continue; the nearest, if there are several. */
+/** Zero or negative on overlap. A trip without instants is compared in whole calendar days. */
+function getGapMs(sortedPhotos: readonly CompletePhoto[], trip: ExistingTrip): number {
+  if (!trip.timeRange) return countGapDays(getPhotoDateRange(sortedPhotos), trip) * DAY_MS;
+  return Math.max(
+    trip.timeRange.from - sortedPhotos[sortedPhotos.length - 1].takenAt,
+    sortedPhotos[0].takenAt - trip.timeRange.to,
+  );
+}
+
+/** The saved trip within 72 hours of `sortedPhotos`; the nearest, if there are several. */
 export function findAdjoiningTrip(
-  photos: readonly CompletePhoto[],
+  sortedPhotos: readonly CompletePhoto[],
   trips: readonly ExistingTrip[],
 ): ExistingTrip | null {
-  const range = getPhotoDateRange(photos);
   const candidates = trips
-    .map((trip) => ({ trip, gapDays: countGapDays(range, trip) }))
-    .filter(({ gapDays }) => gapDays <= ADDITION_MAX_GAP_DAYS)
-    .sort((candidate, other) => candidate.gapDays - other.gapDays);
+    .map((trip) => ({ trip, gapMs: getGapMs(sortedPhotos, trip) }))
+    .filter(({ gapMs }) => gapMs <= TRIP_GAP_MS)
+    .sort((candidate, other) => candidate.gapMs - other.gapMs);
   return candidates[0]?.trip ?? null;
 }

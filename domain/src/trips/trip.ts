@@ -47,6 +47,12 @@ export type ManualRoute = z.infer<typeof manualRouteSchema>;
 
 export type TripVisibility = 'public' | 'private';
 
+/** Inclusive, in epoch milliseconds. */
+export interface TimeRange {
+  from: number;
+  to: number;
+}
+
 /** `trips/{tripId}` */
 export interface Trip {
   id: string;
@@ -61,6 +67,8 @@ export interface Trip {
   cities: CitySummary[];
   /** The dates and cities that the owner entered. Absent on a trip made from photos. */
   manualRoute?: ManualRoute;
+  /** From the first photo to the last. A trip whose dates don't come from photos has none. */
+  timeRange?: TimeRange | null;
   coverPhotoId: string | null;
   coverMediaId: string | null;
   photoCount: number;

@@ -32,6 +32,10 @@ test('spans the local dates of the photos', () => {
   });
 });
 
+test('records the instants of the first and the last photo', () => {
+  expect(deriveTripSummary([...PHOTOS].reverse()).timeRange).toEqual({ from: 1, to: 4 });
+});
+
 test('repeats a city in the route only after a visit to another city', () => {
   expect(deriveTripSummary(PHOTOS)).toMatchObject({
     cities: [LISBON, PORTO, LISBON],
@@ -56,6 +60,7 @@ test('keeps only the dates when the last photo is removed', () => {
   expect(deriveTripSummary([], deriveTripSummary(PHOTOS))).toEqual({
     startDate: '2026-05-01',
     endDate: '2026-05-04',
+    timeRange: null,
     countryCodes: [],
     cityIds: [],
     cities: [],

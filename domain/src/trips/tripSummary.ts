@@ -1,13 +1,14 @@
 import { listUnique } from '../common';
 import { toCitySummary, type CitySummary } from '../geo';
 import { getPhotoDate, type Photo } from './photo';
-import { TRIP_ROUTE_MAX_LENGTH, type Trip } from './trip';
+import { TRIP_ROUTE_MAX_LENGTH, type TimeRange, type Trip } from './trip';
 
 /** The fields of a trip that follow from its photos. */
 export type TripSummary = Pick<
   Trip,
   | 'startDate'
   | 'endDate'
+  | 'timeRange'
   | 'countryCodes'
   | 'cityIds'
   | 'cities'
@@ -46,6 +47,11 @@ function buildRoute(manualCities: CitySummary[], photos: SummarizedPhoto[]): Cit
   return listDistinctCities(route).slice(0, TRIP_ROUTE_MAX_LENGTH);
 }
 
+function getTimeRange(sortedPhotos: SummarizedPhoto[]): TimeRange | null {
+  const instants = sortedPhotos.flatMap(({ takenAt }) => takenAt ?? []);
+  return instants.length > 0 ? { from: instants[0], to: instants[instants.length - 1] } : null;
+}
+
 /**
  * Derives a trip's summary from all of its photos, in any order. From `currentTrip` it keeps the
  * manual route, the cover while that photo remains, and the dates when no photo has one.
@@ -71,6 +77,7 @@ export function deriveTripSummary(
   return {
     startDate,
     endDate,
+    timeRange: manualRoute ? null : getTimeRange(sortedPhotos),
     countryCodes: listUnique(
       [...manualCities, ...sortedPhotos].flatMap(({ countryCode }) => countryCode ?? []),
     ),

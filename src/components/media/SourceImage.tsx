@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image, type ImageContentFit, type ImageLoadEventData } from 'expo-image';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -16,6 +16,7 @@ export interface ImageFrameProps {
   accessibilityLabel?: string;
   /** Replaces the default artwork, which shows when there is no image or it cannot be loaded. */
   fallback?: ReactNode;
+  onLoad?: (event: ImageLoadEventData) => void;
 }
 
 interface SourceImageProps extends ImageFrameProps {
@@ -33,6 +34,7 @@ export function SourceImage({
   contentFit = 'cover',
   accessibilityLabel,
   fallback,
+  onLoad,
 }: SourceImageProps): ReactElement {
   const [failedRequest, setFailedRequest] = useState<string | null>(null);
   // An image that failed to load is requested again when the connection changes.
@@ -62,6 +64,7 @@ export function SourceImage({
           transition={TRANSITION_MS}
           style={StyleSheet.absoluteFill}
           accessibilityLabel=""
+          onLoad={onLoad}
           onError={() => setFailedRequest(request)}
         />
       )}

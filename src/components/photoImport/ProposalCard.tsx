@@ -76,7 +76,7 @@ export function ProposalCard({ draft, proposal }: ProposalCardProps): ReactEleme
     <Card isPadded={false} className="px-4 pb-1.5 pt-1.5">
       <View className="flex-row items-center gap-2">
         {destinationTrip ? (
-          <Text variant="cardTitle" numberOfLines={2} className="shrink">
+          <Text variant="cardTitle" numberOfLines={2} className="shrink py-2">
             {title}
           </Text>
         ) : (

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { formatQuantity, getCountryName, takeImportBatch } from '@wayleaf/domain';
+import { formatQuantity, takeImportBatch } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 
 import { BottomBar, Button, EmptyState, ListSkeleton } from '@/components/ui';
 import type { LibraryAsset } from '@/device/photoLibrary';
-import { useCurrentUser } from '@/hooks/accounts/useCurrentUser';
 import { useLibraryScan, type JourneyPhoto } from '@/hooks/photoImport/useLibraryScan';
 import { useStartImport } from '@/hooks/photoImport/useStartImport';
 
@@ -16,7 +15,6 @@ import { ScanStatusCard } from './ScanStatusCard';
 
 export function TripFinder({ assets }: { assets: LibraryAsset[] }): ReactElement {
   const navigation = useNavigation();
-  const homeCountryName = getCountryName(useCurrentUser().homeCountry);
   const scan = useLibraryScan(assets);
   const { startImport, run } = useStartImport('findTrips');
   const nextBatch = takeImportBatch(scan.journeys);
@@ -32,11 +30,11 @@ export function TripFinder({ assets }: { assets: LibraryAsset[] }): ReactElement
     return (
       <ImportIntro
         title="Years of trips, in one go"
-        message={`Wayleaf looks through the dates and places of ${formatQuantity(scan.totalCount, 'photo')} for your journeys abroad.`}
+        message={`Wayleaf looks through the dates and places of ${formatQuantity(scan.totalCount, 'photo')} for your journeys, near and far.`}
         points={[
           {
             icon: 'home-outline',
-            text: `Skips photos from home (${homeCountryName}) and those you've already imported.`,
+            text: "Skips everyday photos at home and those you've already imported.",
           },
           { icon: 'pause-outline', text: 'Stop whenever you like, and resume later.' },
           {
@@ -65,7 +63,7 @@ export function TripFinder({ assets }: { assets: LibraryAsset[] }): ReactElement
             <EmptyState
               icon="checkmark-done-outline"
               title="No more trips to add"
-              message="For trips in your own country, choose the photos yourself."
+              message="Missing one? For photos near home or without a location, choose them yourself."
               action={{
                 label: 'Choose photos',
                 onPress: () => navigation.navigate('ImportPhotos', undefined, { pop: true }),

@@ -27,17 +27,21 @@ export function formatTripDetails(
   return `${flags} ${formatDateRange(startDate, endDate)} · ${formatQuantity(photoCount, 'photo')}`;
 }
 
+function hasOnlyAdditions(draft: ImportDraft): boolean {
+  return listKeptProposals(draft).every((proposal) => getDestinationTrip(draft, proposal));
+}
+
 export function formatReviewHeading(draft: ImportDraft): string {
   const tripCount = listKeptProposals(draft).length;
   if (tripCount === 0)
     return draft.incompletePhotos.length > 0 ? 'Almost there' : 'Nothing new to add';
   if (draft.targetTrip) return `Add to ${draft.targetTrip.title}`;
+  if (hasOnlyAdditions(draft)) return `More photos for your ${tripCount === 1 ? 'trip' : 'trips'}`;
   return `We found ${formatQuantity(tripCount, 'trip')}`;
 }
 
 export function formatSaveLabel(draft: ImportDraft): string {
-  const proposals = listKeptProposals(draft);
-  return proposals.every((proposal) => getDestinationTrip(draft, proposal))
+  return hasOnlyAdditions(draft)
     ? `Add ${formatQuantity(listKeptPhotos(draft).length, 'photo')}`
-    : `Save ${formatQuantity(proposals.length, 'trip')}`;
+    : `Save ${formatQuantity(listKeptProposals(draft).length, 'trip')}`;
 }

@@ -24,6 +24,8 @@ const TILES = [
   { list: 'photos', label: 'Photos', total: 'photoCount' },
 ] as const;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface SectionProps {
   userId: string;
   stats: TravelStats;
@@ -39,7 +41,9 @@ function CommonCountries({ userId, stats }: SectionProps): ReactElement | null {
       </Text>
       <Text variant="secondary" tone="body" numberOfLines={3}>
         {commonCodes
-          .map((code) => `${getCountryFlag(code)}\u00a0${getCountryName(code)}`)
+          .map((code) =>
+            `${getCountryFlag(code)} ${getCountryName(code)}`.replaceAll(' ', NO_BREAK_SPACE),
+          )
           .join('   ')}
       </Text>
     </Card>

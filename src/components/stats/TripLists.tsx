@@ -9,9 +9,9 @@ import { PHOTO_COLUMN_COUNT } from '@/components/trips/photoRows';
 import { TripCard } from '@/components/trips/TripCard';
 import { formatTripFacts, prefixFlags } from '@/components/trips/tripText';
 import { ListRow, PagedList, QueryState, Skeleton } from '@/components/ui';
+import { useAlbumPreview } from '@/hooks/stats/useAlbumPreview';
 import { useTripsInYear } from '@/hooks/stats/useTripsInYear';
 import { useOpenTrip } from '@/hooks/trips/useOpenTrip';
-import { useTripPhotos } from '@/hooks/trips/useTripPhotos';
 
 import { NoTravels } from './NoTravels';
 import type { StatsListProps } from './PlaceLists';
@@ -36,7 +36,7 @@ export function TripList({ userId, year, header }: StatsListProps): ReactElement
 function TripAlbum({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const openTrip = useOpenTrip();
-  const query = useTripPhotos(trip);
+  const query = useAlbumPreview(trip, PREVIEW_PHOTO_COUNT);
   const openPhoto = (photoId: string): void =>
     navigation.navigate('PhotoViewer', { ownerId: trip.ownerId, tripId: trip.id, photoId });
   return (
@@ -53,7 +53,7 @@ function TripAlbum({ trip }: { trip: Trip }): ReactElement {
         empty={null}
       >
         {(photos) =>
-          splitIntoChunks(photos.slice(0, PREVIEW_PHOTO_COUNT), PHOTO_COLUMN_COUNT).map((row) => (
+          splitIntoChunks(photos, PHOTO_COLUMN_COUNT).map((row) => (
             <PhotoGridRow
               key={row[0].id}
               photos={row}

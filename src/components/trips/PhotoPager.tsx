@@ -8,11 +8,9 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 
-import { MediaImage } from '@/components/media/MediaImage';
-import { Icon, IconButton, Text } from '@/components/ui';
+import { IconButton } from '@/components/ui';
 
-import { getPhotoLabel } from './photoText';
-import { ZoomableView } from './ZoomableView';
+import { PhotoPage } from './PhotoPage';
 
 interface PhotoPagerProps {
   photos: Photo[];
@@ -21,19 +19,10 @@ interface PhotoPagerProps {
   onEndReached: () => void;
 }
 
-function MissingImage(): ReactElement {
-  return (
-    <View className="flex-1 items-center justify-center gap-2">
-      <Icon name="image-outline" size={40} tone="muted" />
-      <Text tone="muted">{"This photo isn't available right now."}</Text>
-    </View>
-  );
-}
-
 /** Full-screen pages of photos. The arrow buttons are the alternative to swiping. */
 export function PhotoPager(props: PhotoPagerProps): ReactElement {
   const { photos, index, onIndexChange, onEndReached } = props;
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const listRef = useRef<FlatList<Photo>>(null);
   const [initialIndex] = useState(index);
   const [zoomedPhotoId, setZoomedPhotoId] = useState<string | null>(null);
@@ -70,21 +59,11 @@ export function PhotoPager(props: PhotoPagerProps): ReactElement {
         onEndReached={onEndReached}
         onEndReachedThreshold={3}
         renderItem={({ item: photo }) => (
-          <ZoomableView
-            width={width}
-            height={height}
+          <PhotoPage
+            photo={photo}
             isZoomed={zoomedPhotoId === photo.id}
             onZoomChange={(isPhotoZoomed) => setZoomedPhotoId(isPhotoZoomed ? photo.id : null)}
-          >
-            <MediaImage
-              mediaId={photo.mediaId}
-              variant="display"
-              contentFit="contain"
-              accessibilityLabel={getPhotoLabel(photo)}
-              className="h-full w-full"
-              fallback={<MissingImage />}
-            />
-          </ZoomableView>
+          />
         )}
       />
       {!isZoomed && index > 0 && (

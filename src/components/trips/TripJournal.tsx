@@ -19,6 +19,9 @@ export function TripJournal({ trip }: { trip: Trip }): ReactElement {
   const isOwner = useAccount().uid === trip.ownerId;
   const photos = useTripPhotos(trip);
   const selection = usePhotoSelection(photos.data);
+  // A page that is not loaded yet may also contain such photos.
+  const hasPendingUploads =
+    photos.hasNextPage || !!photos.data?.some(({ status }) => status !== 'ready');
   const addAction = {
     label: 'Add photos',
     onPress: () => navigation.navigate('ImportPhotos', { tripId: trip.id }),
@@ -46,7 +49,9 @@ export function TripJournal({ trip }: { trip: Trip }): ReactElement {
         trip={trip}
         selection={isOwner ? selection : undefined}
         hasBanner={false}
-        header={<TripOverview trip={trip} isOwner={isOwner} />}
+        header={
+          <TripOverview trip={trip} isOwner={isOwner} hasPendingUploads={hasPendingUploads} />
+        }
         empty={
           <EmptyState
             icon="images-outline"

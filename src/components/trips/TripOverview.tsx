@@ -34,8 +34,18 @@ function TripTiles({ trip }: { trip: Trip }): ReactElement {
   );
 }
 
+interface TripOverviewProps {
+  trip: Trip;
+  isOwner: boolean;
+  hasPendingUploads: boolean;
+}
+
 /** Everything above a trip's photo grid. */
-export function TripOverview({ trip, isOwner }: { trip: Trip; isOwner: boolean }): ReactElement {
+export function TripOverview({
+  trip,
+  isOwner,
+  hasPendingUploads,
+}: TripOverviewProps): ReactElement {
   const navigation = useNavigation();
   const tripId = trip.id;
   const canReplay = trip.cities.length > 1 || (trip.cities.length > 0 && trip.photoCount > 0);
@@ -56,7 +66,8 @@ export function TripOverview({ trip, isOwner }: { trip: Trip; isOwner: boolean }
             message="This trip was reported. Only you can see it unless a moderator restores it."
           />
         )}
-        {isOwner ? <UploadStatusBanner /> : <TripOwnerRow ownerId={trip.ownerId} />}
+        {!isOwner && <TripOwnerRow ownerId={trip.ownerId} />}
+        {isOwner && hasPendingUploads && <UploadStatusBanner />}
         <TripTiles trip={trip} />
         {trip.cities.length > 0 && <TripRouteCard trip={trip} />}
         {(canReplay || isOwner) && (

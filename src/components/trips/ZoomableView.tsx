@@ -9,12 +9,16 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getPanLimits, type Size } from './panLimits';
+
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
 interface ZoomableViewProps {
   width: number;
   height: number;
+  /** The content's own size, whose edges limit panning. Defaults to the view's size. */
+  contentSize?: Size;
   /** Dragging pans the content only while this is true; otherwise the parent list scrolls. */
   isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
@@ -23,14 +27,20 @@ interface ZoomableViewProps {
 
 /** Pinch or double-tap to zoom, and drag to pan. */
 export function ZoomableView(props: ZoomableViewProps): ReactElement {
-  const { width, height, isZoomed, onZoomChange, children } = props;
+  const {
+    width,
+    height,
+    contentSize = { width, height },
+    isZoomed,
+    onZoomChange,
+    children,
+  } = props;
   const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
 
   function clampTransform(scale: number, x: number, y: number): typeof transform.value {
     'worklet';
-    const maxX = (width * (scale - 1)) / 2;
-    const maxY = (height * (scale - 1)) / 2;
-    return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
+    const limits = getPanLimits({ width, height }, contentSize, scale);
+    return { scale, x: clamp(x, -limits.x, limits.x), y: clamp(y, -limits.y, limits.y) };
   }
 
   /** Keeps the content under the focal point in place. */

@@ -15,12 +15,14 @@ export function prefixFlags({ countryCodes }: Trip, text: string): string {
   return [...countryCodes.slice(0, MAX_FLAG_COUNT).map(getCountryFlag), text].join(' ');
 }
 
-/** Returns "Nov 3 – 16 · 4 cities · 182 photos". A single city is named instead of counted. */
+/** Returns "Nov 3 – 16 · 4 cities · 182 photos". A single city is named, unless it is the title. */
 export function formatTripFacts(trip: Trip, { includeYear = true } = {}): string {
-  const { cities, cityIds, photoCount } = trip;
+  const { title, cities, cityIds, photoCount } = trip;
+  const cityText =
+    cityIds.length > 1 ? formatQuantity(cityIds.length, 'city', 'cities') : cities.at(0)?.name;
   return [
     formatDateRange(trip.startDate, trip.endDate, { includeYear }),
-    cityIds.length > 1 ? formatQuantity(cityIds.length, 'city', 'cities') : cities.at(0)?.name,
+    cityText !== title && cityText,
     photoCount > 0 && formatQuantity(photoCount, 'photo'),
   ]
     .filter(Boolean)

@@ -88,6 +88,8 @@ export function PagedList<Item extends { id: string }>({
             {footer}
           </View>
         }
+        // Lets the empty and error states centre themselves in the space under the header.
+        contentContainerStyle={rows?.length ? undefined : { flexGrow: 1 }}
         // The default anchors the first visible row, which hides rows that a refresh prepends.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

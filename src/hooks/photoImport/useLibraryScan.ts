@@ -7,6 +7,7 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { useGeocoder } from '@/hooks/geo/useGeocoder';
 import {
+  createScanRecord,
   listDatedAssets,
   listUnscannedAssets,
   scanLibrary,
@@ -88,7 +89,7 @@ export function useLibraryScan(libraryAssets: readonly LibraryAsset[]): LibraryS
     totalCount: assets.length,
     journeys,
     resumeScan: () => scan.mutate(record),
-    restartScan: () => scan.mutate({ ...record, scannedSince: null, matches: [] }),
+    restartScan: () => scan.mutate(createScanRecord(record.homeCountry)),
     stopScan() {
       abort();
       scan.reset();

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useCurrentUser } from '@/hooks/accounts/useCurrentUser';
 import { useStoredValue } from '@/hooks/common/useStoredValue';
-import type { ScanRecord } from '@/services/photoImport/libraryScan';
+import { createScanRecord, type ScanRecord } from '@/services/photoImport/libraryScan';
 
 interface StoredScan {
   record: ScanRecord;
@@ -17,8 +17,7 @@ export function useScanRecord(): StoredScan {
   const { homeCountry } = useCurrentUser();
   const { value, isLoading, setValue } = useStoredValue<ScanRecord>('libraryScan');
   const record = useMemo(
-    () =>
-      value?.homeCountry === homeCountry ? value : { homeCountry, scannedSince: null, matches: [] },
+    () => (value?.homeCountry === homeCountry ? value : createScanRecord(homeCountry)),
     [homeCountry, value],
   );
 

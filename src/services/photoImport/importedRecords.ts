@@ -6,6 +6,7 @@ import {
   type DateRange,
   type ExistingTrip,
   type Photo,
+  type TimeRange,
   type Trip,
 } from '@wayleaf/domain';
 import { collection, limit, orderBy, query, where, type Query } from 'firebase/firestore';
@@ -38,11 +39,10 @@ export async function fetchPhotosByFingerprint(
   return results.flat();
 }
 
-/** `from` and `to` are inclusive, in epoch milliseconds. */
 export async function fetchPhotosTakenBetween(
   backend: Backend,
   ownerId: string,
-  { from, to }: { from: number; to: number },
+  { from, to }: TimeRange,
 ): Promise<Photo[]> {
   const rangeQuery = query(
     createOwnerQuery(backend, 'photos', ownerId),
@@ -64,8 +64,9 @@ export async function fetchPhotosTakenBetween(
   return photos;
 }
 
-export function toExistingTrip({ id, title, startDate, endDate, visibility }: Trip): ExistingTrip {
-  return { id, title, startDate, endDate, visibility };
+export function toExistingTrip(trip: Trip): ExistingTrip {
+  const { id, title, startDate, endDate, timeRange, visibility } = trip;
+  return { id, title, startDate, endDate, timeRange, visibility };
 }
 
 /** The trips that photos within `range` could be added to; with a null `range`, the latest trips. */

@@ -5,20 +5,20 @@ import { createMemoryPhotoLibrary } from '../../../dev/standIns/memoryPhotoLibra
 import { createTestBackend } from '../../../tests/support/backend';
 import { createTestId, writeDocument } from '../../../tests/support/database';
 import { createTestUser } from '../../../tests/support/users';
-import { listDatedAssets, scanLibrary } from './libraryScan';
+import { createScanRecord, listDatedAssets, scanLibrary } from './libraryScan';
 
-const NEW_RECORD = { homeCountry: 'GB', scannedSince: null, matches: [] };
+const NEW_RECORD = createScanRecord('GB');
 
 const geocoder = {
   geocodeCoordinates: async (coordinates) =>
-    coordinates.map(({ lat }) => ({ countryCode: lat === 51.51 ? 'GB' : 'PT', city: null })),
+    coordinates.map(({ lat }) => ({ countryCode: lat > 51 ? 'GB' : 'PT', city: null })),
 };
 
-async function setUpScan(photoCount) {
+async function setUpScan(photoCount, editPhoto = (photo) => photo) {
   const user = await createTestUser();
   const backend = await createTestBackend(user);
   const library = createMemoryPhotoLibrary();
-  library.setLibrary(generateLibrary(photoCount, ['file:///photo.jpg']));
+  library.setLibrary(generateLibrary(photoCount, ['file:///photo.jpg']).map(editPhoto));
   const assets = listDatedAssets(await library.listAssets({ offset: 0, limit: photoCount }));
 
   async function runScan({ record = NEW_RECORD, stopsAfterFirstPage = false } = {}) {
@@ -52,6 +52,17 @@ test('finds the 209 journeys in a library of 20,000 photos, without the photos a
       matches.map(({ createdAt }) => ({ takenAt: createdAt, countryCode: 'PT', city: null })),
     ),
   ).toHaveLength(209);
+});
+
+test('finds a journey in the home country, without the everyday photos around it', async () => {
+  const edinburgh = { lat: 55.95, lng: -3.19 };
+  const { runScan } = await setUpScan(200, (photo) =>
+    photo.id === 'asset-00150' ? { ...photo, coordinate: edinburgh } : photo,
+  );
+  const { matches } = await runScan();
+  expect(matches.filter(([, countryCode]) => countryCode === 'GB')).toEqual([
+    ['asset-00150', 'GB', null, 55.95, -3.19],
+  ]);
 });
 
 test('a stopped scan resumes with the same result', async () => {

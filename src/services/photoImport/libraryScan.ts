@@ -1,4 +1,11 @@
-import { isUsableCoordinate, splitIntoChunks, type Coordinate } from '@wayleaf/domain';
+import {
+  findHomes,
+  isNearHome,
+  isUsableCoordinate,
+  roundCoordinate,
+  splitIntoChunks,
+  type Coordinate,
+} from '@wayleaf/domain';
 
 import type { LibraryAsset, PhotoLibrary } from '@/device/photoLibrary';
 import type { Backend } from '@/services/common/backend';
@@ -14,14 +21,22 @@ const MAX_MATCH_COUNT = 15_000;
 
 export type DatedAsset = LibraryAsset & { createdAt: number };
 
-/** A photo that was taken abroad and isn't imported. A tuple keeps the stored record small. */
-export type ScanMatch = [assetId: string, countryCode: string, cityName: string | null];
+/** A photo that was taken away from home and isn't imported. A tuple keeps the stored record small. */
+export type ScanMatch = [
+  assetId: string,
+  countryCode: string,
+  cityName: string | null,
+  lat: number,
+  lng: number,
+];
 
 /** The state of a scan, which runs from the newest photo to the oldest. */
 export interface ScanRecord {
   homeCountry: string;
   /** Every photo created at or after this instant has been scanned. */
   scannedSince: number | null;
+  /** Where the traveler lives or lived in `homeCountry`, as far as the scanned photos show. */
+  homes: Coordinate[];
   matches: ScanMatch[];
 }
 
@@ -30,6 +45,10 @@ export interface ScanEnvironment extends ImportEnvironment {
   signal: AbortSignal;
   /** Called after each page, with a record from which a later scan can resume. */
   onProgress: (record: ScanRecord) => void;
+}
+
+export function createScanRecord(homeCountry: string): ScanRecord {
+  return { homeCountry, scannedSince: null, homes: [], matches: [] };
 }
 
 export function listDatedAssets(assets: readonly LibraryAsset[]): DatedAsset[] {
@@ -63,7 +82,9 @@ async function readCoordinates(
   }
   return assets.flatMap((asset, index) => {
     const coordinate = coordinates[index];
-    return coordinate && isUsableCoordinate(coordinate) ? { ...asset, coordinate } : [];
+    return coordinate && isUsableCoordinate(coordinate)
+      ? { ...asset, coordinate: roundCoordinate(coordinate) }
+      : [];
   });
 }
 
@@ -73,25 +94,50 @@ async function scanPage(
   backend: Backend,
   environment: ScanEnvironment,
   page: readonly DatedAsset[],
-  homeCountry: string,
+  { homeCountry, homes }: ScanRecord,
 ): Promise<ScanMatch[]> {
   const { geocoder, ownerId } = environment;
   const located = await readCoordinates(environment, page);
   const results = await geocoder.geocodeCoordinates(located.map(({ coordinate }) => coordinate));
-  const abroad = located.flatMap(({ id, createdAt }, index) => {
+  const awayPhotos = located.flatMap(({ id, createdAt, coordinate }, index) => {
     const { countryCode, city } = results[index];
-    if (!countryCode || countryCode === homeCountry) return [];
-    return { id, takenAt: truncateToSecond(createdAt), countryCode, cityName: city?.name ?? null };
+    if (!countryCode || (countryCode === homeCountry && isNearHome(coordinate, homes))) return [];
+    return {
+      id,
+      takenAt: truncateToSecond(createdAt),
+      countryCode,
+      cityName: city?.name ?? null,
+      ...coordinate,
+    };
   });
-  if (abroad.length === 0) return [];
+  if (awayPhotos.length === 0) return [];
 
   // A fingerprint needs the original, which may be in the cloud, so the scan compares instants.
-  const range = { from: abroad[abroad.length - 1].takenAt, to: abroad[0].takenAt };
+  const range = { from: awayPhotos[awayPhotos.length - 1].takenAt, to: awayPhotos[0].takenAt };
   const savedPhotos = await fetchPhotosTakenBetween(backend, ownerId, range);
   const savedInstants = new Set(savedPhotos.map(({ takenAt }) => takenAt));
-  return abroad
+  return awayPhotos
     .filter(({ takenAt }) => !savedInstants.has(takenAt))
-    .map(({ id, countryCode, cityName }) => [id, countryCode, cityName]);
+    .map(({ id, countryCode, cityName, lat, lng }) => [id, countryCode, cityName, lat, lng]);
+}
+
+/** A home shows only after weeks of photos, so it also removes the matches of earlier pages. */
+function removeHomeMatches(record: ScanRecord, assetById: Map<string, DatedAsset>): ScanRecord {
+  const domesticPhotos = record.matches.flatMap(([assetId, countryCode, , lat, lng]) => {
+    const asset = assetById.get(assetId);
+    return asset && countryCode === record.homeCountry
+      ? { takenAt: asset.createdAt, lat, lng }
+      : [];
+  });
+  const newHomes = findHomes(domesticPhotos);
+  return {
+    ...record,
+    homes: [...record.homes, ...newHomes],
+    matches: record.matches.filter(
+      ([, countryCode, , lat, lng]) =>
+        countryCode !== record.homeCountry || !isNearHome({ lat, lng }, newHomes),
+    ),
+  };
 }
 
 /** Continues `initialRecord` over `assets`, which are newest first. Rejects when the signal aborts. */
@@ -101,17 +147,18 @@ export async function scanLibrary(
   assets: readonly DatedAsset[],
   initialRecord: ScanRecord,
 ): Promise<void> {
+  const assetById = new Map(assets.map((asset) => [asset.id, asset]));
   let record = initialRecord;
   do {
     const page = takeNextPage(assets, record);
     if (page.length === 0) return;
-    const matches = await scanPage(backend, environment, page, record.homeCountry);
+    const matches = await scanPage(backend, environment, page, record);
     throwIfAborted(environment.signal);
-    record = {
-      ...record,
-      scannedSince: page[page.length - 1].createdAt,
-      matches: [...record.matches, ...matches],
-    };
+    const scannedSince = page[page.length - 1].createdAt;
+    record = removeHomeMatches(
+      { ...record, scannedSince, matches: [...record.matches, ...matches] },
+      assetById,
+    );
     environment.onProgress(record);
   } while (record.matches.length < MAX_MATCH_COUNT);
 }
