@@ -1,7 +1,6 @@
 import {
   formatDateRange,
   formatQuantity,
-  getCountryFlag,
   getDestinationTrip,
   listKeptPhotos,
   listKeptProposals,
@@ -10,7 +9,7 @@ import {
   type MissingField,
 } from '@wayleaf/domain';
 
-const MAX_FLAG_COUNT = 4;
+import { prefixFlags } from '@/components/trips/tripText';
 
 export const MISSING_FIELD_TITLES: Record<MissingField, string> = {
   location: 'Needs location',
@@ -23,8 +22,8 @@ export function formatTripDetails(
   { startDate, endDate }: DateRange,
   photoCount: number,
 ): string {
-  const flags = countryCodes.slice(0, MAX_FLAG_COUNT).map(getCountryFlag).join(' ');
-  return `${flags} ${formatDateRange(startDate, endDate)} · ${formatQuantity(photoCount, 'photo')}`;
+  const facts = `${formatDateRange(startDate, endDate)} · ${formatQuantity(photoCount, 'photo')}`;
+  return prefixFlags({ countryCodes }, facts);
 }
 
 function hasOnlyAdditions(draft: ImportDraft): boolean {

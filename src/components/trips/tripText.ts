@@ -11,7 +11,10 @@ import {
 const MAX_FLAG_COUNT = 4;
 
 /** Puts the flags of the trip's first countries before `text`. */
-export function prefixFlags({ countryCodes }: Trip, text: string): string {
+export function prefixFlags(
+  { countryCodes }: { countryCodes: readonly string[] },
+  text: string,
+): string {
   return [...countryCodes.slice(0, MAX_FLAG_COUNT).map(getCountryFlag), text].join(' ');
 }
 
