@@ -2,6 +2,7 @@ import {
   addCalendarDays,
   ADDITION_MAX_GAP_DAYS,
   listUnique,
+  MAX_IN_FILTER_VALUES,
   splitIntoChunks,
   type DateRange,
   type ExistingTrip,
@@ -12,10 +13,9 @@ import {
 import { collection, limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import type { Backend } from '@/services/common/backend';
-import { fetchDocuments, fetchPage, type Page, type PageCursor } from '@/services/common/documents';
+import { fetchDocuments, fetchPage } from '@/services/common/documents';
+import { fetchAllItems } from '@/services/common/fetchAllItems';
 
-/** Firestore's limit for an `in` filter. */
-const FINGERPRINTS_PER_QUERY = 30;
 const PHOTO_QUERY_LIMIT = 500;
 const TRIP_QUERY_LIMIT = 500;
 
@@ -30,7 +30,7 @@ export async function fetchPhotosByFingerprint(
 ): Promise<Photo[]> {
   const photosQuery = createOwnerQuery(backend, 'photos', ownerId);
   const results = await Promise.all(
-    splitIntoChunks(listUnique(fingerprints), FINGERPRINTS_PER_QUERY).map((chunk) =>
+    splitIntoChunks(listUnique(fingerprints), MAX_IN_FILTER_VALUES).map((chunk) =>
       fetchDocuments<Photo>(
         query(photosQuery, where('fingerprint', 'in', chunk), limit(PHOTO_QUERY_LIMIT)),
       ),
@@ -39,7 +39,7 @@ export async function fetchPhotosByFingerprint(
   return results.flat();
 }
 
-export async function fetchPhotosTakenBetween(
+export function fetchPhotosTakenBetween(
   backend: Backend,
   ownerId: string,
   { from, to }: TimeRange,
@@ -49,19 +49,14 @@ export async function fetchPhotosTakenBetween(
     where('takenAt', '>=', from),
     where('takenAt', '<=', to),
   );
-  const photos: Photo[] = [];
-  let cursor: PageCursor | null = null;
-  do {
-    const page: Page<Photo> = await fetchPage<Photo>(rangeQuery, {
+  return fetchAllItems((cursor) =>
+    fetchPage<Photo>(rangeQuery, {
       orderField: 'takenAt',
       direction: 'asc',
       pageSize: PHOTO_QUERY_LIMIT,
       cursor,
-    });
-    photos.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return photos;
+    }),
+  );
 }
 
 export function toExistingTrip(trip: Trip): ExistingTrip {
