@@ -7,7 +7,12 @@ import { syncOfflineThumbnails } from '@/services/media/offlineThumbnails';
 import { setMediaFault } from '../../dev/fakes/mediaFaults';
 import { enforceRateLimit } from '../../functions/src/common/rateLimit';
 import { signMediaUpload } from '../../functions/src/media/callables';
-import { hasObject, listObjects } from '../../functions/src/media/objectStore';
+import {
+  deleteObject,
+  hasObject,
+  listObjects,
+  putObject,
+} from '../../functions/src/media/objectStore';
 import { sweepMediaPage } from '../../functions/src/media/sweep';
 import { runCallable } from '../support/callables';
 import { createTestId, removeDocument, writeDocument } from '../support/database';
@@ -118,6 +123,20 @@ describe('upload errors', () => {
     );
   });
 
+  test('count a copy against the daily quota', async () => {
+    const mediaId = owner.mediaStore.createId('private');
+    await putObject(mediaId, Buffer.from('photo'), 'image/jpeg');
+    await enforceRateLimit(owner.uid, 'uploadBytes', DAILY_UPLOAD_QUOTA, 5 * 1024 ** 3);
+    await expect(owner.mediaStore.copyToPublic(mediaId)).rejects.toThrow('uploadBytes exceeded');
+  });
+
+  test('refuse to copy an object above the size of a photo', async () => {
+    const mediaId = owner.mediaStore.createId('private');
+    await putObject(mediaId, Buffer.alloc(25 * 1024 ** 2 + 1), 'application/zip');
+    await expect(owner.mediaStore.copyToPublic(mediaId)).rejects.toThrow('sizeBytes=26214401');
+    await deleteObject(mediaId);
+  });
+
   test.each([
     ['image/jpeg', 25 * 1024 ** 2 + 1],
     ['video/mp4', 100 * 1024 ** 2 + 1],
@@ -179,12 +198,37 @@ describe('sweep', () => {
 
   test('keeps unreferenced media for 7 days', async () => {
     await owner.uploadPhoto('public');
+    await sweepAfterDays(0);
     expect(await sweepAfterDays(6.9)).toBe(2);
   });
 
   test('deletes unreferenced media after 7 days', async () => {
     await Promise.all(['public', 'private'].map(owner.uploadPhoto));
+    await sweepAfterDays(0);
     expect(await sweepAfterDays(7.1)).toBe(0);
+  });
+
+  test('counts the 7 days from the last reference', async () => {
+    const mediaId = await owner.uploadPhoto('public');
+    const insightPath = `insights/${createTestId()}`;
+    await sweepAfterDays(0);
+    await writeDocument(insightPath, {
+      authorId: owner.uid,
+      status: 'hidden',
+      mediaIds: [mediaId],
+    });
+    await sweepAfterDays(10);
+    await writeDocument(insightPath, { mediaIds: [] });
+
+    expect(await sweepAfterDays(11)).toBe(2);
+    expect(await sweepAfterDays(17.9)).toBe(2);
+    expect(await sweepAfterDays(18.1)).toBe(0);
+  });
+
+  test('keeps marked media that was uploaded again within 7 days', async () => {
+    await owner.uploadPhoto('public');
+    await sweepAfterDays(-10);
+    expect(await sweepAfterDays(1)).toBe(2);
   });
 
   test('keeps the media of photos, avatars and insights', async () => {
@@ -198,6 +242,7 @@ describe('sweep', () => {
       status: 'hidden',
       mediaIds: [insightMediaId],
     });
+    await sweepAfterDays(0);
     expect(await sweepAfterDays(30)).toBe(6);
   });
 });
@@ -210,6 +255,16 @@ describe('offline thumbnails', () => {
 
     expect((await resolveImageSource(owner, mediaId, 'thumbnail')).uri).toMatch(/^file:/);
     expect(callFunction).not.toHaveBeenCalled();
+  });
+
+  test('stand in for the display copy when the server is unreachable', async () => {
+    const mediaId = await owner.uploadPhoto('private');
+    await syncOfflineThumbnails(owner, [mediaId]);
+    callFunction.mockRejectedValueOnce({ code: 'timeout' });
+
+    expect(await resolveImageSource(owner, mediaId, 'display')).toMatchObject({
+      isSubstitute: true,
+    });
   });
 
   test('are deleted when a later sync omits them', async () => {

@@ -1,4 +1,9 @@
-import { createInsightDraft, hasDraftChanges, insightFormSchema } from './insightDraft';
+import {
+  createInsightDraft,
+  isUploadCurrent,
+  hasDraftChanges,
+  insightFormSchema,
+} from './insightDraft';
 import { matchesPlaceName } from './pickedPlace';
 import { appendPromptOpening } from './writingPrompts';
 
@@ -58,4 +63,12 @@ test.each([
 ])('appendPromptOpening turns %j into %j', (body, expected) => {
   const prompt = { question: 'What should people bring?', opening: 'Bring' };
   expect(appendPromptOpening(body, prompt)).toBe(expected);
+});
+
+test.each([
+  [5.9, true],
+  [6.1, false],
+])('isUploadCurrent after %d days is %s', (dayCount, expected) => {
+  const item = { mediaId: 'public/ada/1', type: 'photo', isUploaded: true, uploadedAt: 0 };
+  expect(isUploadCurrent(item, dayCount * 24 * 60 * 60 * 1000)).toBe(expected);
 });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Category } from '../common';
 import type { CitySummary } from '../geo';
 import type { Insight, InsightMedia } from '../insights';
-import type { MediaFile } from '../media';
+import { UNREFERENCED_MEDIA_RETENTION_MS, type MediaFile } from '../media';
 import { isAllowedText, SLUR_MESSAGE } from '../moderation';
 import type { PlanPlace } from '../plans';
 import { INSIGHT_MEDIA_MAX_COUNT, insightContentSchema } from './insightContent';
@@ -27,6 +27,16 @@ export interface DraftMedia extends InsightMedia {
   /** The kept copy of a file that the user picked for this draft. */
   file?: MediaFile;
   isUploaded: boolean;
+  /** When `file` was stored, in epoch milliseconds. */
+  uploadedAt?: number;
+}
+
+/** A day less than the sweep's retention, which leaves time to post. */
+const UPLOAD_VALIDITY_MS = UNREFERENCED_MEDIA_RETENTION_MS - 24 * 60 * 60 * 1000;
+
+/** No document refers to a draft's uploads, so the sweep may have deleted an old one. */
+export function isUploadCurrent({ isUploaded, uploadedAt = 0 }: DraftMedia, now: number): boolean {
+  return isUploaded && now - uploadedAt < UPLOAD_VALIDITY_MS;
 }
 
 export interface InsightDraft {

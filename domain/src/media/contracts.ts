@@ -8,6 +8,8 @@ const SECONDS_PER_DAY = 24 * 60 * 60;
 
 export const MEDIA_URL_TTL_SECONDS = 10 * 60;
 export const MEDIA_URL_MAX_BATCH_SIZE = 100;
+/** The sweep keeps media for this long after its last upload and after its last reference. */
+export const UNREFERENCED_MEDIA_RETENTION_MS = 7 * SECONDS_PER_DAY * 1000;
 /** Counts bytes; about 12,000 photos or 50 videos of the maximum size. */
 export const DAILY_UPLOAD_QUOTA = { maxCalls: 5 * 1024 ** 3, windowSeconds: SECONDS_PER_DAY };
 

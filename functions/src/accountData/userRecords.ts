@@ -35,5 +35,6 @@ export const RELATED_RECORDS = {
     firestore.collectionGroup('blockedUsers').where('blockedUserId', '==', uid),
   reportsByOthers: createFieldQuery('reports', 'targetOwnerId'),
   assistantQuotaSlots: createFieldQuery('assistantQuotaSlots', 'userId'),
+  unreferencedMedia: createFieldQuery('unreferencedMedia', 'ownerId'),
   rateLimits: createFieldQuery('rateLimits', 'subject'),
 } satisfies Record<string, (uid: string) => Query>;

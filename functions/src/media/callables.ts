@@ -3,6 +3,7 @@ import {
   DAILY_UPLOAD_QUOTA,
   getMediaKey,
   isOwnMediaId,
+  PHOTO_MAX_BYTES,
   removeMediaContract,
   signMediaDownloadsContract,
   signMediaUploadContract,
@@ -14,7 +15,7 @@ import { defineCallable } from '../common/defineCallable';
 import { createCallableError } from '../common/errors';
 import { enforceRateLimit } from '../common/rateLimit';
 import { findReadableMediaIds } from './access';
-import { hasObject, signGetUrl, signPutUrl } from './objectStore';
+import { listObjects, signGetUrl, signPutUrl } from './objectStore';
 import { deleteMediaIfUnreferenced } from './references';
 import { copyMediaObjects } from './storedMedia';
 
@@ -78,16 +79,30 @@ export const removeMedia = defineCallable(
   OPTIONS,
 );
 
+/** Includes the thumbnail. A copy passes through memory, so the source is at most a photo's size. */
+async function fetchCopySizeBytes(sourceMediaId: string): Promise<number> {
+  const { objects } = await listObjects(sourceMediaId);
+  const display = objects.find(({ key }) => key === getMediaKey(sourceMediaId, 'display'));
+  if (!display) {
+    throw createCallableError('not-found', `No object for sourceMediaId=${sourceMediaId}.`, {
+      userMessage: "This photo hasn't finished uploading yet.",
+    });
+  }
+  if (display.sizeBytes > PHOTO_MAX_BYTES) {
+    throw createCallableError(
+      'invalid-argument',
+      `sourceMediaId=${sourceMediaId} has sizeBytes=${display.sizeBytes}, above ${PHOTO_MAX_BYTES}.`,
+    );
+  }
+  return objects.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
+}
+
 export const copyMedia = defineCallable(
   copyMediaContract,
   async ({ sourceMediaId, targetMediaId }, user) => {
     assertOwnMedia(sourceMediaId, user.id);
     assertOwnMedia(targetMediaId, user.id);
-    if (!(await hasObject(sourceMediaId))) {
-      throw createCallableError('not-found', `No object for sourceMediaId=${sourceMediaId}.`, {
-        userMessage: "This photo hasn't finished uploading yet.",
-      });
-    }
+    await enforceUploadQuota(user.id, await fetchCopySizeBytes(sourceMediaId));
     await copyMediaObjects(sourceMediaId, targetMediaId);
     return {};
   },

@@ -1,12 +1,19 @@
-import { getMediaIdFromKey, listUnique, mediaIdSchema } from '@wayleaf/domain';
+import {
+  getMediaIdFromKey,
+  getMediaKey,
+  listUnique,
+  MEDIA_VARIANTS,
+  mediaIdSchema,
+  UNREFERENCED_MEDIA_RETENTION_MS,
+} from '@wayleaf/domain';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { MEDIA_SECRETS } from '../common/config';
 import { firestore } from '../common/firestore';
-import { deleteObjects, listObjects } from './objectStore';
+import { deleteObjects, listObjects, type ObjectSummary } from './objectStore';
 import { findReferencedMediaIds } from './references';
+import { updateUnreferencedMarks } from './unreferencedMarks';
 
-const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 const TIMEOUT_SECONDS = 1800;
 /** Leaves time to finish the current page before the function's timeout. */
 const RUN_DURATION_MS = (TIMEOUT_SECONDS - 120) * 1000;
@@ -17,6 +24,24 @@ interface SweepOptions {
   now: number;
 }
 
+async function deleteExpiredMedia(objects: ObjectSummary[], now: number): Promise<void> {
+  const isExpired = (time: number): boolean => now - time > UNREFERENCED_MEDIA_RETENTION_MS;
+  const mediaIds = listUnique(objects.map(({ key }) => getMediaIdFromKey(key)));
+  const referencedIds = await findReferencedMediaIds(mediaIds);
+  const markedAtByMediaId = await updateUnreferencedMarks(mediaIds, referencedIds, now);
+  const recentlyUploadedIds = new Set(
+    objects
+      .filter(({ lastModified }) => !isExpired(lastModified))
+      .map(({ key }) => getMediaIdFromKey(key)),
+  );
+  const expiredIds = [...markedAtByMediaId]
+    .filter(([mediaId, markedAt]) => isExpired(markedAt) && !recentlyUploadedIds.has(mediaId))
+    .map(([mediaId]) => mediaId);
+  await deleteObjects(
+    expiredIds.flatMap((mediaId) => MEDIA_VARIANTS.map((variant) => getMediaKey(mediaId, variant))),
+  );
+}
+
 /** Sweeps one page of the bucket. Returns the next page's `startAfter`, or undefined at the end. */
 export async function sweepMediaPage({
   prefix,
@@ -24,14 +49,10 @@ export async function sweepMediaPage({
   now,
 }: SweepOptions): Promise<string | undefined> {
   const { objects, isTruncated } = await listObjects(prefix, startAfter);
-  const expiredKeys = objects
-    .filter(({ lastModified }) => now - lastModified > RETENTION_MS)
-    .map(({ key }) => key)
-    .filter((key) => mediaIdSchema.safeParse(getMediaIdFromKey(key)).success);
-  const referencedIds = await findReferencedMediaIds(
-    listUnique(expiredKeys.map(getMediaIdFromKey)),
+  const mediaObjects = objects.filter(
+    ({ key }) => mediaIdSchema.safeParse(getMediaIdFromKey(key)).success,
   );
-  await deleteObjects(expiredKeys.filter((key) => !referencedIds.has(getMediaIdFromKey(key))));
+  if (mediaObjects.length > 0) await deleteExpiredMedia(mediaObjects, now);
   return isTruncated ? objects.at(-1)?.key : undefined;
 }
 

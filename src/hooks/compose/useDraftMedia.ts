@@ -25,11 +25,12 @@ export function useDraftMedia(initialMedia: DraftMedia[]): DraftMediaEditor {
   const { uid } = useAccount();
   const pickMedia = usePickMedia();
   const [media, setMedia] = useState(initialMedia);
-  const { uploads, uploadItem, cancelUpload } = useDraftUploads(media, (mediaId) =>
+  const { uploads, uploadItem, cancelUpload } = useDraftUploads(media, (mediaId) => {
+    const upload = { isUploaded: true, uploadedAt: Date.now() };
     setMedia((items) =>
-      items.map((item) => (item.mediaId === mediaId ? { ...item, isUploaded: true } : item)),
-    ),
-  );
+      items.map((item) => (item.mediaId === mediaId ? { ...item, ...upload } : item)),
+    );
+  });
   const listOtherItems = ({ mediaId }: DraftMedia): DraftMedia[] =>
     media.filter((item) => item.mediaId !== mediaId);
 

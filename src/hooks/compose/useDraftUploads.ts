@@ -1,4 +1,4 @@
-import type { DraftMedia } from '@wayleaf/domain';
+import { isUploadCurrent, type DraftMedia } from '@wayleaf/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useMediaUploads, type MediaUploads } from '@/hooks/media/useMediaUploads';
@@ -18,8 +18,9 @@ export function useDraftUploads(
   const isPaused = useUploadPauseReason() !== null;
   const [runningUploads] = useState(() => new Map<string, Promise<boolean>>());
 
-  async function uploadItem({ mediaId, file, isUploaded }: DraftMedia): Promise<boolean> {
-    if (isUploaded || !file) return true;
+  async function uploadItem(item: DraftMedia): Promise<boolean> {
+    const { mediaId, file } = item;
+    if (!file || isUploadCurrent(item, Date.now())) return true;
     const upload = runningUploads.get(mediaId) ?? startUpload({ ...file, mediaId });
     runningUploads.set(mediaId, upload);
     const isStored = await upload;

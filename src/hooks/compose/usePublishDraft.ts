@@ -47,7 +47,7 @@ export function usePublishDraft({
       } catch (error) {
         const missingMediaId = getErrorDetails(error).mediaId;
         if (!media.some(({ mediaId, file }) => file && mediaId === missingMediaId)) throw error;
-        // The server deletes the uploads of a draft after 7 days, so the kept files are sent again.
+        // The store lacks an upload that the draft lists as stored, so the kept files are sent again.
         await uploadAndPublish(
           values,
           media.map((item) => ({ ...item, isUploaded: false })),

@@ -1,13 +1,15 @@
 import { onlineManager } from '@tanstack/react-query';
 import { getMediaKey, type MediaVariant } from '@wayleaf/domain';
 
+import { isUnreachableError } from '@/services/common/errors';
+
 import { getOfflineThumbnailPath, type AccountMedia } from './offlineThumbnails';
 
 export interface MediaImageSource {
   uri: string;
   /** A signed URL differs on every request, so the image cache uses the object's key instead. */
   cacheKey?: string;
-  /** True when the thumbnail stands in for a display copy that is unavailable offline. */
+  /** True when the thumbnail stands in for a display copy that cannot be reached. */
   isSubstitute?: boolean;
 }
 
@@ -21,6 +23,14 @@ async function findLocalImage(
   return keptUri || mediaDevice.findCachedImage(getMediaKey(mediaId, variant));
 }
 
+async function findSubstitute(
+  accountMedia: AccountMedia,
+  mediaId: string,
+): Promise<MediaImageSource | null> {
+  const uri = await findLocalImage(accountMedia, mediaId, 'thumbnail');
+  return uri ? { uri, isSubstitute: true } : null;
+}
+
 /** Prefers a copy on the device, which needs neither a connection nor a signed URL. */
 export async function resolveImageSource(
   accountMedia: AccountMedia,
@@ -29,12 +39,13 @@ export async function resolveImageSource(
 ): Promise<MediaImageSource> {
   const localUri = await findLocalImage(accountMedia, mediaId, variant);
   if (localUri) return { uri: localUri };
-  if (variant === 'display' && !onlineManager.isOnline()) {
-    const thumbnailUri = await findLocalImage(accountMedia, mediaId, 'thumbnail');
-    if (thumbnailUri) return { uri: thumbnailUri, isSubstitute: true };
+  const substitute = variant === 'display' ? await findSubstitute(accountMedia, mediaId) : null;
+  if (substitute && !onlineManager.isOnline()) return substitute;
+  try {
+    const uri = await accountMedia.mediaStore.url(mediaId, variant);
+    return { uri, cacheKey: getMediaKey(mediaId, variant) };
+  } catch (error) {
+    if (substitute && isUnreachableError(error)) return substitute;
+    throw error;
   }
-  return {
-    uri: await accountMedia.mediaStore.url(mediaId, variant),
-    cacheKey: getMediaKey(mediaId, variant),
-  };
 }
