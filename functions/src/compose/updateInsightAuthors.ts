@@ -2,6 +2,7 @@ import { splitIntoChunks, toUserSummary, type User } from '@wayleaf/domain';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
+import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
 
 const AUTHOR_FIELDS = ['username', 'avatarMediaId'];
 const INSIGHTS_PER_TRANSACTION = 100;
@@ -27,7 +28,7 @@ export async function updateEmbeddedAuthor(uid: string): Promise<void> {
 }
 
 export const updateInsightAuthorsOnUserUpdate = onDocumentUpdated(
-  { document: 'users/{uid}', retry: true },
+  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'users/{uid}' },
   async ({ data, params }) => {
     if (AUTHOR_FIELDS.every((field) => data?.before.get(field) === data?.after.get(field))) return;
     await updateEmbeddedAuthor(params.uid);

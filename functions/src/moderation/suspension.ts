@@ -2,6 +2,7 @@ import { isActiveUser, type User } from '@wayleaf/domain';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
+import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
 import { writeInPages } from '../social/pagedWrites';
 import { toInsightVisibility } from './targets';
 
@@ -23,7 +24,7 @@ function applyAuthorStatus(uid: string): Promise<void> {
 
 /** Trips, photos and stats need no update, because their rules read the owner's status. */
 export const updateInsightsOnSuspension = onDocumentUpdated(
-  { document: 'users/{uid}', retry: true },
+  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'users/{uid}' },
   async ({ data, params }) => {
     const wasSuspended = data?.before.get('status') === 'suspended';
     const isSuspended = data?.after.get('status') === 'suspended';

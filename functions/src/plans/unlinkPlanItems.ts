@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
+import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
 import { writeInPages } from '../social/pagedWrites';
 
 /** The items keep their place name and coordinates. */
@@ -24,7 +25,7 @@ export async function unlinkPlanItems(insightId: string): Promise<void> {
 
 /** An author's deletion sets the status; an account's deletion removes the document. */
 export const unlinkPlanItemsOnInsightDelete = onDocumentWritten(
-  { document: 'insights/{insightId}', retry: true },
+  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'insights/{insightId}' },
   async ({ data, params }) => {
     if (data?.after.exists && data.after.get('status') !== 'deleted') return;
     await unlinkPlanItems(params.insightId);

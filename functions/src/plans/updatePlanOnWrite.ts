@@ -3,6 +3,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
+import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
 import { queryPlanItems } from './planItems';
 import { updateSaves } from './saves';
 
@@ -38,7 +39,7 @@ function listChangedIds(beforeIds: string[], afterIds: string[]): string[] {
  * `insightIds` causes a second event, which updates the saves.
  */
 export const updatePlanOnWrite = onDocumentWritten(
-  { document: 'plans/{planId}', retry: true },
+  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'plans/{planId}' },
   async ({ data, params }) => {
     if (!data) return;
     const { before, after } = data;

@@ -2,12 +2,13 @@ import { getFollowPath, type Follow } from '@wayleaf/domain';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
+import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
 import { backfillFeed, removeFolloweeFromFeed } from './feedEntries';
 import { recomputeFollowCount } from './followCounts';
 import { updateCitiesForFollow } from './followeeCities';
 
 export const updateFollowDataOnFollowWrite = onDocumentWritten(
-  { document: 'follows/{followId}', retry: true },
+  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'follows/{followId}' },
   async ({ data }) => {
     if (!data || data.before.exists === data.after.exists) return;
     const isCreated = data.after.exists;

@@ -6,6 +6,7 @@ import { onDocumentWritten, type Change } from 'firebase-functions/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import { enforceRateLimit } from '../common/rateLimit';
+import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
 import { addToFollowerFeeds, getPublisherId, removeFromFollowerFeeds } from './feedEntries';
 import { listCityIds, updateCitiesForAllFollowers } from './followeeCities';
 
@@ -44,17 +45,17 @@ async function updateFeeds(
 }
 
 export const updateFeedsOnInsightWrite = onDocumentWritten(
-  { document: 'insights/{insightId}', retry: true },
+  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'insights/{insightId}' },
   ({ data }) => updateFeeds('insight', data),
 );
 
 export const updateFeedsOnTripWrite = onDocumentWritten(
-  { document: 'trips/{tripId}', retry: true },
+  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'trips/{tripId}' },
   ({ data }) => updateFeeds('trip', data),
 );
 
 export const updateFolloweeCitiesOnStatsWrite = onDocumentWritten(
-  { document: 'users/{uid}/stats/public', retry: true },
+  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'users/{uid}/stats/public' },
   async ({ data, params }) => {
     if (!data || isDeepStrictEqual(listCityIds(data.before), listCityIds(data.after))) return;
     await updateCitiesForAllFollowers(params.uid);

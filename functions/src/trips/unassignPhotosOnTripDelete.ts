@@ -1,6 +1,7 @@
 import { onDocumentDeleted } from 'firebase-functions/firestore';
 
 import { firestore } from '../common/firestore';
+import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
 
 const PHOTOS_PER_TRANSACTION = 400;
 
@@ -31,7 +32,7 @@ export async function unassignTripPhotos(ownerId: string, tripId: string): Promi
 }
 
 export const unassignPhotosOnTripDelete = onDocumentDeleted(
-  { document: 'trips/{tripId}', retry: true },
+  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'trips/{tripId}' },
   async ({ data, params }) => {
     if (data) await unassignTripPhotos(data.get('ownerId'), params.tripId);
   },
