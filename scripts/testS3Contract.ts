@@ -12,8 +12,12 @@ import { waitUntil } from '../tests/support/waitUntil';
 import { runProcess, startProcess } from './localBackend/processes';
 import { addCleanup, runCommand } from './localBackend/runCommand';
 
-// Runs the media contract test against SeaweedFS. Needs `weed` on PATH and running emulators.
+// Runs the media contract tests against SeaweedFS. Needs `weed` on PATH and running emulators.
 
+const TEST_PATHS = [
+  'tests/functions/mediaContract.test.ts',
+  'tests/functions/streamedUpload.test.ts',
+];
 const BUCKET_NAME = 'wayleaf';
 const START_TIMEOUT_MS = 90_000;
 const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap((service) => [
@@ -92,7 +96,7 @@ runCommand(async () => {
   await sendPut(`${bucketUrl}?policy`, JSON.stringify(BUCKET_POLICY));
   // The S3 gateway answers before the volume server that stores objects has registered.
   await waitUntil(() => sendPut(`${bucketUrl}/readiness`, 'ready'), START_TIMEOUT_MS);
-  await runProcess('npx', ['jest', 'tests/functions/mediaContract.test.ts'], {
+  await runProcess('npx', ['jest', ...TEST_PATHS], {
     env: {
       S3_CONTRACT_BUCKET_URL: bucketUrl,
       S3_CONTRACT_ACCESS_KEY_ID: accessKeyId,
