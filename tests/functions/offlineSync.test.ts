@@ -9,7 +9,7 @@ import { createQueryKey } from '@/services/common/queryKeys';
 import { getOfflineThumbnailPath } from '@/services/media/offlineThumbnails';
 import { updatePhotoCaption } from '@/services/trips/photos';
 
-import { removeDocument } from '../support/database';
+import { removeDocument, writeDocument } from '../support/database';
 import { seedInsight } from '../support/fixtures/insights';
 import { seedPlan } from '../support/fixtures/plans';
 import { seedTrip } from '../support/fixtures/trips';
@@ -62,6 +62,15 @@ test('mirrors a caption that was written after the last sync', async () => {
   await syncMirror(context);
 
   expect(await readTripPhotos(context, trip.id)).toMatchObject([{ caption: 'Tram 28' }]);
+});
+
+test('mirrors the public stats', async () => {
+  await writeDocument(`users/${context.uid}/stats/public`, { tripCount: 3 });
+
+  await syncMirror(context);
+
+  const stats = await readEntry('stats', { userId: context.uid, audience: 'public' });
+  expect(stats).toMatchObject({ tripCount: 3 });
 });
 
 test('removes the entries and thumbnails of a deleted trip', async () => {

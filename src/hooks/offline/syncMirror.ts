@@ -10,6 +10,7 @@ import {
 
 import { createCityGuideQueryOptions } from '@/hooks/guides/useCityGuide';
 import { SAVED_GUIDES_KEY } from '@/hooks/guides/useSavedGuides';
+import { getStatsQueryOptions } from '@/hooks/stats/useStats';
 import {
   OFFLINE_THUMBNAIL_MAX_COUNT,
   syncOfflineThumbnails,
@@ -57,6 +58,12 @@ async function syncGuides(context: SyncContext, plans: Plan[]): Promise<QueryKey
   return guides.map(({ queryKey }) => queryKey);
 }
 
+/** Share stats needs these. A trigger writes them after a trip's save, so every sync reads them. */
+function syncPublicStats(context: SyncContext): Promise<void> {
+  const stats = getStatsQueryOptions(context.backend, { userId: context.uid, audience: 'public' });
+  return syncEntry(context, stats, String(Date.now()));
+}
+
 function evictOtherEntries({ mirror, uid }: SyncContext, syncedKeys: QueryKey[]): Promise<void> {
   const syncedHashes = new Set(syncedKeys.map(hashKey));
   return mirror.evictEntries((queryKey) => {
@@ -78,13 +85,14 @@ async function listPhotoMediaIds(context: SyncContext, trips: Trip[]): Promise<s
 
 /**
  * Copies what has changed in the user's trips, plans and guides into the mirror. The profile and
- * its stats need no step: the first screen keeps them mirrored. Rejects when the server is
+ * its private stats need no step: the first screen keeps them mirrored. Rejects when the server is
  * unreachable, before anything is evicted.
  */
 export async function syncMirror(context: SyncContext): Promise<void> {
   const [plans, trips] = [await syncPlanList(context), await syncTripList(context)];
   const { upcomingPlans, otherPlans } = await syncPlans(context, plans);
   for (const trip of trips) await syncTrip(context, trip);
+  await syncPublicStats(context);
   const guideKeys = await syncGuides(context, plans);
 
   await evictOtherEntries(context, [

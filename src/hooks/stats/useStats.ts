@@ -1,11 +1,22 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import type { TravelStats } from '@wayleaf/domain';
 
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import type { Backend } from '@/services/common/backend';
 import { createQueryKey, MIRRORED } from '@/services/common/queryKeys';
 import { fetchStats, watchStats, type StatsSource } from '@/services/stats/stats';
+
+export function getStatsQueryOptions(
+  backend: Backend,
+  source: StatsSource,
+): { queryKey: QueryKey; queryFn: () => Promise<TravelStats> } {
+  return {
+    queryKey: createQueryKey('stats', { ...source }),
+    queryFn: () => fetchStats(backend, source),
+  };
+}
 
 /** Live stats. Private trips count only in the signed-in user's own, unless `isPublicOnly`. */
 export function useStats(
@@ -19,8 +30,7 @@ export function useStats(
     audience: userId === uid && !isPublicOnly ? 'private' : 'public',
   };
   return useLiveQuery({
-    queryKey: createQueryKey('stats', { ...source }),
-    queryFn: () => fetchStats(backend, source),
+    ...getStatsQueryOptions(backend, source),
     subscribe: watchStats(backend, source),
     meta: MIRRORED,
   });
