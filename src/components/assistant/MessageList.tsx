@@ -1,9 +1,10 @@
 import type { ChatMessage } from '@wayleaf/domain';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button, Skeleton } from '@/components/ui';
 import type { PagedQuery } from '@/hooks/common/usePagedQuery';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import type { QuestionRequest } from '@/services/assistant/chatMessages';
 
 import { PendingReplyBubble, QuestionBubble } from './ChatBubbles';
@@ -26,11 +27,22 @@ export function MessageListSkeleton(): ReactElement {
   );
 }
 
+/** Announces the reply to a question that was asked while mounted, and never the history. */
+function useReplyAnnouncement(messages: ChatMessage[], pendingMessageId: string | undefined): void {
+  const [askedMessageId, setAskedMessageId] = useState(pendingMessageId);
+  if (pendingMessageId && pendingMessageId !== askedMessageId) setAskedMessageId(pendingMessageId);
+  const reply = messages.find(
+    ({ role, messageId }) => role === 'assistant' && messageId === askedMessageId,
+  );
+  useAnnouncement(reply?.text);
+}
+
 export function MessageList({ history, pendingRequest, onAsk }: MessageListProps): ReactElement {
   const messages = [...(history.data ?? [])].reverse();
   const isAwaitingReply =
     pendingRequest && !messages.some(({ messageId }) => messageId === pendingRequest.messageId);
   const latestMessageId = pendingRequest?.messageId ?? messages.at(-1)?.messageId;
+  useReplyAnnouncement(messages, pendingRequest?.messageId);
   const scrollViewRef = useRef<ScrollView>(null);
   // Tiles load late and the keyboard resizes the list, so it follows its end until the user scrolls.
   const isFollowingEnd = useRef(true);

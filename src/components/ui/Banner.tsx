@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAccentColors } from '@/hooks/ui/useAccentColors';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import type { LabeledAction } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -31,6 +32,8 @@ export function Banner({
   className = '',
 }: BannerProps): ReactElement {
   const { color, tint } = useAccentColors(accent);
+  const isAlert = accent === 'warning' || accent === 'danger';
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('\n') : null);
   return (
     <View
       aria-live="polite"
