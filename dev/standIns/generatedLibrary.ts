@@ -1,4 +1,4 @@
-import type { Coordinate } from '@wayleaf/domain';
+import { HOUR_MS, type Coordinate } from '@wayleaf/domain';
 
 export interface StoredPhoto {
   id: string;
@@ -13,7 +13,6 @@ export interface StoredPhoto {
   isUnreadable?: boolean;
 }
 
-const HOUR_MS = 60 * 60 * 1000;
 const NEWEST_DAY = Date.UTC(2026, 4, 11);
 const CYCLE_DAYS = 60;
 const JOURNEY_DAYS = 4;

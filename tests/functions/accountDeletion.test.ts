@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@wayleaf/domain';
 import { getAuth } from 'firebase-admin/auth';
 
 import {
@@ -17,7 +18,6 @@ import { removeModerationRecords } from '../support/fixtures/social';
 import { createTestUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
-const HOUR_MS = 60 * 60 * 1000;
 const SUBCOLLECTIONS = ['items', 'stats', 'blockedUsers'];
 
 /** Returns every document path and media key whose name or content identifies `user`. */

@@ -1,6 +1,6 @@
+import { MINUTE_MS } from '../common';
 import { getDataExportStatus } from './dataExport';
 
-const MINUTE_MS = 60_000;
 const buildExport = (status) => ({ status, requestedAt: 0, expiresAt: 100 * MINUTE_MS });
 
 test.each([

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { CallableContract } from '../common';
+import { DAY_SECONDS, type CallableContract } from '../common';
 
 /** The media sweep removes the archive after this time, because no document refers to it. */
 export const EXPORT_RETENTION_DAYS = 7;
@@ -29,7 +29,7 @@ export const requestDataExportContract = {
   name: 'requestDataExport',
   request: z.object({}),
   response: z.custom<Record<string, never>>(),
-  rateLimit: { maxCalls: 10, windowSeconds: 24 * 60 * 60 },
+  rateLimit: { maxCalls: 10, windowSeconds: DAY_SECONDS },
 } satisfies CallableContract;
 
 export function getDataExportPath(uid: string): string {

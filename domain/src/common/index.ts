@@ -3,6 +3,7 @@ export * from './callableContract';
 export * from './categories';
 export * from './collections';
 export * from './coordinates';
+export * from './durations';
 export * from './firestoreLimits';
 export * from './hashText';
 export * from './identifiers';

@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 
-import { CATEGORIES, INTERESTS } from '../common';
+import { CATEGORIES, HOUR_MS, INTERESTS } from '../common';
 import { FEED_PAGE_SIZE, mergeFeedPage } from './feed';
 import { computeRankScore } from './rankScore';
 
 const NOW = Date.UTC(2026, 5, 1);
-const HOUR_MS = 60 * 60 * 1000;
 
 function createInsight({ ageHours = 0, saveCount = 0, category = 'food' }, index) {
   const rankScore = computeRankScore(NOW - ageHours * HOUR_MS, saveCount);

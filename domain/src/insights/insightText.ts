@@ -1,7 +1,5 @@
-import { formatCalendarDate, formatQuantity } from '../common';
+import { DAY_MS, formatCalendarDate, formatQuantity, MINUTE_MS } from '../common';
 
-const MINUTE_MS = 60 * 1000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const AGE_UNITS = [
   { name: 'year', durationMs: 365 * DAY_MS },
   { name: 'month', durationMs: 30 * DAY_MS },

@@ -1,4 +1,6 @@
-const RANK_HALF_LIFE_MS = 14 * 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../common';
+
+const RANK_HALF_LIFE_MS = 14 * DAY_MS;
 
 /**
  * The logarithm of the feed score, less a term that is equal for all insights at any instant.

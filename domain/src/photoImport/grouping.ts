@@ -1,4 +1,4 @@
-import { HOUR_MS } from './timeZones';
+import { HOUR_MS } from '../common';
 
 export const TRIP_GAP_MS = 72 * HOUR_MS;
 

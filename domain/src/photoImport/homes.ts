@@ -1,5 +1,4 @@
-import { getDistanceKm, groupBy, type Coordinate } from '../common';
-import { DAY_MS } from './timeZones';
+import { DAY_MS, getDistanceKm, groupBy, type Coordinate } from '../common';
 
 /** More weeks than a holiday lasts, and few enough for someone who rarely takes photos. */
 const HOME_MIN_WEEKS_PER_YEAR = 8;

@@ -1,8 +1,7 @@
-import { countDaysBetween, listUnique, type CalendarDate } from '../common';
+import { countDaysBetween, DAY_MS, listUnique, type CalendarDate } from '../common';
 import type { Trip } from '../trips';
 import { getLocalDate, type CompletePhoto } from './draftPhoto';
 import { TRIP_GAP_MS } from './grouping';
-import { DAY_MS } from './timeZones';
 import { createTripName } from './tripNames';
 
 /** The most calendar days that 72 hours can span, as time zones differ by up to 26 hours. */

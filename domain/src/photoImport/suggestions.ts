@@ -1,4 +1,4 @@
-import { formatCalendarDate, groupBy } from '../common';
+import { formatCalendarDate, groupBy, HOUR_MS } from '../common';
 import {
   getLocalDate,
   toAssignedLocation,
@@ -7,7 +7,7 @@ import {
 } from './draftPhoto';
 import { listPhotosMissing, type ImportDraft, type MissingField } from './importDraft';
 import type { PhotoChanges } from './photoEdits';
-import { HOUR_MS, toWallClockMs } from './timeZones';
+import { toWallClockMs } from './timeZones';
 
 /** A photo further away in time says little about where another was taken. */
 const NEIGHBOR_MAX_GAP_MS = 24 * HOUR_MS;

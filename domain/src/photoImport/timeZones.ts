@@ -1,6 +1,4 @@
-export const MINUTE_MS = 60 * 1000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { HOUR_MS } from '../common';
 
 /** Constructing a formatter costs far more than using one. */
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();

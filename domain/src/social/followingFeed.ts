@@ -1,7 +1,7 @@
-import type { RateLimit } from '../common';
+import { DAY_SECONDS, type RateLimit } from '../common';
 
 /** How many of one user's trips enter their followers' feeds. Later ones stay on the profile. */
-export const FEED_TRIP_RATE_LIMIT: RateLimit = { maxCalls: 50, windowSeconds: 24 * 60 * 60 };
+export const FEED_TRIP_RATE_LIMIT: RateLimit = { maxCalls: 50, windowSeconds: DAY_SECONDS };
 
 export type FeedContentType = 'insight' | 'trip';
 

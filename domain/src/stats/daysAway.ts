@@ -1,11 +1,9 @@
-import type { CalendarDate } from '../common';
+import { DAY_MS, type CalendarDate } from '../common';
 
 interface DateRange {
   startDate: CalendarDate;
   endDate: CalendarDate;
 }
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 // `Date.parse` reads a date without a time as UTC, where every day has 24 hours.
 const toDayNumber = (date: CalendarDate): number => Date.parse(date) / DAY_MS;

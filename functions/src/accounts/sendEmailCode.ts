@@ -1,4 +1,4 @@
-import { EMAIL_CODE_LIFETIME_MINUTES, sendEmailCodeContract } from '@wayleaf/domain';
+import { DAY_SECONDS, EMAIL_CODE_LIFETIME_MINUTES, sendEmailCodeContract } from '@wayleaf/domain';
 
 import { getMailConfig, MAIL_SECRETS } from '../common/config';
 import { enforceRateLimit } from '../common/rateLimit';
@@ -7,7 +7,7 @@ import { createEmailCode } from './emailCodeStore';
 import { hashIdentifier } from './hashIdentifier';
 
 const HOURLY_ADDRESS_LIMIT = { maxCalls: 5, windowSeconds: 3600 };
-const DAILY_ADDRESS_LIMIT = { maxCalls: 10, windowSeconds: 24 * 3600 };
+const DAILY_ADDRESS_LIMIT = { maxCalls: 10, windowSeconds: DAY_SECONDS };
 
 async function mailCode(email: string, code: string): Promise<void> {
   const { createTransport } = await import('nodemailer');

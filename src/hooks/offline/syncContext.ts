@@ -1,12 +1,11 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { DAY_MS } from '@wayleaf/domain';
 
 import type { AccountStorage } from '@/services/common/accountStorage';
 import type { Backend } from '@/services/common/backend';
 import { AppError, isUnreachableError } from '@/services/common/errors';
 import type { Mirror } from '@/services/common/mirror';
 import type { AccountMedia } from '@/services/media/offlineThumbnails';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface SyncContext extends AccountMedia {
   avatarMediaId: string | null;

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@wayleaf/domain';
+
 /**
  * The one builder of query keys. Keys match by prefix and by subset of `parameters`, so
  * `createQueryKey('trips')` invalidates every query of that resource.
@@ -11,7 +13,7 @@ export function createQueryKey(
 
 export const STALE_TIME_MS = {
   short: 30 * 1000,
-  long: 60 * 60 * 1000,
+  long: HOUR_MS,
 } as const;
 
 /** Pass as a query's `meta` to keep its data in the offline mirror. */

@@ -1,4 +1,4 @@
-import { getDataExportPath } from '@wayleaf/domain';
+import { getDataExportPath, HOUR_MS } from '@wayleaf/domain';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 
 import { firestore } from '../../common/firestore';
@@ -9,7 +9,7 @@ import { deleteAuthUser } from './deleteAuthUser';
 import { deleteQueryResults } from './deleteDocuments';
 
 /** An ID token and a signed upload URL each stay valid for an hour. */
-const JOB_RETENTION_MS = 2 * 60 * 60 * 1000;
+const JOB_RETENTION_MS = 2 * HOUR_MS;
 
 /** While this document exists, the rules refuse to create the user's record again. */
 export function getDeletionJobReference(uid: string): DocumentReference {

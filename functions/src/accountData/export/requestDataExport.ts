@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   EXPORT_RETENTION_DAYS,
   getDataExportPath,
   getDataExportStatus,
@@ -10,7 +11,7 @@ import { defineCallable } from '../../common/defineCallable';
 import { firestore, toEntity } from '../../common/firestore';
 import { generateMediaId } from '../../media/storedMedia';
 
-const RETENTION_MS = EXPORT_RETENTION_DAYS * 24 * 60 * 60 * 1000;
+const RETENTION_MS = EXPORT_RETENTION_DAYS * DAY_MS;
 
 export const requestDataExport = defineCallable(
   requestDataExportContract,
