@@ -70,6 +70,25 @@ describe('reportContent', () => {
     expect(await readStatus(insight)).toBe('published');
   });
 
+  test('hides an insight that has the id of a profile its reporters have reported', async () => {
+    await sendReports(reporters, toTarget('user', author));
+    await seedInsight(author, { id: author.id, createdAt: 1000 });
+    const target = toTarget('insight', author);
+
+    await sendReports(reporters, target);
+
+    expect(await readStatus(target)).toBe('hidden');
+  });
+
+  test('counts repeated reports once when a profile has the same id', async () => {
+    await sendReport(reporters[0], toTarget('user', author));
+    await seedInsight(author, { id: author.id, createdAt: 1000 });
+
+    await sendReports([reporters[0], reporters[0]], toTarget('insight', author));
+
+    expect(await findDocuments('reports', { insightId: author.id })).toHaveLength(1);
+  });
+
   test('hides an insight at the third report', async () => {
     await sendReports(reporters, insight);
 

@@ -17,7 +17,7 @@ export interface OwnedReportTarget extends ReportTarget {
   targetOwnerId: string;
 }
 
-/** `reports/{targetId}_{reporterId}` */
+/** `reports/{targetId}_{reporterId}`, prefixed with `{targetType}:` if another type has that id. */
 export interface Report extends OwnedReportTarget {
   id: string;
   /** Equal to `targetId` for an insight, otherwise null. */

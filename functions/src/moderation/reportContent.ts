@@ -49,9 +49,16 @@ async function createReportOnce(
   reason: ReportReason,
 ): Promise<string> {
   const targetOwnerId = await fetchReportedOwnerId(target, reporterId);
-  const reference = firestore.doc(`reports/${target.targetId}_${reporterId}`);
-  await firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(reference)).exists) return;
+  const reportId = `${target.targetId}_${reporterId}`;
+  return firestore.runTransaction(async (transaction) => {
+    // Clients choose ids, so targets of different types can share one. No `targetId` has a colon.
+    const [plain, prefixed] = await transaction.getAll(
+      firestore.doc(`reports/${reportId}`),
+      firestore.doc(`reports/${target.targetType}:${reportId}`),
+    );
+    if (prefixed.exists) return prefixed.id;
+    if (plain.get('targetType') === target.targetType) return plain.id;
+    const reference = plain.exists ? prefixed.ref : plain.ref;
     transaction.create(reference, {
       ...target,
       targetOwnerId,
@@ -61,8 +68,8 @@ async function createReportOnce(
       status: 'open',
       createdAt: FieldValue.serverTimestamp(),
     });
+    return reference.id;
   });
-  return reference.id;
 }
 
 function hideInsightAtThreshold(target: ReportTarget): Promise<void> {
