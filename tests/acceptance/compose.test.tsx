@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { setMediaFault } from '../../dev/fakes/mediaFaults';
 import { findDocuments, readDocument, removeDocument } from '../support/database';
@@ -89,6 +89,29 @@ test('posts a place picked on the map, in the city at the pin', async () => {
   });
 });
 
+describe('with a name typed for a pinned place', () => {
+  beforeEach(async () => {
+    const { device } = await openComposer({ city: LISBON });
+    device.location.setPermission('granted');
+    await press('Choose a place');
+    await press(/Use current location/);
+    await fillField('Place name', 'Pantheon steps');
+  });
+
+  test('closing the sheet asks before it drops the name', async () => {
+    await userEvent.press(within(screen.getByLabelText('Name this place')).getByLabelText('Close'));
+    await press('Keep editing');
+    expect(screen.getByLabelText('Place name')).toHaveDisplayValue('Pantheon steps');
+  });
+
+  test('cancelling "Move the pin" keeps the name', async () => {
+    await press('Move the pin');
+    await screen.findByLabelText('Map for choosing a location');
+    await userEvent.press(screen.getAllByLabelText('Close').at(-1));
+    expect(await screen.findByLabelText('Place name')).toHaveDisplayValue('Pantheon steps');
+  });
+});
+
 test('search finds a place that was already posted in the city', async () => {
   await seedInsight(user, { placeName: `Pastéis ${user.id}`, rankScore: 1e6 });
   await openComposer({ city: LISBON });
@@ -125,6 +148,17 @@ test('Retry uploads a photo that failed', async () => {
   await press('Retry photo 1');
   await waitFor(() => expect(screen.queryByLabelText(/^(Retry|Uploading) photo 1/)).toBeNull());
   expect(screen.queryByText('Waiting')).toBeNull();
+});
+
+test('removing the photo that failed clears the upload error', async () => {
+  await setMediaFault({ uid: user.id, isRefusing: true });
+  const { device } = await openComposer(PREFILL);
+  await addPhoto(device);
+  await fillText();
+  await press('Post');
+  await screen.findByText(/didn't upload/);
+  await press('Remove photo 1');
+  expect(screen.queryByText(/didn't upload/)).toBeNull();
 });
 
 test("posting uploads a draft's photo again after the server has deleted it", async () => {

@@ -266,3 +266,11 @@ test('lists a posted place once, however its name was typed', async () => {
   const places = await fetchPostedPlaces(await createTestBackend(author), city.id);
   expect(places.map(({ placeName }) => placeName)).toEqual(['Café Jardim', 'Miradouro']);
 });
+
+test('a posted place links its best insight, so that a plan shows the tip', async () => {
+  const city = { ...LISBON, id: createTestId() };
+  const best = await seedInsight(author, { city, rankScore: 2 });
+  await seedInsight(author, { city, rankScore: 1 });
+  const places = await fetchPostedPlaces(await createTestBackend(author), city.id);
+  expect(places).toMatchObject([{ insightId: best.id }]);
+});

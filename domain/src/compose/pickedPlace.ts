@@ -21,6 +21,8 @@ export type NamedPlace = z.infer<typeof namedPlaceSchema>;
 /** `category` is null for a spot that the user pinned. */
 export interface PickedPlace extends NamedPlace {
   category: Category | null;
+  /** The best insight about a posted place, otherwise null. */
+  insightId: string | null;
 }
 
 /** Whether `name` contains every word of `query`, ignoring case, accents and word order. */

@@ -65,7 +65,7 @@ export function MediaField({ editor }: { editor: DraftMediaEditor }): ReactEleme
           <Touchable
             aria-label="Add photos or videos"
             disabled={isAdding}
-            className="h-[90px] w-[90px] items-center justify-center gap-0.5 rounded-xl border border-dashed border-primary-outline bg-primary-wash"
+            className="h-20 w-20 items-center justify-center gap-0.5 rounded-xl border border-dashed border-primary-outline bg-primary-wash"
             onPress={() => addItems()}
           >
             {isAdding ? <Spinner /> : <Icon name="add" size={26} tone="primary" />}

@@ -34,7 +34,7 @@ export function MediaTile({
 }: MediaTileProps): ReactElement {
   const isFailed = upload?.status === 'failed';
   return (
-    <View className="h-[90px] w-[90px] overflow-hidden rounded-xl">
+    <View className="h-20 w-20 overflow-hidden rounded-xl">
       <Touchable
         aria-label={isFailed ? `Retry ${name}` : `Options for ${name}`}
         className="flex-1"

@@ -23,7 +23,11 @@ export function PlaceField({ form, suggestedCity }: PlaceFieldProps): ReactEleme
   const [isPicking, setIsPicking] = useState(false);
   const place = field.value;
 
-  function selectPlace({ category: placeCategory, ...pickedPlace }: PickedPlace): void {
+  function selectPlace({
+    category: placeCategory,
+    insightId: _insightId,
+    ...pickedPlace
+  }: PickedPlace): void {
     // The opt-in was given for a visit to the previous city.
     if (pickedPlace.city.id !== place?.city.id) setValue('showsVisit', false);
     if (placeCategory && !category) setValue('category', placeCategory, { shouldValidate: true });

@@ -14,25 +14,26 @@ import { formatCityAndCountry } from './placeText';
 
 interface PlaceNameFormProps {
   coordinate: Coordinate;
-  initialName: string;
+  placeName: string;
   city: CitySummary | null;
   isCityLoading: boolean;
   /** Omit to hide the city field. */
   onCityPress?: () => void;
-  onMovePin: (placeName: string) => void;
+  onPlaceNameChange: (placeName: string) => void;
+  onMovePin: () => void;
   onSubmit: (place: NamedPlace) => void;
 }
 
 export function PlaceNameForm({
   coordinate,
-  initialName,
+  placeName,
   city,
   isCityLoading,
   onCityPress,
+  onPlaceNameChange,
   onMovePin,
   onSubmit,
 }: PlaceNameFormProps): ReactElement {
-  const [placeName, setPlaceName] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { data: place, error } = namedPlaceSchema.safeParse({ ...coordinate, placeName, city });
   const getFieldError = (field: keyof NamedPlace): string | undefined =>
@@ -50,7 +51,7 @@ export function PlaceNameForm({
         label="Place name"
         placeholder="What is it called?"
         value={placeName}
-        onChangeText={setPlaceName}
+        onChangeText={onPlaceNameChange}
         characterLimit={INSIGHT_PLACE_NAME_MAX_LENGTH}
         error={getFieldError('placeName')}
         autoCapitalize="words"
@@ -68,12 +69,7 @@ export function PlaceNameForm({
         />
       )}
       <Button label="Use this place" isLoading={isCityLoading} onPress={submitPlace} />
-      <Button
-        label="Move the pin"
-        variant="text"
-        size="medium"
-        onPress={() => onMovePin(placeName)}
-      />
+      <Button label="Move the pin" variant="text" size="medium" onPress={onMovePin} />
     </>
   );
 }

@@ -10,6 +10,8 @@ import { PlaceNameForm } from './PlaceNameForm';
 interface PlaceNameSheetProps {
   coordinate: Coordinate;
   initialName: string;
+  /** The name that remains if the sheet is closed: empty for a new place. */
+  savedName: string;
   searchedCity: CitySummary | null;
   isCityFixed: boolean;
   onMovePin: (placeName: string) => void;
@@ -19,19 +21,31 @@ interface PlaceNameSheetProps {
 
 /** Names a pinned spot. Open while mounted. */
 export function PlaceNameSheet({
+  initialName,
+  savedName,
   searchedCity,
   isCityFixed,
+  onMovePin,
   onClose,
   ...formProps
 }: PlaceNameSheetProps): ReactElement {
   const pinCity = usePinCity(formProps.coordinate, searchedCity);
+  const [placeName, setPlaceName] = useState(initialName);
   const [chosenCity, setChosenCity] = useState(isCityFixed ? searchedCity : null);
   const [isChoosingCity, setIsChoosingCity] = useState(false);
   return (
     <>
-      <Sheet isOpen onClose={onClose} title="Name this place">
+      <Sheet
+        isOpen
+        onClose={onClose}
+        title="Name this place"
+        hasUnsavedChanges={!['', savedName].includes(placeName.trim())}
+      >
         <PlaceNameForm
           {...formProps}
+          placeName={placeName}
+          onPlaceNameChange={setPlaceName}
+          onMovePin={() => onMovePin(placeName)}
           city={chosenCity ?? pinCity.city}
           isCityLoading={!chosenCity && pinCity.isLoading}
           onCityPress={isCityFixed ? undefined : () => setIsChoosingCity(true)}

@@ -37,6 +37,13 @@ type Step =
 
 const SEARCH_STEP: Step = { type: 'search' };
 
+/** A cancelled "Move the pin" returns to the name that was typed. */
+function leaveMapStep(step: Step): Step {
+  if (step.type !== 'map') return step;
+  const { placeName, coordinate } = step;
+  return coordinate ? { type: 'name', placeName, coordinate } : SEARCH_STEP;
+}
+
 function PlacePicker({
   onClose,
   onSelect,
@@ -70,7 +77,7 @@ function PlacePicker({
         initialRegion={getPickerRegion(step.coordinate)}
         onSelect={(coordinate) => pinPlace(step.placeName, coordinate)}
         // The sheet also calls this after `onSelect`, which has already advanced the step.
-        onClose={() => setStep((current) => (current.type === 'map' ? SEARCH_STEP : current))}
+        onClose={() => setStep(leaveMapStep)}
       />
     );
   }
@@ -79,10 +86,11 @@ function PlacePicker({
       <PlaceNameSheet
         coordinate={step.coordinate}
         initialName={step.placeName}
+        savedName={currentPlace?.placeName ?? ''}
         searchedCity={city}
         isCityFixed={isCityFixed}
         onMovePin={(placeName) => setStep({ type: 'map', placeName, coordinate: step.coordinate })}
-        onSubmit={(place) => selectPlace({ ...place, category: null })}
+        onSubmit={(place) => selectPlace({ ...place, category: null, insightId: null })}
         onClose={() => setStep(SEARCH_STEP)}
       />
     );

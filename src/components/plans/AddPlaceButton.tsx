@@ -20,8 +20,8 @@ export function AddPlaceButton({ city, onAdd }: AddPlaceButtonProps): ReactEleme
         title="Add a place"
         city={city}
         isCityFixed
-        onSelect={({ placeName, lat, lng, category }) =>
-          onAdd({ insightId: null, placeName, lat, lng, category: category ?? 'other' })
+        onSelect={({ insightId, placeName, lat, lng, category }) =>
+          onAdd({ insightId, placeName, lat, lng, category: category ?? 'other' })
         }
       />
     </>

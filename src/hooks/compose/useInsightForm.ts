@@ -11,6 +11,7 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { playHaptic } from '@/components/ui';
+import { getErrorCode } from '@/services/common/errors';
 
 import { useDraftMedia, type DraftMediaEditor } from './useDraftMedia';
 import { usePublishDraft } from './usePublishDraft';
@@ -88,13 +89,17 @@ export function useInsightForm(options: InsightFormOptions): InsightFormState {
     )();
   }
 
+  const isUploadErrorResolved =
+    getErrorCode(publication.error) === 'media/not-uploaded' &&
+    !media.some(({ mediaId }) => mediaEditor.uploads[mediaId]?.status === 'failed');
+
   return {
     form,
     mediaEditor,
     isRestored: initialDraft !== baseline,
     hasChanges,
     isPublishing: publication.isPending,
-    publishError: publication.error,
+    publishError: isUploadErrorResolved ? null : publication.error,
     submitForm,
     deleteDraft,
   };
