@@ -9,4 +9,5 @@ export function getInsightQueryKey(insightId: string): QueryKey {
 export function invalidateInsightQueries(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: createQueryKey('insights') });
   void queryClient.invalidateQueries({ queryKey: createQueryKey('insight') });
+  void queryClient.invalidateQueries({ queryKey: createQueryKey('reviewSuggestions') });
 }
