@@ -15,8 +15,10 @@ import { browserMap } from './map';
 import { browserMedia } from './media';
 import { browserPhotoLibrary } from './photoLibrary';
 import { browserSharing } from './sharing';
+import { ignoreAbortedPlayback } from './videoPlayback';
 
 export function createDependencies(): AppDependencies {
+  ignoreAbortedPlayback();
   const dependencies = createDevDependencies(window.location.hostname, browserLocalPersistence, {
     datePicker: browserDatePicker,
     googleSignIn: googleSignInStandIn,
