@@ -122,16 +122,32 @@ describe('with two videos at the top', () => {
     await expectPlayers([]);
   });
 
-  test('does not re-render the other cards on a scroll or a new save', async () => {
-    const [, , untouched, saved] = insights;
+  test('does not re-render the other cards on a scroll', async () => {
+    const [, , untouched] = insights;
     const renderCount = countRenders(untouched);
     await scrollFeed(0.45 * ROW_HEIGHT);
     await expectPlayers([videos[1]]);
+    expect(countRenders(untouched)).toBe(renderCount);
+  });
+
+  test('does not re-render the other cards when a refresh changes one', async () => {
+    const [, , untouched, saved] = insights;
+    const renderCount = countRenders(untouched);
     await writeDocument(`insights/${saved.id}`, { saveCount: 7654 });
     await pullToRefresh();
     await screen.findByText('7,654 saves');
     expect(countRenders(untouched)).toBe(renderCount);
   });
+});
+
+test('saving one card to a plan does not re-render the other cards', async () => {
+  const [saved, untouched] = await seedFeed({ placeName: 'Ramiro' }, { placeName: 'Pinóquio' });
+  await openFeed();
+  const renderCount = countRenders(untouched);
+  await press('Save to plan: Ramiro');
+  await press('Save');
+  await screen.findByRole('button', { name: `Saved to plan: ${saved.placeName}` });
+  expect(countRenders(untouched)).toBe(renderCount);
 });
 
 test("explains a card's three ranking factors", async () => {
