@@ -65,6 +65,15 @@ test('marks a refused upload as failed and completes it on Retry', async () => {
   expect(await readStatus(photo)).toBe('ready');
 });
 
+test('marks the queued photos as failed on sign-out', async () => {
+  const { photo } = await openPausedUploads();
+  await navigate('Settings');
+  await press('Sign out');
+  await press('Sign out anyway');
+  await screen.findByText('New here?');
+  expect(await readStatus(photo)).toBe('failed');
+});
+
 test('erases the queued files on sign-out', async () => {
   const { user, backend, device } = await openPausedUploads();
   await waitFor(async () => expect(await device.media.listDirectory('')).toEqual([user.id]));

@@ -1,10 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Button, showRetryToast } from '@/components/ui';
+import { Button } from '@/components/ui';
 import type { GoogleSignIn } from '@/device/googleSignIn';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { requestGoogleIdToken } from '@/services/accounts/googleIdToken';
+
+import { SubmitError } from './SubmitError';
 
 interface GoogleButtonProps {
   label: string;
@@ -16,21 +19,28 @@ interface GoogleButtonProps {
 /** Renders nothing when Google sign-in is not configured. */
 export function GoogleButton({ onIdToken, ...props }: GoogleButtonProps): ReactElement | null {
   const { googleSignIn } = useDependencies().device;
-  const { mutate, isPending } = useMutation({
+  const { mutate, error, isPending } = useMutation({
     async mutationFn(device: GoogleSignIn) {
       const idToken = await requestGoogleIdToken(device);
       if (idToken) await onIdToken(idToken);
     },
-    onError: (error, device): void => showRetryToast(error, () => mutate(device)),
   });
   if (!googleSignIn) return null;
+  const startSignIn = (): void => mutate(googleSignIn);
   return (
-    <Button
-      variant="outline"
-      icon="logo-google"
-      isLoading={isPending}
-      onPress={() => mutate(googleSignIn)}
-      {...props}
-    />
+    <>
+      {error && (
+        <View className="w-full">
+          <SubmitError error={error} onRetry={startSignIn} />
+        </View>
+      )}
+      <Button
+        variant="outline"
+        icon="logo-google"
+        isLoading={isPending}
+        onPress={startSignIn}
+        {...props}
+      />
+    </>
   );
 }

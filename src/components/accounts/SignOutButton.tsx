@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, ConfirmDialog, type ButtonProps } from '@/components/ui';
 import { useSignOut } from '@/hooks/accounts/useSignOut';
+import { useAbandonUploads } from '@/hooks/media/useAbandonUploads';
 import { usePendingUploadCount } from '@/hooks/media/useUploadQueue';
 
 function getSignOutMessage(pendingUploadCount: number): string {
@@ -14,9 +15,19 @@ function getSignOutMessage(pendingUploadCount: number): string {
 
 export function SignOutButton(props: Pick<ButtonProps, 'variant' | 'size'>): ReactElement {
   const signOut = useSignOut();
-  const pendingUploadCount = usePendingUploadCount();
+  const queuedCount = usePendingUploadCount();
+  const abandonment = useAbandonUploads(signOut);
   const [isConfirming, setIsConfirming] = useState(false);
+  // The queue is empty from the confirmation on, and the dialog keeps its text until it closes.
+  const [abandonedCount, setAbandonedCount] = useState(0);
+  const pendingUploadCount = abandonedCount || queuedCount;
   const hasPendingUploads = pendingUploadCount > 0;
+
+  function handleConfirm(): void {
+    setAbandonedCount(queuedCount);
+    abandonment.mutate();
+  }
+
   return (
     <>
       <Button label="Sign out" variant="outline" onPress={() => setIsConfirming(true)} {...props} />
@@ -26,8 +37,9 @@ export function SignOutButton(props: Pick<ButtonProps, 'variant' | 'size'>): Rea
         message={getSignOutMessage(pendingUploadCount)}
         confirmLabel={hasPendingUploads ? 'Sign out anyway' : 'Yes, sign out'}
         isDestructive={hasPendingUploads}
-        onConfirm={signOut}
-        onClose={() => setIsConfirming(false)}
+        isLoading={abandonment.isPending}
+        onConfirm={handleConfirm}
+        onClose={() => setIsConfirming(abandonment.isPending)}
       />
     </>
   );

@@ -25,10 +25,12 @@ export function UploadSettings(): ReactElement {
       />
       <SwitchRow
         label="Upload on Wi-Fi only"
-        description="Trip photos use no mobile data."
+        description="Keeps trip photos off mobile data"
+        icon="wifi"
+        accent="outdoors"
         value={isWifiOnly}
         onValueChange={setIsWifiOnly}
-        className="px-4 py-1.5"
+        className="px-4 py-0.5"
       />
     </SettingsSection>
   );

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import type { Accent } from '@/hooks/ui/useAccentColors';
+
 import { playHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
+import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,6 +17,8 @@ interface SwitchRowProps {
   value: boolean;
   onValueChange: (value: boolean) => void;
   icon?: IconName;
+  /** Draws the row like a `ListRow`, with `icon` in a disc of this colour. */
+  accent?: Accent;
   description?: string;
   isDisabled?: boolean;
   'aria-label'?: string;
@@ -26,6 +31,7 @@ export function SwitchRow({
   value,
   onValueChange,
   icon,
+  accent,
   description,
   isDisabled = false,
   'aria-label': ariaLabel = label,
@@ -41,15 +47,16 @@ export function SwitchRow({
       aria-checked={value}
       accessibilityHint={description}
       disabled={isDisabled}
-      className={`min-h-11 flex-row items-center gap-2.5 ${isDisabled ? 'opacity-50' : ''} ${className}`}
+      className={`min-h-11 flex-row items-center ${accent ? 'gap-3' : 'gap-2.5'} ${isDisabled ? 'opacity-50' : ''} ${className}`}
       onPress={() => {
         playHaptic('selection');
         onValueChange(!value);
       }}
     >
-      {icon && <Icon name={icon} size={18} tone="muted" />}
+      {icon && accent && <IconDisc icon={icon} accent={accent} />}
+      {icon && !accent && <Icon name={icon} size={18} tone="muted" />}
       <View className="flex-1 py-1.5">
-        <Text>{label}</Text>
+        <Text weight={accent && 'semibold'}>{label}</Text>
         {!!description && (
           <Text variant="caption" tone="muted">
             {description}

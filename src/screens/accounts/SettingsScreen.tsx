@@ -30,7 +30,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <UploadSettings />
         <SettingsSection title="Community">
           <ListRow
-            title="Blocked users"
+            title="Blocked travelers"
             icon="ban"
             accent="nightlife"
             onPress={() => navigation.navigate('BlockedUsers')}

@@ -40,7 +40,7 @@ function UploadControls(): ReactElement {
         <SwitchRow
           icon="wifi"
           label="Upload on Wi-Fi only"
-          description="Trip photos won't use mobile data."
+          description="Keeps trip photos off mobile data"
           value={isWifiOnly}
           onValueChange={setIsWifiOnly}
         />

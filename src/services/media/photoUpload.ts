@@ -1,5 +1,5 @@
-import type { MediaFile, Photo, PhotoStatus } from '@wayleaf/domain';
-import { doc, updateDoc } from 'firebase/firestore';
+import { splitIntoChunks, type MediaFile, type Photo, type PhotoStatus } from '@wayleaf/domain';
+import { doc, updateDoc, writeBatch } from 'firebase/firestore';
 
 import type { PhotoLibrary } from '@/device/photoLibrary';
 import type { Backend } from '@/services/common/backend';
@@ -8,6 +8,8 @@ import { AppError, getErrorDetails, ignorePermissionDenied } from '@/services/co
 import { sendRequest } from '@/services/common/request';
 
 import type { MediaStore } from './mediaStore';
+
+const PHOTOS_PER_BATCH = 200;
 
 /** A saved photo whose file has yet to be stored. */
 export interface PhotoUpload {
@@ -41,6 +43,15 @@ export function setPhotoStatus(
   status: PhotoStatus,
 ): Promise<void> {
   return sendRequest(() => updateDoc(doc(firestore, 'photos', photoId), { status }));
+}
+
+export async function markPhotosFailed({ firestore }: Backend, photoIds: string[]): Promise<void> {
+  for (const chunk of splitIntoChunks(photoIds, PHOTOS_PER_BATCH)) {
+    const batch = writeBatch(firestore);
+    for (const photoId of chunk)
+      batch.update(doc(firestore, 'photos', photoId), { status: 'failed' });
+    await sendRequest(() => batch.commit());
+  }
 }
 
 function fetchOwnPhoto({ firestore }: Backend, photoId: string): Promise<Photo | null> {
