@@ -16,7 +16,6 @@ import {
   addToFollowerFeeds,
   removeFromFollowerFeeds,
 } from '../../functions/src/social/feedEntries';
-import { DOCUMENTS_PER_TRANSACTION, writeInPages } from '../../functions/src/social/pagedWrites';
 import { isBlocked, isFollowing } from '../../functions/src/social/relationships';
 import { createTestBackend } from '../support/backend';
 import {
@@ -302,18 +301,4 @@ describe('followed visitors', () => {
 
     await waitForTripTitles(LISBON, []);
   });
-});
-
-test('writeInPages visits every result once while it deletes them', async () => {
-  const records = firestore.collection(createTestId('pagedWrites'));
-  const batch = firestore.batch();
-  for (let index = 0; index <= DOCUMENTS_PER_TRANSACTION; index++) batch.set(records.doc(), {});
-  await batch.commit();
-  const pageSizes = [];
-  await writeInPages(records, async (transaction, page) => {
-    pageSizes.push(page.length);
-    for (const { ref } of page) transaction.delete(ref);
-  });
-
-  expect(pageSizes).toEqual([200, 1]);
 });

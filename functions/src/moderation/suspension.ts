@@ -2,8 +2,8 @@ import { isActiveUser, type User } from '@wayleaf/domain';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
+import { writeInPages } from '../common/pagedWrites';
 import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
-import { writeInPages } from '../social/pagedWrites';
 import { toInsightVisibility } from './targets';
 
 function applyAuthorStatus(uid: string): Promise<void> {

@@ -3,8 +3,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
+import { writeInPages } from '../common/pagedWrites';
 import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
-import { writeInPages } from '../social/pagedWrites';
 
 /** The items keep their place name and coordinates. */
 export async function unlinkPlanItems(insightId: string): Promise<void> {

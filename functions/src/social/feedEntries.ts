@@ -14,7 +14,7 @@ import type {
 } from 'firebase-admin/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
-import { writeInPages } from './pagedWrites';
+import { writeInPages } from '../common/pagedWrites';
 
 /** How many of a followee's latest insights, and of their latest trips, a new follow adds. */
 const BACKFILL_COUNT = 20;

@@ -2,7 +2,7 @@ import { getFollowPath, type TravelStats } from '@wayleaf/domain';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../common/firestore';
-import { writeInPages } from './pagedWrites';
+import { writeInPages } from '../common/pagedWrites';
 
 export function listCityIds(publicStats: DocumentSnapshot): string[] {
   const cities: TravelStats['cities'] = publicStats.get('cities') ?? [];

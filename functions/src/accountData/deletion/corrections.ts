@@ -2,14 +2,14 @@ import { isActiveUser, MAX_IN_FILTER_VALUES, type ReportTarget, type User } from
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { firestore, toEntity } from '../../common/firestore';
+import { writeInPages } from '../../common/pagedWrites';
+import { iteratePages } from '../../common/queryPages';
 import {
   getTargetReference,
   queryOpenReports,
   toInsightVisibility,
 } from '../../moderation/targets';
 import { updateSaves } from '../../plans/saves';
-import { writeInPages } from '../../social/pagedWrites';
-import { iteratePages } from '../queryPages';
 import { OWN_RECORDS } from '../userRecords';
 import { deleteDocuments } from './deleteDocuments';
 

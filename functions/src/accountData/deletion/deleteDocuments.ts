@@ -1,7 +1,7 @@
 import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
 
 import { firestore } from '../../common/firestore';
-import { iteratePages } from '../queryPages';
+import { iteratePages } from '../../common/queryPages';
 
 export async function deleteDocuments(documents: DocumentSnapshot[]): Promise<void> {
   const batch = firestore.batch();

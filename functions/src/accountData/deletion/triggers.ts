@@ -3,7 +3,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { MEDIA_SECRETS } from '../../common/config';
 import { firestore } from '../../common/firestore';
-import { iteratePages } from '../queryPages';
+import { iteratePages } from '../../common/queryPages';
 import { runDeletionJob } from './deletionJob';
 
 const CONCURRENT_JOB_COUNT = 10;

@@ -2,7 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { Timestamp, type DocumentData, type DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { adminApp, firestore } from '../../common/firestore';
-import { iteratePages } from '../queryPages';
+import { iteratePages } from '../../common/queryPages';
 import { OWN_RECORDS } from '../userRecords';
 
 /** A moderator's identity, and index fields that only repeat the content. */
