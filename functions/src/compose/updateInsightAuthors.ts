@@ -2,6 +2,7 @@ import { splitIntoChunks, toUserSummary, type User } from '@wayleaf/domain';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
+import { hasChangedFields, isMissingOrDeleted } from '../common/snapshots';
 import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
 
 const AUTHOR_FIELDS = ['username', 'avatarMediaId'];
@@ -18,7 +19,7 @@ export async function updateEmbeddedAuthor(uid: string): Promise<void> {
   for (const chunk of splitIntoChunks(references, INSIGHTS_PER_TRANSACTION)) {
     await firestore.runTransaction(async (transaction) => {
       const [user, ...insights] = await transaction.getAll(firestore.doc(`users/${uid}`), ...chunk);
-      if (!user.exists || user.get('status') === 'deleted') return;
+      if (isMissingOrDeleted(user)) return;
       const author = toUserSummary(toEntity<User>(user));
       for (const insight of insights) {
         if (insight.get('author')) transaction.update(insight.ref, { author });
@@ -30,7 +31,7 @@ export async function updateEmbeddedAuthor(uid: string): Promise<void> {
 export const updateInsightAuthorsOnUserUpdate = onDocumentUpdated(
   { ...FAN_OUT_TRIGGER_OPTIONS, document: 'users/{uid}' },
   async ({ data, params }) => {
-    if (AUTHOR_FIELDS.every((field) => data?.before.get(field) === data?.after.get(field))) return;
+    if (!data || !hasChangedFields(data, AUTHOR_FIELDS)) return;
     await updateEmbeddedAuthor(params.uid);
   },
 );

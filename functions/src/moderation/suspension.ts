@@ -3,6 +3,7 @@ import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
 import { writeInPages } from '../common/pagedWrites';
+import { isMissingOrDeleted } from '../common/snapshots';
 import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
 import { toInsightVisibility } from './targets';
 
@@ -11,7 +12,7 @@ function applyAuthorStatus(uid: string): Promise<void> {
   return writeInPages(insights, async (transaction, page) => {
     const snapshot = await transaction.get(firestore.doc(`users/${uid}`));
     const author = toEntity<User>(snapshot);
-    if (!snapshot.exists || author.status === 'deleted') return;
+    if (isMissingOrDeleted(snapshot)) return;
     for (const insight of page) {
       if (isActiveUser(author) && insight.get('hiddenBy') === 'suspension') {
         transaction.update(insight.ref, toInsightVisibility(null));

@@ -4,6 +4,7 @@ import { onDocumentWritten } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
 import { writeInPages } from '../common/pagedWrites';
+import { isMissingOrDeleted } from '../common/snapshots';
 import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
 
 /** The items keep their place name and coordinates. */
@@ -27,7 +28,7 @@ export async function unlinkPlanItems(insightId: string): Promise<void> {
 export const unlinkPlanItemsOnInsightDelete = onDocumentWritten(
   { ...FAN_OUT_TRIGGER_OPTIONS, document: 'insights/{insightId}' },
   async ({ data, params }) => {
-    if (data?.after.exists && data.after.get('status') !== 'deleted') return;
+    if (data && !isMissingOrDeleted(data.after)) return;
     await unlinkPlanItems(params.insightId);
   },
 );
