@@ -3,9 +3,9 @@ import type { DraftMedia, ValidInsightForm } from '@wayleaf/domain';
 
 import { playHaptic, showToast } from '@/components/ui';
 import { useDependencies } from '@/hooks/common/useDependencies';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { invalidateInsightQueries } from '@/hooks/insights/insightQueries';
 import { AppError, getErrorDetails } from '@/services/common/errors';
+import { assertOnline } from '@/services/common/request';
 import { publishDraft } from '@/services/compose/publishDraft';
 
 import type { DraftMediaEditor } from './useDraftMedia';
@@ -27,7 +27,6 @@ export function usePublishDraft({
 }: PublishOptions): UseMutationResult<void, Error, ValidInsightForm> {
   const { backend, mediaStore } = useDependencies();
   const queryClient = useQueryClient();
-  const isOnline = useIsOnline();
 
   async function uploadAndPublish(values: ValidInsightForm, items: DraftMedia[]): Promise<void> {
     const uploadResults = await Promise.all(items.map(uploadItem));
@@ -41,7 +40,7 @@ export function usePublishDraft({
 
   return useMutation({
     async mutationFn(values) {
-      if (!isOnline) throw new AppError('offline', 'The device has no connection.');
+      assertOnline();
       try {
         await uploadAndPublish(values, media);
       } catch (error) {
