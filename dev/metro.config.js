@@ -9,6 +9,11 @@ const config = getDefaultConfig(__dirname);
 // Expo watches the workspaces only, and the app's source is not one of them.
 config.watchFolders.push(path.join(rootDirectory, 'src'));
 
+// The same import transform as in the release build.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
 module.exports = withNativeWind(config, {
   input: path.join(rootDirectory, 'global.css'),
   configPath: path.join(rootDirectory, 'tailwind.config.js'),
