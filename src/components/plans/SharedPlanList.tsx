@@ -3,8 +3,9 @@ import { formatQuantity, type SharedPlanSummary } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, ListRow, Text } from '@/components/ui';
+import { Banner, Button, Card, ListRow, Text } from '@/components/ui';
 import type { PagedQuery } from '@/hooks/common/usePagedQuery';
+import { getErrorText, isOfflineError } from '@/services/common/errors';
 
 import { PlanCover } from './PlanCover';
 
@@ -19,12 +20,22 @@ export function SharedPlanList({
 }): ReactElement | null {
   const navigation = useNavigation();
   const plans = query.data ?? [];
-  if (plans.length === 0 && !query.hasNextPage) return null;
+  // The screen already has an offline banner.
+  const error = isOfflineError(query.error) ? null : query.error;
+  if (plans.length === 0 && !query.hasNextPage && !error) return null;
   return (
     <View className="gap-2.5 pt-1">
       <Text role="heading" weight="semibold" tone="muted">
         Shared with me
       </Text>
+      {error && (
+        <Banner
+          icon="alert-circle-outline"
+          title="Shared plans didn't load"
+          message={getErrorText(error)}
+          action={{ label: 'Retry', onPress: () => void query.refetch() }}
+        />
+      )}
       {plans.map((plan) => (
         <Card key={plan.id} isPadded={false}>
           <ListRow

@@ -15,6 +15,7 @@ import { doc, serverTimestamp, writeBatch, type WriteBatch } from 'firebase/fire
 
 import type { Backend } from '@/services/common/backend';
 import { AppError } from '@/services/common/errors';
+import { explainRefusal } from '@/services/common/refusals';
 import { sendRequest } from '@/services/common/request';
 
 import { fetchPlanItems, getPlanReference } from './plans';
@@ -35,6 +36,13 @@ export function assertItemLimit(itemCount: number): void {
   throw new AppError('plan-full', `itemCount=${itemCount} exceeds ${PLAN_MAX_ITEMS}.`, {
     userMessage: `A plan holds up to ${PLAN_MAX_ITEMS} places. Remove some, or start another plan.`,
   });
+}
+
+function commitBatch(batch: WriteBatch): Promise<void> {
+  return explainRefusal(
+    sendRequest(() => batch.commit()),
+    "That wasn't saved. The plan may have been changed or deleted on another device.",
+  );
 }
 
 function toDetailFields(details: PlanDetails): PlanDetails & { cityId: string } {
@@ -78,7 +86,7 @@ export async function createPlan(
     placesUpdatedAt: now,
   };
   batch.set(getPlanReference(backend, planId), fields, { merge: true });
-  await sendRequest(() => batch.commit());
+  await commitBatch(batch);
   return items;
 }
 
@@ -93,7 +101,7 @@ export async function updatePlanDetails(
   const batch = createItemBatch(backend, key, diffPlanItems(storedItems, items));
   const fields = { ...toDetailFields(details), updatedAt: serverTimestamp() };
   batch.update(getPlanReference(backend, key.planId), fields);
-  await sendRequest(() => batch.commit());
+  await commitBatch(batch);
   return items;
 }
 
@@ -108,7 +116,7 @@ export async function writeItemChanges(
     updatedAt: serverTimestamp(),
     ...(hasAddedOrRemovedItems(changes) && { placesUpdatedAt: serverTimestamp() }),
   });
-  await sendRequest(() => batch.commit());
+  await commitBatch(batch);
 }
 
 /** Returns the items that were deleted with the plan. */
@@ -116,6 +124,6 @@ export async function deletePlan(backend: Backend, key: PlanKey): Promise<PlanIt
   const items = await fetchPlanItems(backend, key.ownerId, key.planId);
   const batch = createItemBatch(backend, key, diffPlanItems(items, []));
   batch.delete(getPlanReference(backend, key.planId));
-  await sendRequest(() => batch.commit());
+  await commitBatch(batch);
   return items;
 }

@@ -33,6 +33,7 @@ import {
   type Subscribe,
 } from '@/services/common/documents';
 import { ignorePermissionDenied } from '@/services/common/errors';
+import { explainRefusal } from '@/services/common/refusals';
 import { sendRequest } from '@/services/common/request';
 import { getSignedInUid } from '@/services/common/session';
 
@@ -123,7 +124,10 @@ export function updateStories(backend: Backend, tripId: string, draft: StoryDraf
   const fields = Object.entries(draft).map(([section, text]) =>
     section === WHOLE_TRIP ? ['story', text] : [`dayStories.${section}`, text || deleteField()],
   );
-  return writeTripFields(backend, tripId, Object.fromEntries(fields));
+  return explainRefusal(
+    writeTripFields(backend, tripId, Object.fromEntries(fields)),
+    "Your story wasn't saved. The trip may have been changed or deleted on another device.",
+  );
 }
 
 /** A function then moves the trip's photos to the unassigned ones. */
