@@ -17,6 +17,9 @@ import { createCallableError } from './errors';
 import { fetchEntity } from './firestore';
 import { enforceRateLimit } from './rateLimit';
 
+/** In JSON characters. The largest valid request has about 40,000. */
+const MAX_REQUEST_LENGTH = 64_000;
+
 interface CallerOptions extends CallableOptions {
   requiresModerator?: boolean;
   /** Set for the calls that a suspended user keeps, such as export and account deletion. */
@@ -27,6 +30,11 @@ export function parseRequest<Contract extends CallableContract>(
   contract: Contract,
   data: unknown,
 ): ParsedRequest<Contract> {
+  // Zod validates every element of an overlong array, which can exhaust the instance's memory.
+  if (JSON.stringify(data ?? null).length > MAX_REQUEST_LENGTH) {
+    const message = `${contract.name}: invalid request: longer than ${MAX_REQUEST_LENGTH} characters.`;
+    throw createCallableError('invalid-argument', message, { field: 'request' });
+  }
   const result = contract.request.safeParse(data);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
