@@ -31,3 +31,7 @@ export function formatCityLocation(city: { countryCode: string; region?: string 
     ? `${city.region}, ${countryName}`
     : countryName;
 }
+
+export function formatCityAndCountry({ name, countryCode }: CitySummary): string {
+  return `${name}, ${getCountryName(countryCode)}`;
+}

@@ -1,4 +1,4 @@
-import type { CitySummary, PickedPlace } from '@wayleaf/domain';
+import { formatCityAndCountry, type CitySummary, type PickedPlace } from '@wayleaf/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -8,7 +8,6 @@ import type { InsightForm } from '@/hooks/compose/useInsightForm';
 
 import { PlaceMinimap } from './PlaceMinimap';
 import { PlacePickerSheet } from './PlacePickerSheet';
-import { formatCityAndCountry } from './placeText';
 
 interface PlaceFieldProps {
   form: InsightForm;

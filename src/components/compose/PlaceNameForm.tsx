@@ -1,4 +1,5 @@
 import {
+  formatCityAndCountry,
   INSIGHT_PLACE_NAME_MAX_LENGTH,
   namedPlaceSchema,
   type CitySummary,
@@ -10,7 +11,6 @@ import { useState, type ReactElement } from 'react';
 import { Button, SelectField, TextField } from '@/components/ui';
 
 import { PlaceMinimap } from './PlaceMinimap';
-import { formatCityAndCountry } from './placeText';
 
 interface PlaceNameFormProps {
   coordinate: Coordinate;

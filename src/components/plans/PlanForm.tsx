@@ -1,6 +1,6 @@
 import {
+  formatCityAndCountry,
   formatDateRange,
-  getCountryName,
   getPlanEndDate,
   suggestPlanName,
   toCitySummary,
@@ -73,7 +73,7 @@ export function PlanForm({
         label="City"
         icon="location-outline"
         placeholder="Where are you going?"
-        value={city && `${city.name}, ${getCountryName(city.countryCode)}`}
+        value={city && formatCityAndCountry(city)}
         error={cityState.error?.message}
         onPress={() => setIsPickingCity(true)}
       />

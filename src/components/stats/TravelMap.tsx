@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   createRegion,
   fitVisitedCountries,
+  formatCityAndCountry,
   formatQuantity,
-  getCountryName,
   getCountryRegion,
   getTravelMapRegion,
   getWorldSharePercent,
@@ -55,7 +55,7 @@ export function TravelMap(props: TravelMapProps): ReactElement {
       cities.map((city): MapMarker => ({
         id: city.id,
         coordinate: city,
-        accessibilityLabel: `${city.name}, ${getCountryName(city.countryCode)}`,
+        accessibilityLabel: formatCityAndCountry(city),
         appearance: { type: 'city' },
         isSelected: city.id === selectedCityId,
         onPress: () => setSelectedCityId(city.id),

@@ -1,5 +1,0 @@
-import { getCountryName, type CitySummary } from '@wayleaf/domain';
-
-export function formatCityAndCountry({ name, countryCode }: CitySummary): string {
-  return `${name}, ${getCountryName(countryCode)}`;
-}
