@@ -12,8 +12,8 @@ import type { Backend } from '@/services/common/backend';
 import { createDocumentId } from '@/services/common/documents';
 import type { MediaStore } from '@/services/media/mediaStore';
 import type { PhotoUpload } from '@/services/media/photoUpload';
+import type { NewPhoto } from '@/services/trips/commitPhotoWrite';
 import type { NewTrip } from '@/services/trips/trips';
-import type { NewPhoto } from '@/services/trips/tripWrites';
 
 /** Everything that Save writes and queues. Sending one request twice stores it once. */
 export interface SaveRequest {
