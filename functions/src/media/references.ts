@@ -15,8 +15,12 @@ export async function findReferencedMediaIds(mediaIds: string[]): Promise<Set<st
     const idsInScope = mediaIds.filter((mediaId) => isPublicMediaId(mediaId) === isPublic);
     // No limit: a truncated result would report media in use as unreferenced.
     return splitIntoChunks(idsInScope, MAX_IN_FILTER_VALUES).map(async (chunk) => {
-      const query = firestore.collection(collection).where(field, operator, chunk).select(field);
-      return (await query.get()).docs.flatMap((document): string[] => document.get(field));
+      const query = firestore.collection(collection).where(field, operator, chunk);
+      // A count costs one read, and a private id belongs to one photo, so a full count covers all.
+      if (!isPublic && (await query.count().get()).data().count === chunk.length) return chunk;
+      return (await query.select(field).get()).docs.flatMap((document): string[] =>
+        document.get(field),
+      );
     });
   });
   return new Set((await Promise.all(lookups)).flat());
