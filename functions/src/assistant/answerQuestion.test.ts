@@ -41,6 +41,9 @@ test.each([
   ['Who painted the ceiling of the Sistine Chapel?', 'unsupported'],
   ['Set a timer for the pasta', 'unsupported'],
   ['Convert 9 pounds to kilos', 'unsupported'],
+  ["What's on my to-do list?", 'unsupported'],
+  ['Is there a viewpoint?', 'recommendation'],
+  ['Things to do in Atlanta, Georgia', 'recommendation'],
   ['?!', 'unsupported'],
   ['constructor', 'unsupported'],
 ])('classifies "%s" as %s', async (text, topic) => {
@@ -53,6 +56,7 @@ test.each([
   ['plugs in swizerland', 'Zürich'],
   ['things to do in Nice', 'Nice'],
   ['somewhere nice to split a pizza', 'Lisbon'],
+  ['a place for turkey sandwiches', 'Lisbon'],
   ['pastries in Belém', 'Lisbon'],
   ["I'm from Canada, do I need a visa?", 'Lisbon'],
 ])('answers "%s" for %s', async (text, cityName) => {
@@ -109,4 +113,22 @@ test('says that it found nothing and offers other questions', async () => {
     insightIds: [],
     suggestions: ['What should I see?', 'Should I tip?', 'How do I get in from the airport?'],
   });
+});
+
+test('says that it does not know a named place', async () => {
+  const { text } = await askInTurn('Do I need a visa for Wakanda?');
+
+  expect(text).toMatch(/^I don't know that place, so this is for Lisbon\./);
+});
+
+test('warns that the voltage differs from the home country', async () => {
+  expect((await askInTurn('Which plug do I need?')).text).toContain('At home you have 120 V');
+});
+
+test('changes the length of an itinerary in a follow-up', async () => {
+  expect((await askInTurn('Plan 3 days', 'make it 2 days')).itineraryDayCount).toBe(2);
+});
+
+test('acknowledges thanks', async () => {
+  expect((await askInTurn('Thanks!')).text).toMatch(/^You're welcome!/);
 });

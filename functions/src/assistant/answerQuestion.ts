@@ -11,7 +11,7 @@ import { composeCityGuide } from '../guides/composeGuide';
 import type { InsightIndex } from '../search/insightIndex';
 import { isCloseHit } from '../search/ranking';
 import { parseSearchQuery } from '../search/searchQuery';
-import type { Answer, AnswerSources, TakeVisible } from './answers/answer';
+import { joinSentences, type Answer, type AnswerSources, type TakeVisible } from './answers/answer';
 import { findCitations } from './answers/citations';
 import { answerCurrency } from './answers/currencyAnswer';
 import {
@@ -25,6 +25,7 @@ import {
 import { answerItinerary } from './answers/itineraryAnswer';
 import { answerPhrase } from './answers/phraseAnswer';
 import { answerRecommendation } from './answers/recommendationAnswer';
+import { describeUnknownPlace } from './answers/unknownPlace';
 import { resolveFollowUp } from './questions/followUps';
 import { interpretQuestion, type Question } from './questions/interpretQuestion';
 
@@ -55,14 +56,22 @@ const GUIDE_ANSWERS: Record<GuideTopic, (sources: AnswerSources) => Answer> = {
 const OFFER_TEXT =
   'I can help with places to go, getting around, customs, money, phrases, entry rules, plugs, local time and emergency numbers.';
 const SUGGESTION_COUNT = 3;
+const GREETING_PATTERN = /^(hi|hello|hey|good (morning|afternoon|evening)|help)( there)?$/;
+const THANKS_PATTERN =
+  /^(ok |okay |great |perfect )?(thanks|thank you)( a lot| so much| very much)?$/;
 
 async function answerFromGuide(topic: GuideTopic, sources: AnswerSources): Promise<Answer> {
   const { searchText, money } = sources.question;
   const answer = { citesGuide: true, ...GUIDE_ANSWERS[topic](sources) };
+  const text = joinSentences([describeUnknownPlace(sources), answer.text]);
+  const query = parseSearchQuery(searchText);
   const isSelfContained =
-    topic === 'phrases' || topic === 'timeZone' || money.currencyCodes.length > 0;
-  const hits = isSelfContained ? [] : await findCitations(parseSearchQuery(searchText), sources);
-  return { ...answer, insightIds: hits.filter(isCloseHit).map(({ item }) => item.id) };
+    topic === 'phrases' ||
+    topic === 'timeZone' ||
+    money.currencyCodes.length > 0 ||
+    query.every(({ type }) => type === 'word');
+  const hits = isSelfContained ? [] : await findCitations(query, sources);
+  return { ...answer, text, insightIds: hits.filter(isCloseHit).map(({ item }) => item.id) };
 }
 
 function composeAnswer(sources: AnswerSources): Promise<Answer | null> | null {
@@ -73,14 +82,18 @@ function composeAnswer(sources: AnswerSources): Promise<Answer | null> | null {
   return answerFromGuide(topic, sources);
 }
 
-function composeEmptyAnswer(topic: AssistantTopic, { question, guide }: AnswerSources): Answer {
+function introduceOffer(topic: AssistantTopic, { question, guide }: AnswerSources): string {
+  if (GREETING_PATTERN.test(question.correctedText)) return 'Hello!';
+  if (THANKS_PATTERN.test(question.correctedText)) return "You're welcome!";
+  if (topic === 'unsupported')
+    return "I only know what is in the city guides and in travelers' insights, and that isn't there.";
   const extent = question.excludedIds.length > 0 ? 'nothing more' : 'nothing';
-  const reason =
-    topic === 'unsupported'
-      ? "I only know what is in the city guides and in travelers' insights, and that isn't there."
-      : `I found ${extent} on that for ${guide.city.name}, in the guide or from travelers.`;
+  return `I found ${extent} on that for ${guide.city.name}, in the guide or from travelers.`;
+}
+
+function composeEmptyAnswer(topic: AssistantTopic, sources: AnswerSources): Answer {
   return {
-    text: `${reason} ${OFFER_TEXT}`,
+    text: `${introduceOffer(topic, sources)} ${OFFER_TEXT}`,
     suggestions: SUGGESTED_QUESTIONS.slice(0, SUGGESTION_COUNT),
   };
 }

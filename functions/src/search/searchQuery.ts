@@ -24,6 +24,8 @@ export interface Clause {
 export type SearchQuery = Clause[];
 
 const MAX_CLAUSE_COUNT = 10;
+/** In a sentence, their words ("eat", "buy") only frame the request, so they are not searched. */
+const GENERIC_CONCEPT_IDS = ['food', 'drinks', 'shopping'];
 const WEIGHTS = {
   concept: 1,
   literal: 1,
@@ -45,7 +47,11 @@ function createConceptClause(match: ConceptMatch, words: string[]): Clause {
   const concepts = match.conceptIds.map(getConcept);
   const toAlternatives = (ids: string[], weight: number, isDirect: boolean): Alternative[] =>
     listUnique(ids).map((id) => createAlternative([toConceptTerm(id)], weight, isDirect));
-  const literals = match.isNegated ? [] : words.slice(match.start, match.end).filter(isContentWord);
+  const isGeneric = match.conceptIds.every((id) => GENERIC_CONCEPT_IDS.includes(id));
+  const literals =
+    match.isNegated || (isGeneric && words.length > 1)
+      ? []
+      : words.slice(match.start, match.end).filter(isContentWord);
   const literalWeight = (match.isNeed ? WEIGHTS.needLiteral : WEIGHTS.literal) / literals.length;
   const isLiteralDirect = !match.isNeed && literals.length === 1;
   // A top-level concept such as `food` is too wide to stand in for one of its kinds.

@@ -19,6 +19,8 @@ import {
 } from './answer';
 
 const MAX_SENTENCE_COUNT = 2;
+/** Mains of 100 to 127 V are interchangeable for most devices, as are those of 220 to 240 V. */
+const MAX_COMPATIBLE_VOLTAGE_GAP = 30;
 const TIPPING_PATTERN = /\b(tip|tips|tipping|tipped|gratuity|service charge)\b/i;
 const GENERAL_PATTERN = compilePatterns(`
   etiquette, customs, culture, cultural, manners, taboos?, rude, donts, faux pas, around, transport\\w*, transit`);
@@ -89,10 +91,12 @@ export function answerTransport(sources: AnswerSources): Answer {
 
 export function answerEntry({ guide, homeCountryCode }: AnswerSources): Answer {
   const { countryCode, sections, entrySource } = guide;
+  const countryName = getCountryName(countryCode);
+  const treatyStatement = getEntryTreatyStatement(homeCountryCode, countryCode);
   return {
     text: joinSentences([
-      `${getCountryName(countryCode)}:`,
-      getEntryTreatyStatement(homeCountryCode, countryCode),
+      !(treatyStatement ?? sections.entry).startsWith(countryName) && `${countryName}:`,
+      treatyStatement,
       sections.entry,
       entrySource &&
         `This was written on ${formatCalendarDate(entrySource.writtenOn)} and rules change, so check the official page: ${entrySource.officialUrl}`,
@@ -111,12 +115,18 @@ export function answerElectricity({ guide, homeCountryCode }: AnswerSources): An
   const homePlugTypes = factsByCountry[homeCountryCode]?.plugTypes ?? [];
   const isComparable = homePlugTypes.length > 0 && guide.plugTypes.length > 0;
   const hasSharedType = homePlugTypes.some((type) => guide.plugTypes.includes(type));
+  const homeVoltages = factsByCountry[homeCountryCode]?.voltages ?? [];
+  const voltageGaps = homeVoltages.flatMap((homeVoltage) =>
+    guide.voltages.map((voltage) => Math.abs(voltage - homeVoltage)),
+  );
   return {
     text: joinSentences([
       `${getCountryName(guide.countryCode)}: ${guide.sections.electricity}`,
       isComparable &&
         !hasSharedType &&
         `Plugs from ${formatCountry(homeCountryCode)} are of another type, so bring an adapter.`,
+      voltageGaps.some((gap) => gap > MAX_COMPATIBLE_VOLTAGE_GAP) &&
+        `At home you have ${homeVoltages.join(' or ')} V, so check each device's label.`,
     ]),
     highlights: guide.voltages.map((voltage) => `${voltage} V`),
   };

@@ -56,7 +56,15 @@ function findSights(query: SearchQuery | null, sights: Sight[]): SearchHit<Sight
     body: sight.description,
     category: sight.category,
   }));
-  return rankCollection(query, items).map((hit) => ({ ...hit, item: hit.item.sight }));
+  // A sight that is only free or quiet is no answer to "a cheap dinner".
+  const subjectClauses = query.filter(({ type }) => type === 'concept');
+  const candidates =
+    subjectClauses.length > 0
+      ? items.filter((item) => rankCollection(subjectClauses, [item]).length > 0)
+      : items;
+  return rankCollection(query, items)
+    .filter(({ item }) => candidates.includes(item))
+    .map((hit) => ({ ...hit, item: hit.item.sight }));
 }
 
 /** Close sights fill the room that direct insights leave; the others are a last resort. */
@@ -97,7 +105,8 @@ function describeSights(hits: SearchHit<Sight>[]): string {
 
 function introduceInsights(hits: SearchHit<Insight>[], cityName: string): string {
   if (!isDirectHit(hits[0])) return `I found no exact match in ${cityName}, but this comes close.`;
-  return `I found ${['one tip', 'two tips', 'three tips'][hits.length - 1]} for ${cityName}.`;
+  const directCount = hits.filter(isDirectHit).length;
+  return `I found ${['one tip', 'two tips', 'three tips'][directCount - 1]} for ${cityName}.`;
 }
 
 /** Null when neither the insights nor the guide has anything relevant. */
@@ -115,8 +124,10 @@ export async function answerRecommendation(sources: AnswerSources): Promise<Answ
   const sights = sightHits.map(({ item }) => item);
   const neighbourhoods =
     NEIGHBOURHOOD_PATTERN.test(question.correctedText) && guide.cityNotes?.neighbourhoods;
+  // One shared ordinary word, as in "roll a die" and "chorizo rolls", is no evidence of a request.
+  const isConvincingHit = query.every(({ type }) => type === 'word') ? isCloseHit : isDirectHit;
   const hasAnswer = question.isTentative
-    ? hits.some(isDirectHit) || sightHits.some(isCloseHit)
+    ? hits.some(isConvincingHit) || sightHits.some(isCloseHit)
     : hits.length + sights.length > 0;
   if (!hasAnswer && !neighbourhoods) return null;
 

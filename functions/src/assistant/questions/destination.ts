@@ -4,6 +4,7 @@ import { countries, type TCountryCode } from 'countries-list';
 import { findCityByName } from '../../geo/cities';
 import { composeCityGuide } from '../../guides/composeGuide';
 import { contentByCountry } from '../../guides/content';
+import { matchConcepts } from '../../search/conceptMatches';
 import { correctTravelWord, findClosestWord, isKnownWord } from '../../search/spelling';
 import { getVocabulary } from '../../search/vocabulary';
 import { createWordSet, isContentWord, splitWords } from '../../search/words';
@@ -24,6 +25,7 @@ interface Mention {
   phrase: string;
   preposition: string | null;
   isCapitalized: boolean;
+  nextWord: string;
 }
 
 const MAX_NAME_WORD_COUNT = 4;
@@ -114,6 +116,12 @@ async function resolveMention(
   const isSingleWord = !phrase.includes(' ');
   // "Turkey" and "china" are countries only where a place is expected.
   if (isSingleWord && isKnownWord(phrase) && !preposition) return null;
+  // In "for turkey sandwiches" the word only qualifies the next one.
+  const isQualifier =
+    preposition === 'for' &&
+    !mention.isCapitalized &&
+    matchConcepts([mention.nextWord], 'question').length > 0;
+  if (isSingleWord && isKnownWord(phrase) && isQualifier) return null;
   const mayBeMisspelled =
     isSingleWord &&
     preposition &&
@@ -142,7 +150,7 @@ export async function findDestination(
     for (let end = Math.min(words.length, start + MAX_NAME_WORD_COUNT); end > start; end--) {
       const phrase = words.slice(start, end).join(' ');
       const destination = await resolveMention(
-        { phrase, preposition, isCapitalized },
+        { phrase, preposition, isCapitalized, nextWord: words[end] ?? '' },
         selectedCity,
       );
       if (destination) return destination;

@@ -12,6 +12,9 @@ const FOLLOW_UP_PATTERN = compilePatterns(`
   ^(?:anything|something|somewhere) \\w+er$, instead$`);
 const MORE_PATTERN = compilePatterns(`
   (?:anything|something|what|where|anywhere|somewhere) else$, ^(?:and |any |show me |give me |tell me )?(?:some )?(?:more|others?|another)(?: one| ones| options| ideas| places| please)?$`);
+const DAY_COUNT_PATTERN = compilePatterns(
+  '^(?:(?:and|or|make|it|that|what|how|about|for|in|just|only) )*\\w+ (?:days?|week)(?: instead)?$',
+);
 
 function listPreferenceIds({ correctedText, preferenceIds }: Question): string[] {
   const conceptIds = matchConcepts(correctedText.split(' '), 'question').flatMap(
@@ -38,6 +41,9 @@ export function resolveFollowUp(next: Question, previous: Question, citedIds: st
     return { ...previous, excludedIds: [...previous.excludedIds, ...citedIds] };
   }
   const destination = next.destination ?? previous.destination;
+  if (previous.topic === 'itinerary' && DAY_COUNT_PATTERN.test(correctedText)) {
+    return { ...next, topic: 'itinerary', isTentative: false, destination };
+  }
   const hasSubject = correctedText.split(' ').some((word) => word !== '' && isContentWord(word));
   const isFollowUp = FOLLOW_UP_PATTERN.test(correctedText) || (!hasSubject && next.isTentative);
   if (!isFollowUp)

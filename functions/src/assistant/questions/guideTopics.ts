@@ -17,7 +17,7 @@ const VEHICLE =
 const DAY_COUNT = String.raw`(?:\d+|a|one|two|three|four|five|six|seven|ten)`;
 /** Asks for a venue, which insights answer even when a guide section shares its words. */
 const VENUE_PATTERNS = `
-  cafes?, coffee, restaurants?, bars?, library, somewhere, anywhere, places?, spots?, shops?, malls?`;
+  cafes?, coffee, restaurants?, bars?, library, somewhere, anywhere, places?(?! like), spots?, shops?, malls?`;
 
 function createRule(topic: AssistantTopic, patterns: string, exceptions?: string): TopicRule {
   return {
@@ -40,14 +40,19 @@ const RULES = [
     (?:useful|basic|local|common|handy|essential|key) (?:phrases?|words?|slang), phrasebook,
     ${LANGUAGE}s? (?:people )?(?:say|call),
     (?:what|which) languages? (?:\\w+ ){0,3}(?:speak|spoken|use|used),
-    (?:they|people|locals|anyone) speak, how (?:do|can|to) (?:i |you )?ask for`,
-    'programming, coding, comedy, tours?, films?, movies?, books?, menus?, degree, major, your boss, to your',
+    (?:they|people|locals|anyone) speak, how (?:do|can|to) (?:i |you )?ask for,
+    what (?:do|would) (?:they|people|locals) (?:call|say), what (?:would|do|should) i say (?:to|for|if|when),
+    (?:put|turn|change|convert) .* (?:in|into|to) ${LANGUAGE}, (?:teach me|learn) (?:some |a little |basic )?${LANGUAGE}$,
+    how (?:to|do i|would i|can i) (?:thank|apologi[sz]e|pronounce)`,
+    'programming, coding, comedy, tours?, films?, movies?, books?, menus?, degree, major, your boss, to your, raise, promotion, refund, divorce, sign language, interview, languages? did',
   ),
   createRule(
     'timeZone',
     `time ?zones?, time difference, local time, what time is it, whats the time, what is the time,
     (?:current time|time now|time right now|time is it) (?:in|there|here), gmt, utc,
-    hours? (?:ahead|behind), daylight savings?, clocks (?:change|go)`,
+    hours? (?:ahead|behind), daylight savings?, clocks (?:change|go), change the clocks, zone of time,
+    (?:eastern|central|pacific|mountain|standard) time, (?:on|in) the same time as, (?:ahead|behind) .*time$,
+    what time (?:would|will) it be, (?:tell me|know) the time in`,
   ),
   createRule(
     'entry',
@@ -56,8 +61,10 @@ const RULES = [
     international via,
     (?:documents?|paperwork|papers|permit|permission|id card) .*(?:visit|travel|enter|go to|get into|trip)\\w*,
     (?:need|required|requirements?|allowed) (?:\\w+ ){0,3}(?:to enter|for entry),
-    enter the country, how long can (?:i|we) stay`,
-    `visa (?:credit |debit |gift )?(?:cards?|bill|account|balance|stock|payment), mastercard,
+    enter the country, how long can (?:i|we) stay, (?:travel|entry) authori[sz]ation, an eta for,
+    (?:tourist|travel|visitor) permit, apply .*before (?:flying|travel\\w*|going|visiting),
+    let (?:me|us) in(?:to)?$, (?:with|on) (?:just|only) (?:an|my) id`,
+    `visa (?:credit |debit |gift )?(?:cards?|bill|account|balance|stock|payment), mastercard, (?:apr|limit|balance|interest|owe|charge|points) .*my visa,
     (?:accept|take) visa, (?:lost|stolen|stole) (?:my )?passport, passport (?:photos?|was stolen),
     immigration (?:reform|policy|debate)`,
   ),
@@ -66,9 +73,12 @@ const RULES = [
     `plugs?, sockets?, outlets?, adapt[eo]rs?, volts?, voltage, prongs?,
     (?:power|electric\\w*|travel|need a|bring a) converters?,
     converters? .*(?:travel|need|in|for), electricity (?:in|like|there|here), mains,
-    (?:charger|hair ?dryer|electronics|appliances?|shaver|devices?) .*work`,
-    `${VENUE_PATTERNS}, where (?:can|could|to|do|is|are), spark, ear ?plugs?, drain, news, media,
-    wrench, catalytic, install\\w*, replace, wire, fix, eye, factory, shopping, smart, battery,
+    (?:charger|hair ?dryer|electronics|appliances?|shaver|devices?) .*(?:work|fit),
+    (?:use|bring) my (?:hair ?dryer|shaver|straightener|charger), (?:need|pack|bring) a (?:converter|transformer),
+    (?:kind|type|sort) of (?:power|electricity|current), electrical (?:connections?|standards?|systems?),
+    electricity (?:110|120|220|230|240)`,
+    `${VENUE_PATTERNS}, where (?:can|could|to|do|is|are)(?!.* type), spark, ear ?plugs?, drain, news, media,
+    wrench, catalytic, install\\w*, replace, wire, fix, eye, factory, shopping, smart (?:plugs?|outlets?|sockets?|home), battery,
     currency, hdmi, hybrid, creative`,
   ),
   createRule(
@@ -78,13 +88,14 @@ const RULES = [
     police (?:number|station), fire (?:brigade|department|service), on fire, 911, 112, 999,
     (?:been|was|got) (?:robbed|mugged|attacked|assaulted|pickpocketed), stolen, stole my,
     lost (?:my )?passport, heart attack, chest pains?, not breathing, cant breathe, unconscious,
-    bleeding, had an accident, need a (?:doctor|hospital), nearest hospital`,
+    bleeding, had an accident, (?:badly|seriously) (?:hurt|injured), collapsed, choking, drowning, overdosed?, theres a fire,
+    need a (?:doctor|hospital), nearest hospital`,
     'fund, brake, contacts?, kit, identity, national emergency, history, movie',
   ),
   createRule(
     'itinerary',
     `itinerar(?:y|ies), plan (?:\\w+ ){0,3}(?:days?|weekend|week|trip|visit|stay),
-    (?:day|trip|weekend) (?:plan|schedule), day by day,
+    (?:day|trip|weekend) (?:plan|schedule), day by day, (?:with|have) (?:24|48|72) hours,
     (?:have|got|spend|spending|here for|staying for|do in|see in|do with|do for) ${DAY_COUNT} (?:full )?days?,
     ^${DAY_COUNT} days?(?: in)?$, spend (?:a|the|my) (?:weekend|week), (?:24|48|72) hours in`,
     'where, day trip, meal, diet, workout, suggest\\w* (?:\\w+ ){0,3}(?:places?|destinations?)',
@@ -96,7 +107,8 @@ const RULES = [
     customary, manners, taboos?, rude, polite, impolite, offensive, offend, disrespectful,
     faux pas, dress code, dos and donts, (?:local|the) culture, culture (?:like|in|of),
     cultural (?:norms|rules|differences|tips),
-    (?:should|do|can) (?:i|we) (?:wear|dress|bow|haggle), what to wear, how to dress, greet\\w*,
+    (?:should|do|can) (?:i|we) (?:wear|dress|bow|haggle), is (?:haggling|bargaining), leave (?:for )?the (?:waiter|server),
+    what to wear, how to dress, greet\\w*,
     (?:what time|when) do (?:people|locals|they) (?:\\w+ )?(?:eat|have|dine), meal ?times`,
     'where, somewhere, interview, wedding, work, alexa, who',
   ),
@@ -110,7 +122,7 @@ const RULES = [
     ^(?:the )?${VEHICLE}$, (?:travel|transit|oyster|day) (?:card|pass), side of the road,
     drive on, (?:rent|hire|need) a car, car (?:rental|hire),
     driving (?:in|here|there|permit|licen[cs]e), (?:can|should) (?:i|we) drive, walkable,
-    how (?:do|can) (?:i|we) get (?:to|from|into town)`,
+    how (?:do|can) (?:i|we) get (?:to|from|into town), (?:pay|tickets?) (?:on|for) the ${VEHICLE}`,
     `${VENUE_PATTERNS}, luggage, bags?, gym, scenic, kill, sandwich\\w*, stock, dog, puppy,
     invented, sleep`,
   ),
@@ -122,7 +134,7 @@ const CURRENCY_PATTERN = compilePatterns(`
   (?:take|accept|pay by|pay with) (?:credit |debit )?(?:cards?|visa|mastercard), contactless`);
 const CONVERSION_PATTERN = compilePatterns(`
   convert\\w*, conversion, exchange\\w*, rates?, worth, equals?, equivalent, value, trade, strong\\w*, weak\\w*, local, accept\\w*,
-  how much (?:is|are) (?:\\d+|an?|the|one), ^(?:whats |what is )?[\\d ]+ ?\\w+(?: in| here| there)?$, (?:use|take|pay in|pay with) (?:the )?\\w+$`);
+  how much (?:is|are), (?:get|buy) (?:for|with), how far (?:does|will), ^(?:whats |what is )?[\\d ]+ ?\\w+(?: in| here| there)?$, (?:use|take|pay in|pay with) (?:the )?\\w+$`);
 const NOT_CURRENCY_PATTERN = compilePatterns(`
   crypto\\w*, bitcoin, stocks?, shares?, gold, silver, oil, kilo\\w*, kgs?, ounces?, grams?, tons?, stone, weigh\\w*, lose, calories, interest, loan, mortgage,
   salary, net worth, account, dollar (?:bill|store|tree), under, less than, cups?`);

@@ -1,4 +1,4 @@
-import { type AssistantTopic, type City } from '@wayleaf/domain';
+import { COUNTRIES, type AssistantTopic, type City } from '@wayleaf/domain';
 
 import { getCurrencyCode } from '../../guides/currencies';
 import { createSpellingCorrector } from '../../search/spelling';
@@ -35,12 +35,17 @@ export interface Question {
   excludedIds: string[];
 }
 
-const correctWord = createSpellingCorrector([
+const correctSpelling = createSpellingCorrector([
   ...TOPIC_WORDS,
   ...getVocabulary().words,
   ...LANGUAGE_NAMES,
   ...CURRENCY_UNITS,
 ]);
+const countryWords = new Set(COUNTRIES.flatMap(({ name }) => splitWords(name)));
+
+/** Keeps country names, since "georgia" would otherwise become the language "georgian". */
+const correctWord = (word: string): string =>
+  countryWords.has(word) ? word : correctSpelling(word);
 
 const correctText = (text: string): string => splitWords(text).map(correctWord).join(' ');
 

@@ -7,6 +7,7 @@ import {
   KNOWLEDGE_PATTERN,
   OPEN_REQUEST_PATTERN,
   OTHER_FIELD_PATTERN,
+  PERSONAL_AFFAIRS_PATTERN,
   PLACE_PATTERN,
   SUGGESTION_PATTERN,
 } from './intentPatterns';
@@ -19,22 +20,30 @@ const WEIGHTED_PATTERNS: [RegExp, number][] = [
   [OPEN_REQUEST_PATTERN, 3],
   [PLACE_PATTERN, 2],
   [SUGGESTION_PATTERN, 1],
-  [KNOWLEDGE_PATTERN, -2],
+  [KNOWLEDGE_PATTERN, -3],
   [INSTRUCTION_PATTERN, -3],
   [COMMAND_PATTERN, -3],
   [OTHER_FIELD_PATTERN, -3],
+  [PERSONAL_AFFAIRS_PATTERN, -5],
 ];
 const IMPERSONAL_QUESTION_WEIGHT = -2;
 const CLEAR_SCORE = 3;
 const POSSIBLE_SCORE = 2;
 const MAX_OPEN_REQUEST_EXTRA_WORDS = 3;
+const MAX_DESTINATION_EXTRA_WORDS = 1;
 
 const COURTESY_PREFIX =
   /^(?:(?:hey|hi|ok|please|(?:can|could|would|will) you|i (?:need|want) you to) )+/;
 const QUESTION_PATTERN = compilePatterns(`
   ^(?:what|whats|which|how|hows|who|whos|when|whens|why|is|are|am|do|does|did|can|could|will),
   ^(?:would|should|has|have|tell|give|show|list|name|get|look up|search)`);
-const PERSONAL_PATTERN = compilePatterns('i, im, we, us, our, where, there, here');
+const PERSONAL_PATTERN = compilePatterns(
+  'i, im, we, us, our, where, there, here, safe, a problem, allowed, welcome, accessible',
+);
+const FIRST_PERSON_PATTERN = compilePatterns('i, we');
+const TRAVEL_VERB_PATTERN = compilePatterns(`
+  (?:i|we|to) (?:get|find|go|see|visit|avoid|escape|beat|reach|meet|spend|take|bring|join|try|taste|entertain|experience),
+  safe, a problem, allowed, welcome, worth, here, there`);
 const CHOICE_PATTERN = compilePatterns(
   '^(?:show|list|name) .*some, ^(?:what|which) (?!is|are|do|does|was)\\w+',
 );
@@ -85,14 +94,28 @@ export function assessTravelIntent(
     !asksForOuting &&
     ![OPEN_REQUEST_PATTERN, PLACE_PATTERN, PERSONAL_PATTERN].some((pattern) => pattern.test(text));
   // Spelling correction can erase a signal: it turns "crypto" into "crypt".
-  const phrasingScore = WEIGHTED_PATTERNS.filter(
+  const weights = WEIGHTED_PATTERNS.filter(
     ([pattern]) => pattern.test(text) || pattern.test(searchText),
-  ).reduce((sum, [, weight]) => sum + weight, isImpersonal ? IMPERSONAL_QUESTION_WEIGHT : 0);
+  ).map(([, weight]) => weight);
+  const phrasingScore = weights.reduce(
+    (sum, weight) => sum + weight,
+    isImpersonal ? IMPERSONAL_QUESTION_WEIGHT : 0,
+  );
+  const hasRequestPhrasing = weights.some((weight) => weight > 0);
+  const hasUnrelatedPhrasing = weights.some((weight) => weight < 0);
+  const hasNeed = matches.some(({ isNeed }) => isNeed);
+
+  const isAboutDestination =
+    hasDestination &&
+    !hasUnrelatedPhrasing &&
+    unmatchedCount <= MAX_DESTINATION_EXTRA_WORDS &&
+    (hasRequestPhrasing || isAboutOuting(matches) || FIRST_PERSON_PATTERN.test(text));
+  if (isAboutDestination) return 'clear';
 
   // Phrasing alone also fits "where can I find a notary", so the subject must be travel too.
   const hasTravelSubject =
     isAboutOuting(matches) ||
-    matches.some(({ isNeed }) => isNeed) ||
+    hasNeed ||
     unmatchedWords.filter(isKnownWord).length <=
       (OPEN_REQUEST_PATTERN.test(text) ? MAX_OPEN_REQUEST_EXTRA_WORDS : 0);
   const score =
@@ -100,7 +123,21 @@ export function assessTravelIntent(
     (matches.length > 0
       ? scoreVocabulary(matches, unmatchedCount) + Number(!isQuestion || hasDestination)
       : 0);
-  if (score >= CLEAR_SCORE && hasTravelSubject) return 'clear';
+  const isRequest = hasRequestPhrasing || hasNeed || unmatchedCount === 0;
+  if (score >= CLEAR_SCORE && hasTravelSubject && isRequest) return 'clear';
+  // A stated need may come with an unrelated reason: "I have an interview and no clean shirt".
+  if (hasNeed && !isQuestion && FIRST_PERSON_PATTERN.test(text) && score >= 0) return 'possible';
+  // A travel word in a question about something else ("who invented pizza") is not worth a search.
+  if (hasUnrelatedPhrasing && !hasRequestPhrasing && !hasNeed) return 'none';
+  // In "how do I knit a scarf", the travel word is the lesser part of a question about a task.
+  const isOtherTask =
+    isQuestion &&
+    !hasRequestPhrasing &&
+    !hasNeed &&
+    matches.length > 0 &&
+    unmatchedWords.filter(isKnownWord).length >= matches.length &&
+    !TRAVEL_VERB_PATTERN.test(text);
+  if (isOtherTask) return 'none';
   if (matches.length > 0) return score >= POSSIBLE_SCORE ? 'possible' : 'none';
   // The words may still name a place or a dish, and a name makes up for an impersonal question.
   return score >= (words.every(isKnownWord) ? 0 : IMPERSONAL_QUESTION_WEIGHT) ? 'possible' : 'none';
