@@ -4,6 +4,7 @@ export * from './itemChanges';
 export * from './itemEdits';
 export * from './itinerary';
 export * from './plan';
+export * from './planCounts';
 export * from './planDates';
 export * from './planList';
 export * from './planText';

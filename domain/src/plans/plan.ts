@@ -51,6 +51,8 @@ export interface Plan extends PlanSummary {
   updatedAt: number;
   /** Changes when items are added, removed or unlinked, which makes the server recount. */
   placesUpdatedAt: number;
+  /** The `placesUpdatedAt` that `itemCount` and `insightIds` were computed for. */
+  placesCountedAt?: number;
 }
 
 /** A place that can be added to a plan: an insight, a guide's sight or the user's own place. */

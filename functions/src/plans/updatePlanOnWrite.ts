@@ -1,4 +1,4 @@
-import { listUnique, sortPlanItems, type PlanItem } from '@wayleaf/domain';
+import { computePlanCounts, type PlanItem } from '@wayleaf/domain';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
@@ -18,12 +18,11 @@ export async function reconcilePlanItems(planId: string, ownerId: string): Promi
       for (const { ref } of docs) transaction.delete(ref);
       return;
     }
-    const items = sortPlanItems(docs.map((document) => toEntity<PlanItem>(document)));
-    const linkedIds = items.flatMap(({ insightId }) => insightId ?? []);
-    // The stored ids keep their order, so the cover stays the same.
-    const keptIds = getInsightIds(plan).filter((insightId) => linkedIds.includes(insightId));
-    const insightIds = listUnique([...keptIds, ...linkedIds]);
-    transaction.update(plan.ref, { itemCount: items.length, insightIds });
+    const items = docs.map((document) => toEntity<PlanItem>(document));
+    transaction.update(plan.ref, {
+      ...computePlanCounts(items, getInsightIds(plan)),
+      placesCountedAt: plan.get('placesUpdatedAt') ?? null,
+    });
   });
 }
 

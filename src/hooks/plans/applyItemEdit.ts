@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import {
   applyPlanItemChanges,
+  computePlanCounts,
   diffPlanItems,
   hasAddedOrRemovedItems,
   type PlanItem,
@@ -10,6 +11,7 @@ import type { Backend } from '@/services/common/backend';
 import { createQueryKey } from '@/services/common/queryKeys';
 import { assertItemLimit, writeItemChanges, type PlanKey } from '@/services/plans/planWrites';
 
+import { updateCachedBookmarks, updateCachedPlan } from './planCache';
 import { getPlanItemsQueryOptions, invalidatePlanLists } from './planQueries';
 
 export type ItemEdit = (items: readonly PlanItem[]) => PlanItem[];
@@ -39,6 +41,12 @@ export async function applyItemEdit(
   const revertEdit: ItemEdit = (items) => applyPlanItemChanges(items, diffPlanItems(after, before));
   try {
     await writeItemChanges(backend, key, changes);
+    if (hasAddedOrRemovedItems(changes)) {
+      updateCachedBookmarks(queryClient, changes);
+      updateCachedPlan(backend, queryClient, key, (plan) =>
+        computePlanCounts(after, plan.insightIds),
+      );
+    }
     return revertEdit;
   } catch (error) {
     queryClient.setQueryData<PlanItem[]>(queryKey, (items) => items && revertEdit(items));
@@ -48,10 +56,15 @@ export async function applyItemEdit(
     if (hasAddedOrRemovedItems(changes)) {
       invalidatePlanLists(queryClient, [...changes.addedItems, ...changes.removedItems]);
     }
-    // The save sheet shows a saved item's day, and reads it again when it next opens.
+    // The save sheet shows a saved item's day and preselects the last changed plan. It reads both
+    // again when it next opens.
     if (changes.updatesById.size > 0) {
-      const savedItemsKey = createQueryKey('savedItems');
-      void queryClient.invalidateQueries({ queryKey: savedItemsKey, refetchType: 'none' });
+      for (const resource of ['savedItems', 'plans']) {
+        void queryClient.invalidateQueries({
+          queryKey: createQueryKey(resource),
+          refetchType: 'none',
+        });
+      }
     }
   }
 }

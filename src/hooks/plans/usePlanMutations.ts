@@ -6,6 +6,7 @@ import { useDependencies } from '@/hooks/common/useDependencies';
 import { deletePlan, updatePlanDetails } from '@/services/plans/planWrites';
 import { setPlanSharing } from '@/services/plans/sharedPlans';
 
+import { setCachedPlan, updateCachedBookmarks, updateCachedPlan } from './planCache';
 import {
   getPlanItemsQueryOptions,
   getPlanQueryOptions,
@@ -24,6 +25,10 @@ export function useUpdatePlan(): UseMutationResult<
     async mutationFn({ plan: { id: planId, ownerId }, details }) {
       const items = await updatePlanDetails(backend, { ownerId, planId }, details);
       setMirroredData(queryClient, getPlanItemsQueryOptions(backend, ownerId, planId), items);
+      updateCachedPlan(backend, queryClient, { ownerId, planId }, () => ({
+        ...details,
+        cityId: details.city.id,
+      }));
     },
     onSuccess() {
       playHaptic('success');
@@ -43,10 +48,11 @@ export function useDeletePlan(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deletePlan(backend, { ownerId, planId }),
-    onSuccess() {
+    onSuccess(removedItems) {
       showToast('Plan deleted');
       onDeleted();
-      setMirroredData(queryClient, getPlanQueryOptions(backend, planId), null);
+      setCachedPlan(backend, queryClient, { ownerId, planId }, null);
+      updateCachedBookmarks(queryClient, { removedItems });
       setMirroredData(queryClient, getPlanItemsQueryOptions(backend, ownerId, planId), []);
     },
     onError: (error) => showErrorToast(error),
