@@ -50,6 +50,15 @@ export const EMPTY_TRAVEL_STATS: TravelStats = {
   cities: [],
 };
 
+/** `trips` may be only the first pages of the user's trips. */
+export function areTripsAheadOfStats(
+  trips: readonly { photoCount: number }[],
+  { totals }: PeriodStats,
+): boolean {
+  const photoCount = trips.reduce((sum, trip) => sum + trip.photoCount, 0);
+  return trips.length > totals.tripCount || photoCount > totals.photoCount;
+}
+
 /** Newest first. */
 export function listStatsYears({ totalsByYear }: TravelStats): string[] {
   return Object.keys(totalsByYear).sort().reverse();

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState, type IconName } from '@/components/ui';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIsUpdatingStats } from '@/hooks/stats/useIsUpdatingStats';
 
 interface NoTravelsProps {
   userId: string;
@@ -15,7 +16,17 @@ interface NoTravelsProps {
 export function NoTravels({ userId, subject, icon, year }: NoTravelsProps): ReactElement {
   const navigation = useNavigation();
   const isOwner = useAccount().uid === userId;
+  const isUpdating = useIsUpdatingStats(userId);
   const title = year ? `No ${subject} in ${year}` : `No ${subject} yet`;
+  if (isUpdating) {
+    return (
+      <EmptyState
+        icon={icon}
+        title="Updating your stats…"
+        message="Your new trips will show up here in a moment."
+      />
+    );
+  }
   if (!isOwner) {
     return <EmptyState icon={icon} title={title} message="Only public trips count here." />;
   }

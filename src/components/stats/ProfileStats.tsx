@@ -12,9 +12,19 @@ import { View } from 'react-native';
 
 import { WorldOverview } from '@/components/geo/WorldOverview';
 import { ExpandMark } from '@/components/trips/ExpandMark';
-import { Banner, Card, QueryState, Skeleton, StatTile, Text, Touchable } from '@/components/ui';
+import {
+  Banner,
+  Card,
+  QueryState,
+  Skeleton,
+  Spinner,
+  StatTile,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useCommonCountryCodes } from '@/hooks/stats/useCommonCountryCodes';
+import { useIsUpdatingStats } from '@/hooks/stats/useIsUpdatingStats';
 import { useStats } from '@/hooks/stats/useStats';
 
 const TILES = [
@@ -47,6 +57,19 @@ function CommonCountries({ userId, stats }: SectionProps): ReactElement | null {
           .join('   ')}
       </Text>
     </Card>
+  );
+}
+
+/** Drawn over the overview card, so that the profile's layout doesn't shift. */
+function UpdatingBadge({ userId }: { userId: string }): ReactElement | null {
+  if (!useIsUpdatingStats(userId)) return null;
+  return (
+    <View className="pointer-events-none absolute left-2.5 top-2.5 flex-row items-center gap-2 rounded-full bg-surface py-1 pl-1.5 pr-2.5">
+      <Spinner label="Updating" />
+      <Text variant="badge" aria-live="polite">
+        Updating your stats…
+      </Text>
+    </View>
   );
 }
 
@@ -102,6 +125,7 @@ export function ProfileStats({ userId }: { userId: string }): ReactElement {
       {(stats) => (
         <View className="gap-3">
           <OverviewCard userId={userId} stats={stats} />
+          <UpdatingBadge userId={userId} />
           <View className="flex-row gap-2">
             {TILES.map(({ list, label, total }) => (
               <StatTile
