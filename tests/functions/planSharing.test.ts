@@ -73,6 +73,14 @@ test('a revoked plan leaves the list, which reports its token', async () => {
   expect(await listPlans()).toEqual({ items: [], nextCursor: null, revokedTokens: [shareToken] });
 });
 
+test("a plan is unlisted only for the duration of its owner's suspension", async () => {
+  await openLink();
+  await writeDocument(`users/${owner.id}`, { status: 'suspended' });
+  expect((await listPlans()).items).toEqual([]);
+  await writeDocument(`users/${owner.id}`, { status: 'active' });
+  expect((await listPlans()).items).toMatchObject([{ id: plan.id }]);
+});
+
 test('the list continues from its cursor', async () => {
   await openLink();
   for (let index = 0; index < 10; index++) {

@@ -12,6 +12,7 @@ import { isBlocked, isFollowing } from '../social/relationships';
 
 export type LinkAccess =
   | { status: 'available'; plan: SharedPlanSummary }
+  | { status: 'ownerSuspended' }
   | Exclude<SharedPlanResult, { status: 'available' }>;
 
 /** Decides from the current plan, follow and blocks, so a revocation needs no trigger. */
@@ -26,6 +27,7 @@ export async function checkLinkAccess(shareToken: string, viewerId: string): Pro
     fetchEntity<User>(`users/${ownerId}`),
     ownerId === viewerId || isFollowing(viewerId, ownerId),
   ]);
+  if (user?.status === 'suspended') return { status: 'ownerSuspended' };
   if (!user || !isActiveUser(user)) return { status: 'invalid' };
 
   const owner = toUserSummary(user);

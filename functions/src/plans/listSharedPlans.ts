@@ -7,7 +7,10 @@ import { checkLinkAccess } from './linkAccess';
 
 const PAGE_SIZE = 10;
 
-/** Checks every listed link again, and deletes the records of those that no longer open. */
+/**
+ * Checks every listed link again, and deletes the records of those that no longer open. The record
+ * of a suspended owner's link is kept, because a suspension can be lifted.
+ */
 export const listSharedPlans = defineCallable(listSharedPlansContract, async ({ cursor }, user) => {
   const firstPageQuery = firestore
     .collection('planViewers')
@@ -24,11 +27,14 @@ export const listSharedPlans = defineCallable(listSharedPlansContract, async ({ 
   const items: SharedPlanSummary[] = accessResults.flatMap((access) =>
     access.status === 'available' ? access.plan : [],
   );
-  const revokedRecords = docs.filter((_, index) => accessResults[index].status !== 'available');
+  const unavailableRecords = docs.filter((_, index) => accessResults[index].status !== 'available');
+  const revokedRecords = docs.filter(
+    (_, index) => !['available', 'ownerSuspended'].includes(accessResults[index].status),
+  );
   await Promise.all(revokedRecords.map(({ ref }) => ref.delete()));
   return {
     items,
     nextCursor: docs.length === PAGE_SIZE ? docs[PAGE_SIZE - 1].get('openedAt').toMillis() : null,
-    revokedTokens: revokedRecords.map((record) => record.get('shareToken')),
+    revokedTokens: unavailableRecords.map((record) => record.get('shareToken')),
   };
 });

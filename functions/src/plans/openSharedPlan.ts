@@ -20,6 +20,8 @@ export const openSharedPlan = defineCallable(
   openSharedPlanContract,
   async ({ shareToken }, user) => {
     const access = await checkLinkAccess(shareToken, user.id);
+    // A viewer is not told about the suspension.
+    if (access.status === 'ownerSuspended') return { status: 'invalid' } as const;
     if (access.status !== 'available') return access;
     const { plan } = access;
     const [{ docs }] = await Promise.all([
