@@ -4,6 +4,7 @@ import { collection, doc, getDocFromServer, getDocsFromServer } from 'firebase/f
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { navigationRef } from '@/navigation/navigationRef';
+import * as planService from '@/services/plans/plans';
 import * as sharedPlans from '@/services/plans/sharedPlans';
 
 import { createTestId, findDocuments, removeDocument } from '../support/database';
@@ -197,6 +198,37 @@ test('a first save creates a named plan in the sheet', async () => {
 
   await screen.findByText('Saved to Coffee crawl');
   expect(await findDocuments('plans', { ownerId: user.id })).toMatchObject([{ days: 3 }]);
+});
+
+test("the save sheet preselects the city's most recently changed plan", async () => {
+  const user = await createTestUser();
+  const insight = await seedInsight(user);
+  await seedPlan(user.id, { name: 'Upcoming', startDate: '2099-05-01', updatedAt: new Date(0) });
+  await seedPlan(user.id, { name: 'Just started' });
+  await renderApp({ user });
+  await navigate('InsightDetail', { insightId: insight.id });
+
+  await press('Save to plan');
+  await press('Save');
+
+  expect(await screen.findByText('Saved to Just started')).toBeOnTheScreen();
+});
+
+test('the list shows a new plan and its place count before a refetch', async () => {
+  const user = await createTestUser();
+  const insight = await seedInsight(user);
+  await renderApp({ user });
+  await press(/^Plans/, 'tab');
+  await screen.findByText('No plans yet');
+  jest.spyOn(planService, 'fetchPlanPage').mockReturnValue(new Promise(() => {}));
+  await navigate('InsightDetail', { insightId: insight.id });
+
+  await press('Save to plan');
+  await press('Save');
+  await screen.findByText('Saved to Trip to Lisbon');
+  await press('Back');
+
+  expect(await screen.findByText('3 days · 1 place · Private')).toBeOnTheScreen();
 });
 
 test('a trip offers to review the stop that its photo was taken near', async () => {

@@ -21,6 +21,7 @@ import { NewPlanOption, PlanOption } from './PlanOption';
 interface SavePlacesFormProps {
   places: readonly PlanPlace[];
   city: CitySummary;
+  /** Most recently changed first. */
   cityPlans: readonly Plan[];
   /** The user's existing items for the one place that is being saved. */
   savedItems: readonly PlanItem[];
@@ -44,7 +45,7 @@ export function SavePlacesForm({
   const findSavedItem = (plan: Plan): PlanItem | undefined =>
     savedItems.find(({ planId }) => planId === plan.id);
   const sortedPlans = sortPlans(cityPlans, toCalendarDate(new Date()));
-  const selection = chosenPlan ?? sortedPlans.find(findSavedItem) ?? sortedPlans.at(0) ?? 'new';
+  const selection = chosenPlan ?? sortedPlans.find(findSavedItem) ?? cityPlans.at(0) ?? 'new';
   const selectedPlan = selection === 'new' ? null : selection;
   const savedItem = selectedPlan && findSavedItem(selectedPlan);
   const dayCount = selectedPlan?.days ?? newPlanDays;
