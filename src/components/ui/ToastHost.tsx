@@ -11,8 +11,8 @@ import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
 import type { ToastOptions } from './toast';
 
-/** Clears the tab bar and a BottomBar. */
-const BOTTOM_CLEARANCE = 84;
+/** Clears the buttons of a screen's header and the close button of a full-height sheet. */
+const TOP_CLEARANCE = 80;
 
 function renderToast({
   type,
@@ -55,7 +55,8 @@ function renderToast({
 
 const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
+/** At the top, away from sheets, map previews and pinned actions. A swipe up dismisses a toast. */
 export function ToastHost(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_CLEARANCE} />;
+  const { top } = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} position="top" topOffset={top + TOP_CLEARANCE} />;
 }
