@@ -7,7 +7,9 @@ import {
 } from '@wayleaf/domain';
 
 import type { EncodedFile, MediaEncoder } from '@/device/media';
+import { AppError } from '@/services/common/errors';
 
+import { isHeicFile } from './heic';
 import { fetchBlob } from './keptFiles';
 
 export function loadVideo(uri: string): Promise<HTMLVideoElement> {
@@ -46,7 +48,15 @@ async function encodeBitmap(
 }
 
 export const browserMediaEncoder: MediaEncoder = {
-  encodeImage: async (uri, encodings) => encodeBitmap(await fetchBlob(uri), encodings),
+  async encodeImage(uri, encodings) {
+    const file = await fetchBlob(uri);
+    return encodeBitmap(file, encodings).catch(async (error: unknown) => {
+      if (!(await isHeicFile(file))) throw error;
+      throw new AppError('media/unsupported', `Decoding HEIC failed: ${error}`, {
+        userMessage: "This browser can't open HEIC photos. Choose a JPEG, or use the phone app.",
+      });
+    });
+  },
   async encodeVideoPoster(uri, encoding) {
     const video = await loadVideo(uri);
     // A frame can be drawn only after a seek has decoded it.

@@ -26,6 +26,13 @@ async function encodeVariants(
   return { display, thumbnail };
 }
 
+function getUnreadableReason({ type }: MediaFile, cause: unknown): string {
+  if (cause instanceof AppError && cause.details.userMessage) return cause.details.userMessage;
+  return type === 'video'
+    ? 'Choose an MP4 or MOV video.'
+    : 'It may be damaged or no longer on this device.';
+}
+
 /** Checks the limits and produces the two files to upload. Its errors name the file. */
 export async function encodeMedia(
   mediaDevice: MediaDevice,
@@ -33,10 +40,7 @@ export async function encodeMedia(
 ): Promise<EncodedMedia> {
   function throwUnreadableError(cause: unknown): never {
     throw new AppError('media/unreadable', `Reading name=${file.name} failed: ${cause}`, {
-      userMessage:
-        file.type === 'video'
-          ? `${file.name} couldn't be read. Choose an MP4 or MOV video.`
-          : `${file.name} couldn't be read. It may be damaged or no longer on this device.`,
+      userMessage: `${file.name} couldn't be read. ${getUnreadableReason(file, cause)}`,
     });
   }
 
