@@ -11,7 +11,9 @@ const createNodeProject = (displayName, testMatch) => ({
   testMatch,
   transform: { '\\.(ts|tsx|m?js)$': SWC_TRANSFORM },
   // These packages are published as ES modules only.
-  transformIgnorePatterns: ['/node_modules/(?!(@rapideditor|kdbush|supercluster|d3-|internmap|stemmer))'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@rapideditor|kdbush|supercluster|d3-|internmap|stemmer))',
+  ],
   setupFiles: ['<rootDir>/tests/support/nodeSetup.ts'],
 });
 

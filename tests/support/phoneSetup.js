@@ -39,6 +39,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // Metro resolves the package's source; its CommonJS build breaks inside worklets.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+// This hook needs a native view, and warns for every sheet when there is none.
+jest.mock('@gorhom/bottom-sheet/src/hooks/useScrollableSetter', () => ({
+  useScrollableSetter() {},
+}));
 
 // NativeWind does not register components or styles when NODE_ENV is "test".
 require('react-native-css-interop/dist/runtime/components');
