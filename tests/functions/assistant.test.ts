@@ -1,6 +1,7 @@
 import { askAssistant, proposeItinerary } from '../../functions/src/assistant';
 import { publishInsight } from '../../functions/src/compose';
 import { searchInsights } from '../../functions/src/insights';
+import { rebuildSearchFields } from '../../functions/src/search/rebuildSearchFields';
 import { buildSearchFields } from '../../functions/src/search/searchFields';
 import { runCallable } from '../support/callables';
 import { createTestId, findDocuments, readDocument, removeDocument } from '../support/database';
@@ -150,4 +151,17 @@ test('searchInsights finds an insight that was just published', async () => {
   const { insights } = await runCallable(searchInsights, user, { query: 'harmonica' });
 
   expect(insights.map(({ id }) => id)).toEqual([request.insightId]);
+});
+
+test('rebuildSearchFields replaces stale search terms with those of the current text', async () => {
+  const author = await createTestUser();
+  const insight = buildInsight(author, { city: OSAKA, title: 'Ramen counter' });
+  seededIds.push(insight.id);
+  await seedInsight(author, { ...insight, searchTerms: ['stale'] });
+
+  await rebuildSearchFields();
+
+  const { searchTerms } = await readDocument(`insights/${insight.id}`);
+  expect(searchTerms).toContain('ramen');
+  expect(searchTerms).not.toContain('stale');
 });

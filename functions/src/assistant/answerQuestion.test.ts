@@ -44,6 +44,10 @@ test.each([
   ["What's on my to-do list?", 'unsupported'],
   ['Is there a viewpoint?', 'recommendation'],
   ['Things to do in Atlanta, Georgia', 'recommendation'],
+  ['Best knife for steak', 'unsupported'],
+  ['Find out why people go vegan', 'unsupported'],
+  ['Best juicy steak', 'recommendation'],
+  ['We want to end the day with a steak', 'recommendation'],
   ['?!', 'unsupported'],
   ['constructor', 'unsupported'],
 ])('classifies "%s" as %s', async (text, topic) => {

@@ -30,6 +30,14 @@ export const PLACE_PATTERN = compilePatterns(`
   in town, in the (?:area|city), in this (?:town|city), (?:to|go|going) (?:out to )?eat,
   eat out, who (?:\\w+ ){0,3}(?:serves|sells)`);
 
+/** Ties a request to the city that the user is in. */
+export const LOCAL_PATTERN = compilePatterns('here, locals?, around$, downtown, city, town');
+
+/** Starts as a question or as a request for information. */
+export const QUESTION_PATTERN = compilePatterns(`
+  ^(?:what|whats|which|how|hows|who|whos|when|whens|why|is|are|am|do|does|did|can|could|will),
+  ^(?:would|should|has|have|tell|give|show|list|name|get|look up|search)`);
+
 /** Asks for a suggestion or states a wish. */
 export const SUGGESTION_PATTERN = compilePatterns(`
   recommend\\w*, suggest\\w*, ideas?, options?, looking for, (?:is|are) there, any, best, good,
@@ -45,7 +53,6 @@ export const SUGGESTION_PATTERN = compilePatterns(`
 export const KNOWLEDGE_PATTERN = compilePatterns(`
   ^who(?:s|m)? (?!.*(?:serves|sells|(?:has|does|makes) (?:the best|a good|good))), why,
   (?:when|where|what|how|which \\w+) (?:\\w+ )?(?:was|were|did), what years?, best (?:works?|pieces|paintings|odds), which \\w+ is (?:best|better) for, safe (?:with|to take),
- 
   how (?:many|old|tall|big|deep|fast|heavy|often), how long (?:does|do|is|did|can|will|should),
   how much (?:does|do|should|money|water|\\w+ (?:is in|should|do|does)), defin\\w+, meaning of,
   what does .* mean, stand for, difference between,
@@ -76,7 +83,7 @@ export const INSTRUCTION_PATTERN = compilePatterns(`
   teach my, (?:help|teach) me (?:to |with )?(?!find|choose|pick|plan|decide)\\w+,
   can i (?:freeze|mix|take \\w+ with|use|substitute|swap|reheat|put|feed),
   (?:should i|can i|want to|like to|ok to) (?:cook|bake|reheat|plant|knit|sell|return|lose),
-  (?:steps|instructions|directions|tips) (?:for|on|to) (?:mak|cook|bak|build|clean|grow|writ)\\w+,
+  instructions, (?:steps|directions|tips) (?:for|on|to) (?:mak|cook|bak|build|clean|grow|writ)\\w+,
   (?:mak|cook|bak|grow|brew)\\w* .*at home, leftovers?, from scratch, get involved, stains? out`);
 
 /** Gives a device a command. */

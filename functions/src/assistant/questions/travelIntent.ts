@@ -1,17 +1,19 @@
 import { listUnmatchedWords, matchConcepts, type ConceptMatch } from '../../search/conceptMatches';
 import { isKnownWord } from '../../search/spelling';
-import { listAncestorIds } from '../../search/vocabulary';
 import {
   COMMAND_PATTERN,
   INSTRUCTION_PATTERN,
   KNOWLEDGE_PATTERN,
+  LOCAL_PATTERN,
   OPEN_REQUEST_PATTERN,
   OTHER_FIELD_PATTERN,
   PERSONAL_AFFAIRS_PATTERN,
   PLACE_PATTERN,
+  QUESTION_PATTERN,
   SUGGESTION_PATTERN,
 } from './intentPatterns';
 import { compilePatterns } from './patterns';
+import { hasOtherSubject, isAboutOuting } from './subject';
 
 /** `possible` is settled by search: it is a request only if travelers wrote about exactly that. */
 export type TravelIntent = 'clear' | 'possible' | 'none';
@@ -26,6 +28,7 @@ const WEIGHTED_PATTERNS: [RegExp, number][] = [
   [OTHER_FIELD_PATTERN, -3],
   [PERSONAL_AFFAIRS_PATTERN, -5],
 ];
+const LOCATING_PATTERNS = [OPEN_REQUEST_PATTERN, PLACE_PATTERN, LOCAL_PATTERN];
 const IMPERSONAL_QUESTION_WEIGHT = -2;
 const CLEAR_SCORE = 3;
 const POSSIBLE_SCORE = 2;
@@ -34,43 +37,19 @@ const MAX_DESTINATION_EXTRA_WORDS = 1;
 
 const COURTESY_PREFIX =
   /^(?:(?:hey|hi|ok|please|(?:can|could|would|will) you|i (?:need|want) you to) )+/;
-const QUESTION_PATTERN = compilePatterns(`
-  ^(?:what|whats|which|how|hows|who|whos|when|whens|why|is|are|am|do|does|did|can|could|will),
-  ^(?:would|should|has|have|tell|give|show|list|name|get|look up|search)`);
 const PERSONAL_PATTERN = compilePatterns(
   'i, im, we, us, our, where, there, here, safe, a problem, allowed, welcome, accessible',
 );
 const FIRST_PERSON_PATTERN = compilePatterns('i, we');
-const TRAVEL_VERB_PATTERN = compilePatterns(`
-  (?:i|we|to) (?:get|find|go|see|visit|avoid|escape|beat|reach|meet|spend|take|bring|join|try|taste|entertain|experience),
-  safe, a problem, allowed, welcome, worth, here, there`);
 const CHOICE_PATTERN = compilePatterns(
   '^(?:show|list|name) .*some, ^(?:what|which) (?!is|are|do|does|was)\\w+',
 );
-/** Asking for the best of these is about a destination, which the best book or song is not. */
-const OUTING_CONCEPT_IDS = [
-  'food',
-  'drinks',
-  'nightlife',
-  'outdoors',
-  'art',
-  'sights',
-  'market',
-  'events',
-  'view',
-];
 
 /** From 0, for a passing mention of a travel concept, to 3, for a text about nothing else. */
 function scoreVocabulary(matches: ConceptMatch[], unmatchedCount: number): number {
   if (unmatchedCount === 0) return 3;
   if (matches.some(({ isNeed }) => isNeed) || matches.length >= unmatchedCount) return 2;
   return unmatchedCount > 2 * matches.length ? 0 : 1;
-}
-
-function isAboutOuting(matches: ConceptMatch[]): boolean {
-  return matches
-    .flatMap(({ conceptIds }) => [...conceptIds, ...conceptIds.flatMap(listAncestorIds)])
-    .some((id) => OUTING_CONCEPT_IDS.includes(id));
 }
 
 /** Weighs the evidence that a text asks for a place, an activity or practical help. */
@@ -112,6 +91,13 @@ export function assessTravelIntent(
     (hasRequestPhrasing || isAboutOuting(matches) || FIRST_PERSON_PATTERN.test(text));
   if (isAboutDestination) return 'clear';
 
+  const isLocated = LOCATING_PATTERNS.some((pattern) => pattern.test(text));
+  const isAnchored = hasDestination || hasNeed || isLocated;
+  if (!isAnchored && matches.length > 0 && hasOtherSubject(text, matches)) return 'none';
+  // Neither a travel word nor "best" outweighs unrelated phrasing: "who invented the best pizza".
+  const statesNeed = hasNeed && !isQuestion;
+  if (hasUnrelatedPhrasing && !isLocated && !statesNeed) return 'none';
+
   // Phrasing alone also fits "where can I find a notary", so the subject must be travel too.
   const hasTravelSubject =
     isAboutOuting(matches) ||
@@ -126,18 +112,7 @@ export function assessTravelIntent(
   const isRequest = hasRequestPhrasing || hasNeed || unmatchedCount === 0;
   if (score >= CLEAR_SCORE && hasTravelSubject && isRequest) return 'clear';
   // A stated need may come with an unrelated reason: "I have an interview and no clean shirt".
-  if (hasNeed && !isQuestion && FIRST_PERSON_PATTERN.test(text) && score >= 0) return 'possible';
-  // A travel word in a question about something else ("who invented pizza") is not worth a search.
-  if (hasUnrelatedPhrasing && !hasRequestPhrasing && !hasNeed) return 'none';
-  // In "how do I knit a scarf", the travel word is the lesser part of a question about a task.
-  const isOtherTask =
-    isQuestion &&
-    !hasRequestPhrasing &&
-    !hasNeed &&
-    matches.length > 0 &&
-    unmatchedWords.filter(isKnownWord).length >= matches.length &&
-    !TRAVEL_VERB_PATTERN.test(text);
-  if (isOtherTask) return 'none';
+  if (statesNeed && FIRST_PERSON_PATTERN.test(text) && score >= 0) return 'possible';
   if (matches.length > 0) return score >= POSSIBLE_SCORE ? 'possible' : 'none';
   // The words may still name a place or a dish, and a name makes up for an impersonal question.
   return score >= (words.every(isKnownWord) ? 0 : IMPERSONAL_QUESTION_WEIGHT) ? 'possible' : 'none';

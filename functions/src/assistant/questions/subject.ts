@@ -1,0 +1,73 @@
+import { listUnmatchedWords, type ConceptMatch } from '../../search/conceptMatches';
+import { isKnownWord } from '../../search/spelling';
+import { listAncestorIds } from '../../search/vocabulary';
+import { createWordSet, stemWord } from '../../search/words';
+import { QUESTION_PATTERN, SUGGESTION_PATTERN } from './intentPatterns';
+import { compilePatterns } from './patterns';
+
+/** Asking for the best of these is about a destination, which the best book or song is not. */
+const OUTING_CONCEPT_IDS = [
+  'food',
+  'drinks',
+  'nightlife',
+  'outdoors',
+  'art',
+  'sights',
+  'market',
+  'events',
+  'view',
+];
+
+/** Verbs of a traveler's requests. They name no subject, so the vocabulary omits them. */
+const TRAVEL_VERB_STEMS = createStemSet(`
+  avoid beat book bring browse catch celebrate check cool discover enter entertain escape
+  experience explore hang head hear hire hit join kill leave listen make meet offer open order
+  pick reach relax rent reserve ride sample send serve sit skip spend stay stop stretch taste
+  travel treat wait wander watch
+`);
+/** Qualifiers, companions and generic nouns, which fit a request for any subject. */
+const MODIFIER_STEMS = createStemSet(`
+  allowed amazing authentic awesome beautiful big close dad daughter easy excellent famous first
+  fresh hour husband main mom mother mum partner plan problem quick real route safe selection
+  small son special table ticket tip trip unique unusual week welcome wife
+`);
+const FIRST_PERSON_START_PATTERN = compilePatterns('^(?:i|id|im|we|wed|were|my|our)');
+
+function createStemSet(spaceSeparatedWords: string): Set<string> {
+  return new Set([...createWordSet(spaceSeparatedWords)].map(stemWord));
+}
+
+export function isAboutOuting(matches: ConceptMatch[]): boolean {
+  return matches
+    .flatMap(({ conceptIds }) => [...conceptIds, ...conceptIds.flatMap(listAncestorIds)])
+    .some((id) => OUTING_CONCEPT_IDS.includes(id));
+}
+
+/** Dictionary words that neither the vocabulary nor the phrasing of a request accounts for. */
+function listUnexplainedWords(text: string, matches: ConceptMatch[]): string[] {
+  return listUnmatchedWords(text.split(' '), matches).filter(
+    (word) =>
+      isKnownWord(word) &&
+      ![TRAVEL_VERB_STEMS, MODIFIER_STEMS].some((stems) => stems.has(stemWord(word))),
+  );
+}
+
+/** In "the best flour for cookies", the subject comes first and the travel word only qualifies it. */
+function startsWithOtherSubject(text: string, matches: ConceptMatch[]): boolean {
+  const words = text.split(' ');
+  const [firstUnexplainedWord] = listUnexplainedWords(text, matches);
+  const wordIndex = words.indexOf(firstUnexplainedWord);
+  const separators = words.slice(wordIndex + 1, matches[0].start).join(' ');
+  // "Handmade tiles" and "a bowl of noodles" are about their last word.
+  return wordIndex >= 0 && wordIndex < matches[0].start && !['', 'of'].includes(separators);
+}
+
+/** Whether the travel words in `text` are incidental. `matches` must not be empty. */
+export function hasOtherSubject(text: string, matches: ConceptMatch[]): boolean {
+  const isSuggestionRequest = SUGGESTION_PATTERN.test(text);
+  const isRequest = isSuggestionRequest || QUESTION_PATTERN.test(text);
+  // A statement or a wish may give circumstances first: "we want to end the day with a cocktail".
+  if (!isRequest || FIRST_PERSON_START_PATTERN.test(text)) return false;
+  if (startsWithOtherSubject(text, matches)) return true;
+  return !isSuggestionRequest && listUnexplainedWords(text, matches).length >= matches.length;
+}
