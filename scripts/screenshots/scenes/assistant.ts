@@ -36,7 +36,7 @@ export const scenes: Scene[] = [
     name: 'insights',
     route: ASSISTANT,
     async prepare({ page }: Preview): Promise<void> {
-      await showAnswers(page, ['Where can I get a calm breakfast?']);
+      await showAnswers(page, ['Where can I get a quiet breakfast?']);
       await page.getByRole('button', { name: 'Add to itinerary' }).last().waitFor();
     },
   },

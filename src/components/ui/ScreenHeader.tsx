@@ -14,6 +14,9 @@ interface ScreenHeaderProps extends PropsWithChildren {
   actions?: ReactNode;
 }
 
+/** Takes the width of an absent button, so that the title stays centred. */
+const BUTTON_SPACER = <View className="w-11" />;
+
 export function ScreenHeader({
   title,
   variant = 'standard',
@@ -35,12 +38,18 @@ export function ScreenHeader({
       ) : (
         <View className="min-h-14 flex-row items-center gap-1 px-1.5">
           <View className="min-w-11 grow flex-row">
-            {leading !== 'none' && <BackButton icon={leading} onPress={onLeadingPress} />}
+            {leading === 'none' ? (
+              BUTTON_SPACER
+            ) : (
+              <BackButton icon={leading} onPress={onLeadingPress} />
+            )}
           </View>
           <Text role="heading" variant="cardTitle" numberOfLines={1} className="shrink">
             {title}
           </Text>
-          <View className="min-w-11 grow flex-row items-center justify-end">{actions}</View>
+          <View className="min-w-11 grow flex-row items-center justify-end">
+            {actions || BUTTON_SPACER}
+          </View>
         </View>
       )}
       {children}

@@ -11,8 +11,8 @@ import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
 import type { ToastOptions } from './toast';
 
-/** Clears the buttons of a screen's header and the close button of a full-height sheet. */
-const TOP_CLEARANCE = 80;
+/** Clears the tab bar and a BottomBar. */
+const BOTTOM_CLEARANCE = 84;
 
 function renderToast({
   type,
@@ -24,8 +24,9 @@ function renderToast({
   // The library keeps a hidden toast mounted, where a screen reader could still reach its action.
   if (!isVisible) return null;
   const isError = type === 'error';
+  // A toast without an action lets touches reach the controls beneath it.
   return (
-    <ThemeScope scheme="dark" className="w-full px-4">
+    <ThemeScope scheme="dark" className="w-full px-4" pointerEvents={action ? 'auto' : 'none'}>
       <View
         className="min-h-[52px] flex-row items-center gap-2.5 rounded-xl border border-border-strong bg-fill px-3.5"
         style={FLOATING_SHADOW}
@@ -55,8 +56,7 @@ function renderToast({
 
 const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
-/** At the top, away from sheets, map previews and pinned actions. A swipe up dismisses a toast. */
 export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="top" topOffset={top + TOP_CLEARANCE} />;
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_CLEARANCE} />;
 }
