@@ -20,8 +20,9 @@ export function InsightTile({ insight, badgeNumber }: InsightTileProps): ReactEl
     <Card isPadded={false} className="grow" onPress={() => openInsight(insight)}>
       <InsightCover insight={insight} className="aspect-[3/2] w-full" />
       <View className="absolute inset-x-2 top-2 flex-row gap-1">
-        {badgeNumber !== undefined && <MediaBadge label={String(badgeNumber)} />}
-        {insight.status === 'hidden' ? (
+        {badgeNumber !== undefined ? (
+          <MediaBadge label={String(badgeNumber)} />
+        ) : insight.status === 'hidden' ? (
           <Badge label="Hidden" icon="eye-off" accent="warning" />
         ) : (
           <CategoryBadge category={insight.category} className="shrink" />
