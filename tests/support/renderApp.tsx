@@ -12,6 +12,9 @@ import { setNetworkState } from './netInfo';
 
 export const LINK_ORIGIN = 'https://wayleaf.test';
 
+// About one app start in 150 gets no answer on its stream from the Firestore emulator.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 beforeEach(() => setNetworkState());
 
 /**
