@@ -38,8 +38,6 @@ export function startEmulators(host: string): Promise<void> {
       `--only=${EMULATOR_NAMES.join(',')}`,
       `--project=${PROJECT_ID}`,
       `--config=${host === LOOPBACK_HOST ? 'firebase.json' : writeLanConfig()}`,
-      // Runs all functions in one process; otherwise each function starts a process of its own.
-      '--inspect-functions',
     ],
     {
       stdio: ['ignore', 'pipe', 'pipe'],
@@ -49,6 +47,9 @@ export function startEmulators(host: string): Promise<void> {
         ...getFunctionSettings(host),
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+        // Each concurrent call starts a process. `--inspect-functions` would share one, but under
+        // load it can hand a request to the function that ran before.
+        FUNCTIONS_EMULATOR_PARALLEL: '6',
         npm_config_offline: 'true',
       },
     },

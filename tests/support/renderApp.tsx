@@ -12,7 +12,7 @@ import { setNetworkState } from './netInfo';
 
 export const LINK_ORIGIN = 'https://wayleaf.test';
 
-// About one app start in 150 gets no answer on its stream from the Firestore emulator.
+// Now and then an app start gets no answer on its stream from the Firestore emulator.
 jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 beforeEach(() => setNetworkState());
