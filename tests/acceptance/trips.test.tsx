@@ -106,7 +106,7 @@ test('renaming stores the trimmed title', async () => {
   await press('Trip options');
   await press('Rename');
   await fillField('Trip name', '  Trams & <b>tiles</b> ');
-  await press('Save');
+  await press('Save name');
   expect(await screen.findByRole('heading', { name: 'Trams & <b>tiles</b>' })).toBeOnTheScreen();
 });
 

@@ -1,6 +1,6 @@
-import { Fragment, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
-import { Card, Divider, ListRow } from '@/components/ui';
+import { ListCard, ListRow } from '@/components/ui';
 
 export type DataSummaryRow = Pick<
   ComponentProps<typeof ListRow>,
@@ -9,13 +9,10 @@ export type DataSummaryRow = Pick<
 
 export function DataSummaryCard({ rows }: { rows: DataSummaryRow[] }): ReactElement {
   return (
-    <Card isPadded={false}>
-      {rows.map((row, index) => (
-        <Fragment key={row.title}>
-          {index > 0 && <Divider />}
-          <ListRow {...row} className="py-1" />
-        </Fragment>
+    <ListCard>
+      {rows.map((row) => (
+        <ListRow key={row.title} {...row} className="py-1" />
       ))}
-    </Card>
+    </ListCard>
   );
 }

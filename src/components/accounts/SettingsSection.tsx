@@ -1,7 +1,7 @@
-import { Children, Fragment, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, Divider, Text } from '@/components/ui';
+import { ListCard, Text } from '@/components/ui';
 
 export function SettingsSection({
   title,
@@ -12,14 +12,7 @@ export function SettingsSection({
       <Text role="heading" variant="label" tone="muted" className="px-1">
         {title}
       </Text>
-      <Card isPadded={false}>
-        {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
-      </Card>
+      <ListCard>{children}</ListCard>
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Card, Divider, IconDisc, ListRow, Text } from '@/components/ui';
+import { IconDisc, ListCard, ListRow, Text } from '@/components/ui';
 
 const EXAMPLES = [
   { text: 'Where can I get a calm breakfast?', icon: 'cafe', accent: 'cafes' },
@@ -31,14 +31,17 @@ export function ChatWelcome({ cityName, onAsk }: ChatWelcomeProps): ReactElement
           Every answer comes from the city guide or from what travelers have posted.
         </Text>
       </View>
-      <Card isPadded={false}>
-        {EXAMPLES.map(({ text, icon, accent }, index) => (
-          <Fragment key={text}>
-            {index > 0 && <Divider />}
-            <ListRow title={text} icon={icon} accent={accent} onPress={() => onAsk(text)} />
-          </Fragment>
+      <ListCard>
+        {EXAMPLES.map(({ text, icon, accent }) => (
+          <ListRow
+            key={text}
+            title={text}
+            icon={icon}
+            accent={accent}
+            onPress={() => onAsk(text)}
+          />
         ))}
-      </Card>
+      </ListCard>
     </ScrollView>
   );
 }

@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import {
   fitRegion,
   formatDistance,
+  formatPlanDay,
   formatQuantity,
   getRouteLengthKm,
   type ProposedStop,
 } from '@wayleaf/domain';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MapView } from '@/components/geo/MapView';
-import { Card, Divider, ListRow, SectionHeader, Text } from '@/components/ui';
-import type { MapMarker } from '@/device/map';
+import { toNumberedMarker } from '@/components/plans/planMarkers';
+import { ListCard, ListRow, SectionHeader, Text } from '@/components/ui';
 import { useDistanceUnit } from '@/hooks/accounts/useDistanceUnit';
 
 interface ItineraryDayProps {
@@ -44,12 +45,6 @@ export function ItineraryDay({ day, stops }: ItineraryDayProps): ReactElement {
   const { distanceUnit } = useDistanceUnit();
   const distance =
     stops.length > 1 ? ` · ${formatDistance(getRouteLengthKm(stops), distanceUnit)}` : '';
-  const markers = stops.map(({ id, lat, lng, placeName }, index): MapMarker => ({
-    id,
-    coordinate: { lat, lng },
-    accessibilityLabel: `Stop ${index + 1}: ${placeName}`,
-    appearance: { type: 'number', number: index + 1 },
-  }));
   return (
     <View className="gap-2">
       <View className="h-52 overflow-hidden rounded-2xl border border-border">
@@ -57,23 +52,20 @@ export function ItineraryDay({ day, stops }: ItineraryDayProps): ReactElement {
           key={stops.map(({ id }) => id).join()}
           accessibilityLabel={`Map of day ${day}`}
           initialRegion={fitRegion(stops)}
-          markers={markers}
-          route={markers.map(({ coordinate }) => coordinate)}
+          markers={stops.map(toNumberedMarker)}
+          route={stops}
           isInteractive={false}
         />
       </View>
       <SectionHeader
-        title={`Day ${day}`}
+        title={formatPlanDay(day)}
         detail={`${formatQuantity(stops.length, 'stop')}${distance}`}
       />
-      <Card isPadded={false}>
+      <ListCard>
         {stops.map((stop, index) => (
-          <Fragment key={stop.id}>
-            {index > 0 && <Divider />}
-            <StopRow stop={stop} number={index + 1} />
-          </Fragment>
+          <StopRow key={stop.id} stop={stop} number={index + 1} />
         ))}
-      </Card>
+      </ListCard>
     </View>
   );
 }

@@ -1,17 +1,9 @@
 import { toCitySummary, toSightPlace, type CityGuide } from '@wayleaf/domain';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SaveToPlanButton } from '@/components/plans/SaveToPlanButton';
-import {
-  Badge,
-  Banner,
-  Card,
-  CATEGORY_ICONS,
-  Divider,
-  ListRow,
-  SectionHeader,
-} from '@/components/ui';
+import { Badge, Banner, CATEGORY_ICONS, ListCard, ListRow, SectionHeader } from '@/components/ui';
 
 export function SightList({ guide: { city, sights } }: { guide: CityGuide }): ReactElement {
   if (sights.length === 0) {
@@ -31,28 +23,26 @@ export function SightList({ guide: { city, sights } }: { guide: CityGuide }): Re
           <Badge label="From the Wayleaf guide" icon="book-outline" accent="primary" />
         </View>
       </View>
-      <Card isPadded={false}>
-        {sights.map((sight, index) => (
-          <Fragment key={sight.id}>
-            {index > 0 && <Divider />}
-            <ListRow
-              icon={CATEGORY_ICONS[sight.category]}
-              accent={sight.category}
-              title={sight.name}
-              subtitle={sight.description}
-              isPadded={false}
-              className="py-1 pl-3.5 pr-1"
-              trailing={
-                <SaveToPlanButton
-                  variant="icon"
-                  place={toSightPlace(sight)}
-                  city={toCitySummary(city)}
-                />
-              }
-            />
-          </Fragment>
+      <ListCard>
+        {sights.map((sight) => (
+          <ListRow
+            key={sight.id}
+            icon={CATEGORY_ICONS[sight.category]}
+            accent={sight.category}
+            title={sight.name}
+            subtitle={sight.description}
+            isPadded={false}
+            className="py-1 pl-3.5 pr-1"
+            trailing={
+              <SaveToPlanButton
+                variant="icon"
+                place={toSightPlace(sight)}
+                city={toCitySummary(city)}
+              />
+            }
+          />
         ))}
-      </Card>
+      </ListCard>
     </View>
   );
 }

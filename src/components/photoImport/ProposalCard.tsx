@@ -14,6 +14,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { RenameTripSheet } from '@/components/trips/RenameTripSheet';
 import {
   ActionSheet,
   Badge,
@@ -31,7 +32,6 @@ import { importDraftActions } from '@/store/importDraftSlice';
 
 import { formatTripDetails } from './importText';
 import { PhotoStrip } from './PhotoStrip';
-import { RenameTripSheet } from './RenameTripSheet';
 
 interface ProposalCardProps {
   draft: ImportDraft;
@@ -51,6 +51,11 @@ export function ProposalCard({ draft, proposal }: ProposalCardProps): ReactEleme
   const updateTrip = (settings: ProposalSettings): void =>
     void dispatch(importDraftActions.updateTrip({ id, ...settings }));
   const openPhotos = (): void => navigation.navigate('ProposalPhotos', { proposalId: id });
+
+  function renameTrip(customTitle: string): void {
+    updateTrip({ customTitle });
+    setOpenSheet(null);
+  }
 
   if (proposal.isDropped) {
     return (
@@ -188,12 +193,9 @@ export function ProposalCard({ draft, proposal }: ProposalCardProps): ReactEleme
           },
         ]}
       />
-      <RenameTripSheet
-        isOpen={openSheet === 'rename'}
-        title={title}
-        onRename={(customTitle) => updateTrip({ customTitle })}
-        onClose={() => setOpenSheet(null)}
-      />
+      {openSheet === 'rename' && (
+        <RenameTripSheet title={title} onSubmit={renameTrip} onClose={() => setOpenSheet(null)} />
+      )}
     </Card>
   );
 }

@@ -1,8 +1,10 @@
-import type { PlanItem } from '@wayleaf/domain';
+import type { PlanPlace } from '@wayleaf/domain';
 
 import type { MapMarker } from '@/device/map';
 
-export function toCategoryMarker(item: PlanItem): MapMarker {
+type MarkedPlace = PlanPlace & { id: string };
+
+export function toCategoryMarker(item: MarkedPlace): MapMarker {
   return {
     id: item.id,
     coordinate: { lat: item.lat, lng: item.lng },
@@ -11,7 +13,7 @@ export function toCategoryMarker(item: PlanItem): MapMarker {
   };
 }
 
-export function toNumberedMarker(item: PlanItem, index: number): MapMarker {
+export function toNumberedMarker(item: MarkedPlace, index: number): MapMarker {
   return {
     ...toCategoryMarker(item),
     accessibilityLabel: `Stop ${index + 1}: ${item.placeName}`,

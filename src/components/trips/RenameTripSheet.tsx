@@ -1,34 +1,40 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { TRIP_TITLE_MAX_LENGTH, tripTitleSchema, type Trip } from '@wayleaf/domain';
+import { TRIP_TITLE_MAX_LENGTH, tripTitleSchema } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, FormTextField, Sheet } from '@/components/ui';
-import { useRenameTrip } from '@/hooks/trips/useTripMutations';
 
 const formSchema = z.object({ title: tripTitleSchema });
 
 interface RenameTripSheetProps {
-  trip: Trip;
+  title: string;
+  isSaving?: boolean;
+  /** The caller closes the sheet, so that a failed save keeps the typed text. */
+  onSubmit: (title: string) => void;
   onClose: () => void;
 }
 
-/** Open while mounted, so that each opening starts from the saved title. */
-export function RenameTripSheet({ trip, onClose }: RenameTripSheetProps): ReactElement {
-  const renaming = useRenameTrip(trip.id);
+/** Open while mounted, so that each opening starts from `title`. */
+export function RenameTripSheet({
+  title,
+  isSaving,
+  onSubmit,
+  onClose,
+}: RenameTripSheetProps): ReactElement {
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { title: trip.title },
+    defaultValues: { title },
   });
-  const submitForm = handleSubmit(({ title }) => renaming.mutate(title, { onSuccess: onClose }));
+  const submitForm = handleSubmit((values) => onSubmit(values.title));
 
   return (
     <Sheet
       isOpen
       title="Rename trip"
       hasUnsavedChanges={formState.isDirty}
-      footer={<Button label="Save" isLoading={renaming.isPending} onPress={submitForm} />}
+      footer={<Button label="Save name" isLoading={isSaving} onPress={submitForm} />}
       onClose={onClose}
     >
       <FormTextField
@@ -37,6 +43,7 @@ export function RenameTripSheet({ trip, onClose }: RenameTripSheetProps): ReactE
         label="Trip name"
         characterLimit={TRIP_TITLE_MAX_LENGTH}
         autoFocus
+        selectTextOnFocus
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { ActionSheet, ConfirmDialog, IconButton, Sheet, type SheetAction } from '@/components/ui';
 import {
   useDeleteTrip,
+  useRenameTrip,
   useSetTripCover,
   useSetTripVisibility,
 } from '@/hooks/trips/useTripMutations';
@@ -24,6 +25,7 @@ export function TripMenuButton({ trip, onSelectPhotos }: TripMenuButtonProps): R
   const navigation = useNavigation();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = (): void => setOverlay(null);
+  const renaming = useRenameTrip(trip.id);
   const visibilityChange = useSetTripVisibility(trip.id);
   const coverChange = useSetTripCover();
   const deletion = useDeleteTrip(() => navigation.isFocused() && navigation.goBack());
@@ -83,7 +85,14 @@ export function TripMenuButton({ trip, onSelectPhotos }: TripMenuButtonProps): R
         actions={actions}
         onClose={closeOverlay}
       />
-      {overlay === 'rename' && <RenameTripSheet trip={trip} onClose={closeOverlay} />}
+      {overlay === 'rename' && (
+        <RenameTripSheet
+          title={trip.title}
+          isSaving={renaming.isPending}
+          onSubmit={(title) => renaming.mutate(title, { onSuccess: closeOverlay })}
+          onClose={closeOverlay}
+        />
+      )}
       <Sheet
         isOpen={overlay === 'cover'}
         title="Choose a cover"

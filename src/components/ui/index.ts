@@ -28,6 +28,7 @@ export { HeroScreen } from './HeroScreen';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconDisc } from './IconDisc';
+export { ListCard } from './ListCard';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { MediaScrim } from './MediaScrim';
