@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { CallableContract } from '../common';
+import { HOUR_SECONDS, type CallableContract } from '../common';
 import { emailFormSchema } from './credentials';
 
 export const EMAIL_CODE_LENGTH = 6;
@@ -30,12 +30,12 @@ export const sendEmailCodeContract = {
   name: 'sendEmailCode',
   request: emailFormSchema,
   response: z.custom<Record<string, never>>(),
-  rateLimit: { maxCalls: 30, windowSeconds: 3600 },
+  rateLimit: { maxCalls: 30, windowSeconds: HOUR_SECONDS },
 } satisfies CallableContract;
 
 export const verifyEmailCodeContract = {
   name: 'verifyEmailCode',
   request: emailFormSchema.merge(emailCodeFormSchema),
   response: z.custom<EmailCodeVerification>(),
-  rateLimit: { maxCalls: 100, windowSeconds: 3600 },
+  rateLimit: { maxCalls: 100, windowSeconds: HOUR_SECONDS },
 } satisfies CallableContract;

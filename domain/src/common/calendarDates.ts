@@ -7,6 +7,12 @@ import { z } from 'zod';
 /** A `YYYY-MM-DD` string. It names the same day in every time zone and sorts as text. */
 export type CalendarDate = string;
 
+/** Includes both days. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
 export const calendarDateSchema = z.string().date('Choose a date.');
 
 /** Returns midnight of `date` in the device's time zone. */

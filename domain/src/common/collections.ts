@@ -2,6 +2,11 @@ export function listUnique<Value>(values: Iterable<Value>): Value[] {
   return [...new Set(values)];
 }
 
+/** Keeps the position of the first item with each id, and the value of the last. */
+export function listUniqueById<Item extends { id: string }>(items: readonly Item[]): Item[] {
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}
+
 /** Groups in order of first appearance. Hermes has no `Map.groupBy`. */
 export function groupBy<Item, Key>(
   items: Iterable<Item>,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Category } from '../common';
+import { DAY_MS, type Category } from '../common';
 import type { CitySummary } from '../geo';
 import type { Insight, InsightMedia } from '../insights';
 import { UNREFERENCED_MEDIA_RETENTION_MS, type MediaFile } from '../media';
@@ -32,7 +32,7 @@ export interface DraftMedia extends InsightMedia {
 }
 
 /** A day less than the sweep's retention, which leaves time to post. */
-const UPLOAD_VALIDITY_MS = UNREFERENCED_MEDIA_RETENTION_MS - 24 * 60 * 60 * 1000;
+const UPLOAD_VALIDITY_MS = UNREFERENCED_MEDIA_RETENTION_MS - DAY_MS;
 
 /** No document refers to a draft's uploads, so the sweep may have deleted an old one. */
 export function isUploadCurrent({ isUploaded, uploadedAt = 0 }: DraftMedia, now: number): boolean {

@@ -1,11 +1,11 @@
-import { DAY_MS, formatCalendarDate, formatQuantity, MINUTE_MS } from '../common';
+import { DAY_MS, formatCalendarDate, formatQuantity, HOUR_MS, MINUTE_MS } from '../common';
 
 const AGE_UNITS = [
   { name: 'year', durationMs: 365 * DAY_MS },
   { name: 'month', durationMs: 30 * DAY_MS },
   { name: 'week', durationMs: 7 * DAY_MS },
   { name: 'day', durationMs: DAY_MS },
-  { name: 'hour', durationMs: 60 * MINUTE_MS },
+  { name: 'hour', durationMs: HOUR_MS },
   { name: 'minute', durationMs: MINUTE_MS },
 ];
 

@@ -1,17 +1,15 @@
 import { z } from 'zod';
 
-import type { CallableContract } from '../common';
+import { DAY_MS, DAY_SECONDS, type CallableContract } from '../common';
 import { PHOTO_MAX_BYTES, THUMBNAIL_MAX_BYTES, VIDEO_MAX_BYTES } from './mediaFile';
 import { isPublicMediaId, MEDIA_VARIANTS, mediaIdSchema, type MediaVariant } from './mediaId';
-
-const SECONDS_PER_DAY = 24 * 60 * 60;
 
 export const MEDIA_URL_TTL_SECONDS = 10 * 60;
 export const MEDIA_URL_MAX_BATCH_SIZE = 100;
 /** The sweep keeps media for this long after its last upload and after its last reference. */
-export const UNREFERENCED_MEDIA_RETENTION_MS = 7 * SECONDS_PER_DAY * 1000;
+export const UNREFERENCED_MEDIA_RETENTION_MS = 7 * DAY_MS;
 /** Counts bytes; about 12,000 photos or 50 videos of the maximum size. */
-export const DAILY_UPLOAD_QUOTA = { maxCalls: 5 * 1024 ** 3, windowSeconds: SECONDS_PER_DAY };
+export const DAILY_UPLOAD_QUOTA = { maxCalls: 5 * 1024 ** 3, windowSeconds: DAY_SECONDS };
 
 const createSizeSchema = (maxBytes: number): z.ZodNumber => z.number().int().min(1).max(maxBytes);
 
@@ -33,7 +31,7 @@ export const signMediaUploadContract = {
     thumbnailSizeBytes: createSizeSchema(THUMBNAIL_MAX_BYTES),
   }),
   response: z.custom<{ urls: Record<MediaVariant, string> }>(),
-  rateLimit: { maxCalls: 10_000, windowSeconds: SECONDS_PER_DAY },
+  rateLimit: { maxCalls: 10_000, windowSeconds: DAY_SECONDS },
 } satisfies CallableContract;
 
 export const signMediaDownloadsContract = {
@@ -63,5 +61,5 @@ export const copyMediaContract = {
     targetMediaId: mediaIdSchema.refine(isPublicMediaId, 'targetMediaId must be public.'),
   }),
   response: z.custom<Record<string, never>>(),
-  rateLimit: { maxCalls: 300, windowSeconds: SECONDS_PER_DAY },
+  rateLimit: { maxCalls: 300, windowSeconds: DAY_SECONDS },
 } satisfies CallableContract;

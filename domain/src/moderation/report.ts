@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { documentIdSchema, groupBy, type CallableContract } from '../common';
+import { documentIdSchema, groupBy, HOUR_SECONDS, type CallableContract } from '../common';
 
 export const AUTO_HIDE_REPORT_COUNT = 3;
 
@@ -49,14 +49,14 @@ export const reportContentContract = {
   name: 'reportContent',
   request: reportTargetSchema.extend({ reason: z.enum(REPORT_REASONS) }),
   response: z.custom<{ reportId: string }>(),
-  rateLimit: { maxCalls: 20, windowSeconds: 60 * 60 },
+  rateLimit: { maxCalls: 20, windowSeconds: HOUR_SECONDS },
 } satisfies CallableContract;
 
 export const moderateContentContract = {
   name: 'moderateContent',
   request: reportTargetSchema.extend({ action: moderationActionSchema }),
   response: z.custom<Record<string, never>>(),
-  rateLimit: { maxCalls: 600, windowSeconds: 60 * 60 },
+  rateLimit: { maxCalls: 600, windowSeconds: HOUR_SECONDS },
 } satisfies CallableContract;
 
 export function getTargetKey({ targetType, targetId }: ReportTarget): string {

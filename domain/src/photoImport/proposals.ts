@@ -1,4 +1,4 @@
-import { countDaysBetween, DAY_MS, listUnique, type CalendarDate } from '../common';
+import { countDaysBetween, DAY_MS, listUnique, type DateRange } from '../common';
 import type { Trip } from '../trips';
 import { getLocalDate, type CompletePhoto } from './draftPhoto';
 import { TRIP_GAP_MS } from './grouping';
@@ -6,11 +6,6 @@ import { createTripName } from './tripNames';
 
 /** The most calendar days that 72 hours can span, as time zones differ by up to 26 hours. */
 export const ADDITION_MAX_GAP_DAYS = 5;
-
-export interface DateRange {
-  startDate: CalendarDate;
-  endDate: CalendarDate;
-}
 
 export type ExistingTrip = Pick<
   Trip,

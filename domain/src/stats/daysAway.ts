@@ -1,9 +1,4 @@
-import { DAY_MS, type CalendarDate } from '../common';
-
-interface DateRange {
-  startDate: CalendarDate;
-  endDate: CalendarDate;
-}
+import { DAY_MS, type CalendarDate, type DateRange } from '../common';
 
 // `Date.parse` reads a date without a time as UTC, where every day has 24 hours.
 const toDayNumber = (date: CalendarDate): number => Date.parse(date) / DAY_MS;

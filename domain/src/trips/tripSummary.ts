@@ -1,4 +1,4 @@
-import { listUnique } from '../common';
+import { listUnique, listUniqueById } from '../common';
 import { toCitySummary, type CitySummary } from '../geo';
 import { getPhotoDate, type Photo } from './photo';
 import { TRIP_ROUTE_MAX_LENGTH, type TimeRange, type Trip } from './trip';
@@ -29,11 +29,6 @@ function comparePhotos(first: SummarizedPhoto, second: SummarizedPhoto): number 
   return (first.takenAt ?? 0) - (second.takenAt ?? 0) || (first.id < second.id ? -1 : 1);
 }
 
-/** The cities of `route` in the order of their first visits. */
-export function listDistinctCities(route: readonly CitySummary[]): CitySummary[] {
-  return [...new Map(route.map((city) => [city.id, city])).values()];
-}
-
 function buildRoute(manualCities: CitySummary[], photos: SummarizedPhoto[]): CitySummary[] {
   const manualCityIds = new Set(manualCities.map((city) => city.id));
   const photoCities = photos.flatMap(({ city }) =>
@@ -44,7 +39,7 @@ function buildRoute(manualCities: CitySummary[], photos: SummarizedPhoto[]): Cit
     .map(toCitySummary);
   if (route.length <= TRIP_ROUTE_MAX_LENGTH) return route;
   // Return visits are dropped first, so that every city still counts in the stats.
-  return listDistinctCities(route).slice(0, TRIP_ROUTE_MAX_LENGTH);
+  return listUniqueById(route).slice(0, TRIP_ROUTE_MAX_LENGTH);
 }
 
 function getTimeRange(sortedPhotos: SummarizedPhoto[]): TimeRange | null {

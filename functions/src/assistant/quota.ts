@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { ASSISTANT_DAILY_LIMIT, DAILY_LIMIT_TEXT } from '@wayleaf/domain';
+import { ASSISTANT_DAILY_LIMIT, DAILY_LIMIT_TEXT, DAY_MS } from '@wayleaf/domain';
 import { GrpcStatus, type DocumentReference, type WriteBatch } from 'firebase-admin/firestore';
 
 import { createCallableError } from '../common/errors';
@@ -9,8 +9,6 @@ import { firestore } from '../common/firestore';
 // Each answered request creates one of the day's numbered slot documents, in the same batch as its
 // messages. A slot can be created only once, so the limit is exact without a contended counter,
 // and a request that fails has written nothing.
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface Quota {
   id: string;

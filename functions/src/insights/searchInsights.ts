@@ -1,5 +1,6 @@
 import {
   INSIGHT_SEARCH_MAX_RESULTS,
+  listUniqueById,
   normalizePlaceName,
   searchInsightsContract,
 } from '@wayleaf/domain';
@@ -22,8 +23,7 @@ async function findInsights(text: string): Promise<IndexedInsight[]> {
       ? createInsightIndex(city.id).fetchInsights(null, INSIGHT_SEARCH_MAX_RESULTS)
       : [],
   ]);
-  const insights = [...hits.map(({ item }) => item), ...cityInsights];
-  return [...new Map(insights.map((insight) => [insight.id, insight])).values()];
+  return listUniqueById([...hits.map(({ item }) => item), ...cityInsights]);
 }
 
 export const searchInsights = defineCallable(searchInsightsContract, async ({ query }, user) => {

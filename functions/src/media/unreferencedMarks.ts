@@ -1,10 +1,10 @@
-import { getMediaOwnerId } from '@wayleaf/domain';
+import { DAY_MS, getMediaOwnerId } from '@wayleaf/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { firestore } from '../common/firestore';
 
 /** A TTL policy removes the mark of media that was deleted. */
-const MARK_TTL_MS = 30 * 24 * 60 * 60 * 1000;
+const MARK_TTL_MS = 30 * DAY_MS;
 
 const marks = firestore.collection('unreferencedMedia');
 

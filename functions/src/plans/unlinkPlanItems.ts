@@ -8,7 +8,7 @@ import { isMissingOrDeleted } from '../common/snapshots';
 import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
 
 /** The items keep their place name and coordinates. */
-export async function unlinkPlanItems(insightId: string): Promise<void> {
+async function unlinkPlanItems(insightId: string): Promise<void> {
   const itemsQuery = firestore.collectionGroup('items').where('insightId', '==', insightId);
   await writeInPages(itemsQuery, async (transaction, items) => {
     const planPaths = listUnique(items.map((item) => `plans/${item.get('planId')}`));

@@ -10,7 +10,7 @@ import { updateSaves } from './saves';
 const getInsightIds = (plan: DocumentSnapshot): string[] => plan.get('insightIds') ?? [];
 
 /** Recomputes `itemCount` and `insightIds`, or deletes the items that a deleted plan has left. */
-export async function reconcilePlanItems(planId: string, ownerId: string): Promise<void> {
+async function reconcilePlanItems(planId: string, ownerId: string): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     const plan = await transaction.get(firestore.doc(`plans/${planId}`));
     const { docs } = await transaction.get(queryPlanItems(planId, ownerId));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { POPULAR_GUIDE_CITIES } from '@wayleaf/domain';
+import { listUniqueById, POPULAR_GUIDE_CITIES } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -15,7 +15,7 @@ export function GuideOverview(): ReactElement {
   const navigation = useNavigation();
   const plans = usePlans();
   const { savedCities } = useSavedGuides();
-  const planCityById = new Map(plans.data?.map(({ city }) => [city.id, city]));
+  const planCities = listUniqueById(plans.data?.map(({ city }) => city) ?? []);
   return (
     <ScreenScrollView isPadded={false} onRefresh={plans.refetch}>
       <StaleDataBanner
@@ -36,7 +36,7 @@ export function GuideOverview(): ReactElement {
         </Card>
         <GuideCarousel
           title="For your plans"
-          cities={[...planCityById.values()]}
+          cities={planCities}
           onEndReached={plans.loadNextPage}
         />
         <GuideCarousel title="Saved guides" cities={savedCities} />

@@ -1,4 +1,4 @@
-import { createRegion, getCountryName, type Insight } from '@wayleaf/domain';
+import { createRegion, formatCityAndCountry, type Insight } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -42,7 +42,7 @@ export function PlaceCard({ placeName, lat, lng, category, city }: PlaceCardProp
         <View className="flex-1">
           <Text weight="semibold">{placeName}</Text>
           <Text variant="caption" tone="muted">
-            {city.name}, {getCountryName(city.countryCode)}
+            {formatCityAndCountry(city)}
           </Text>
         </View>
         <View className="items-center gap-0.5">

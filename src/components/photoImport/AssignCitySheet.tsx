@@ -1,6 +1,7 @@
 import {
   formatQuantity,
   listKeptPhotos,
+  listUniqueById,
   toAssignedLocation,
   type AssignableCity,
   type ImportDraft,
@@ -22,7 +23,7 @@ function listDraftCities(draft: ImportDraft): AssignableCity[] {
   const cities = listKeptPhotos(draft).flatMap(({ location: { city, timeZone } }) =>
     city ? { ...city, timeZone: timeZone ?? undefined } : [],
   );
-  return [...new Map(cities.map((city) => [city.id, city])).values()];
+  return listUniqueById(cities);
 }
 
 export function AssignCitySheet({

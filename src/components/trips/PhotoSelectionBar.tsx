@@ -1,4 +1,4 @@
-import { formatCount, formatQuantity, listDistinctCities, type Trip } from '@wayleaf/domain';
+import { formatCount, formatQuantity, listUniqueById, type Trip } from '@wayleaf/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -80,7 +80,7 @@ export function PhotoSelectionBar({ selection, trip }: PhotoSelectionBarProps): 
       <CityPickerSheet
         isOpen={overlay === 'relocate'}
         title="Where was this?"
-        suggestions={listDistinctCities(trip?.cities ?? [])}
+        suggestions={listUniqueById(trip?.cities ?? [])}
         suggestionsTitle="On this trip"
         onSelect={(city) => relocation.mutate({ photos, city }, { onSuccess: stop })}
         onClose={closeOverlay}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCount, type User } from '@wayleaf/domain';
+import { formatCount, type FollowListName, type User } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { Button, IconButton, Text, Touchable } from '@/components/ui';
 const LONG_USERNAME_LENGTH = 12;
 const COMPACT_MAX_WIDTH = 370;
 
-function FollowLink({ user, list }: { user: User; list: 'followers' | 'following' }): ReactElement {
+function FollowLink({ user, list }: { user: User; list: FollowListName }): ReactElement {
   const navigation = useNavigation();
   const count = (list === 'followers' ? user.followerCount : user.followingCount) ?? 0;
   const noun = list === 'followers' && count === 1 ? 'follower' : list;

@@ -1,4 +1,9 @@
-import { POPULAR_GUIDE_CITIES, toCitySummary, type CitySummary } from '@wayleaf/domain';
+import {
+  listUniqueById,
+  POPULAR_GUIDE_CITIES,
+  toCitySummary,
+  type CitySummary,
+} from '@wayleaf/domain';
 import { useState } from 'react';
 
 import { useStoredValue } from '@/hooks/common/useStoredValue';
@@ -16,8 +21,7 @@ export function useAssistantCity(initialCity?: CitySummary): AssistantCity {
   const [selectedCity, setSelectedCity] = useState(initialCity);
   const storedCity = useStoredValue<CitySummary>('assistantCity');
   const planCities = usePlans().data?.map(({ city }) => city) ?? [];
-  const cityById = new Map([...planCities, ...POPULAR_GUIDE_CITIES].map((city) => [city.id, city]));
-  const suggestions = [...cityById.values()];
+  const suggestions = listUniqueById([...planCities, ...POPULAR_GUIDE_CITIES]);
   return {
     city: toCitySummary(selectedCity ?? storedCity.value ?? suggestions[0]),
     selectCity: (city) => {

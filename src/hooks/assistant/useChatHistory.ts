@@ -13,16 +13,12 @@ import { useDependencies } from '@/hooks/common/useDependencies';
 import { usePagedQuery, type PagedQuery } from '@/hooks/common/usePagedQuery';
 import { deleteChatHistory, fetchChatPage } from '@/services/assistant/chatMessages';
 import type { Page, PageCursor } from '@/services/common/documents';
+import { toPagedData } from '@/services/common/pagedData';
 import { createQueryKey, MIRRORED } from '@/services/common/queryKeys';
 
 type History = InfiniteData<Page<ChatMessage>>;
 
 const queryKey = createQueryKey('chatMessages');
-
-const createHistory = (items: ChatMessage[]): History => ({
-  pages: [{ items, nextCursor: null }],
-  pageParams: [null],
-});
 
 /** Newest first. Mirrored. */
 export function useChatHistory(): PagedQuery<ChatMessage> {
@@ -58,7 +54,7 @@ export function useClearChatHistory(): UseMutationResult<void, Error, void> {
     mutationFn: () => deleteChatHistory(backend, uid),
     onSuccess: async () => {
       await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, createHistory([]));
+      queryClient.setQueryData(queryKey, toPagedData({ items: [], nextCursor: null }));
       showToast('History cleared');
     },
     onError: (error) => showErrorToast(error),

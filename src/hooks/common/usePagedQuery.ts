@@ -1,4 +1,5 @@
 import { useInfiniteQuery, type QueryKey, type QueryMeta } from '@tanstack/react-query';
+import { listUniqueById } from '@wayleaf/domain';
 import { useMemo } from 'react';
 
 interface CursorPage<Item, Cursor> {
@@ -37,10 +38,7 @@ export function usePagedQuery<Item extends { id: string }, Cursor>({
     getNextPageParam: (lastPage) => lastPage.nextCursor,
   });
   const pages = query.data?.pages;
-  const data = useMemo(() => {
-    const items = pages?.flatMap((page) => page.items);
-    return items && [...new Map(items.map((item) => [item.id, item])).values()];
-  }, [pages]);
+  const data = useMemo(() => pages && listUniqueById(pages.flatMap((page) => page.items)), [pages]);
 
   return {
     data,

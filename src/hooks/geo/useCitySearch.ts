@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { MAX_CITY_QUERY_LENGTH, type City } from '@wayleaf/domain';
 import { useDebounce } from 'use-debounce';
 
+import { SEARCH_DEBOUNCE_MS } from '@/constants/input';
 import { createQueryKey, STALE_TIME_MS } from '@/services/common/queryKeys';
 
 import { useGeocoder } from './useGeocoder';
@@ -16,14 +17,13 @@ export interface CitySearch {
   retry: () => void;
 }
 
-const DEBOUNCE_MS = 300;
 const MIN_QUERY_LENGTH = 2;
 const NO_CITIES: City[] = [];
 
 export function useCitySearch(text: string): CitySearch {
   const geocoder = useGeocoder();
   const query = text.trim().slice(0, MAX_CITY_QUERY_LENGTH);
-  const [debouncedQuery] = useDebounce(query, DEBOUNCE_MS);
+  const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: createQueryKey('citySearch', { query: debouncedQuery }),
     queryFn: ({ signal }) =>

@@ -7,7 +7,7 @@ import { createQueryKey, MIRRORED, STALE_TIME_MS } from '@/services/common/query
 import { fetchCityGuide } from '@/services/guides/cityGuides';
 
 /** Prefetching these options puts the guide into the offline mirror. */
-export function createCityGuideQueryOptions(
+export function getCityGuideQueryOptions(
   backend: Backend,
   cityId: string,
 ): UseQueryOptions<CityGuide> & { queryFn: () => Promise<CityGuide> } {
@@ -23,7 +23,7 @@ export function createCityGuideQueryOptions(
 export function useCityGuide(cityId: string | null): UseQueryResult<CityGuide> {
   const { backend } = useDependencies();
   return useQuery({
-    ...createCityGuideQueryOptions(backend, cityId ?? ''),
+    ...getCityGuideQueryOptions(backend, cityId ?? ''),
     enabled: cityId !== null,
   });
 }

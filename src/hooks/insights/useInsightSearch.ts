@@ -3,18 +3,17 @@ import { INSIGHT_QUERY_MIN_LENGTH, type Insight } from '@wayleaf/domain';
 import { useDebounce } from 'use-debounce';
 
 import type { QueryLike } from '@/components/ui/QueryState';
+import { SEARCH_DEBOUNCE_MS } from '@/constants/input';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { createQueryKey } from '@/services/common/queryKeys';
 import { searchInsights } from '@/services/insights/insights';
 
 import { useUnblockedInsights } from './useUnblockedInsights';
 
-const DEBOUNCE_MS = 300;
-
 /** The previous results stay while the next ones load. */
 export function useInsightSearch(text: string): QueryLike<Insight[]> {
   const { backend } = useDependencies();
-  const [query] = useDebounce(text.trim(), DEBOUNCE_MS);
+  const [query] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
   const { data, error, refetch } = useQuery({
     queryKey: createQueryKey('insights', { query }),
     queryFn: () => searchInsights(backend, query),

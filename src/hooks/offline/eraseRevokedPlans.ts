@@ -2,21 +2,10 @@ import { hashKey } from '@tanstack/react-query';
 import type { SharedPlanPage } from '@wayleaf/domain';
 
 import { getSharedPlanQueryOptions, getSharedPlansQueryOptions } from '@/hooks/plans/planQueries';
-import type { Backend } from '@/services/common/backend';
+import { fetchAllPages } from '@/services/common/fetchAllItems';
 import { fetchSharedPlanPage } from '@/services/plans/sharedPlans';
 
 import type { SyncContext } from './syncContext';
-
-async function fetchSharedPlanPages(backend: Backend): Promise<SharedPlanPage[]> {
-  const pages: SharedPlanPage[] = [];
-  let cursor: number | null = null;
-  do {
-    const page: SharedPlanPage = await fetchSharedPlanPage(backend, cursor);
-    pages.push(page);
-    cursor = page.nextCursor;
-  } while (cursor !== null);
-  return pages;
-}
 
 /** Erases the mirrored plans of other users that have left "Shared with me". */
 export async function eraseRevokedPlans(context: SyncContext): Promise<void> {
@@ -24,7 +13,9 @@ export async function eraseRevokedPlans(context: SyncContext): Promise<void> {
   const planKeys = (await mirror.listQueryKeys()).filter(([resource]) => resource === 'sharedPlan');
   if (planKeys.length === 0) return;
 
-  const pages = await fetchSharedPlanPages(backend);
+  const pages = await fetchAllPages<SharedPlanPage>((cursor) =>
+    fetchSharedPlanPage(backend, cursor),
+  );
   const listedHashes = pages
     .flatMap(({ items }) => items)
     .map(({ shareToken }) => hashKey(getSharedPlanQueryOptions(backend, shareToken).queryKey));

@@ -8,7 +8,7 @@ import {
   type Trip,
 } from '@wayleaf/domain';
 
-import { createCityGuideQueryOptions } from '@/hooks/guides/useCityGuide';
+import { getCityGuideQueryOptions } from '@/hooks/guides/useCityGuide';
 import { SAVED_GUIDES_KEY } from '@/hooks/guides/useSavedGuides';
 import { getStatsQueryOptions } from '@/hooks/stats/useStats';
 import {
@@ -52,7 +52,7 @@ async function syncGuides(context: SyncContext, plans: Plan[]): Promise<QueryKey
   const cityIds = listUnique(
     [...savedCities, ...plans.map(({ city }) => city)].map(({ id }) => id),
   );
-  const guides = cityIds.map((cityId) => createCityGuideQueryOptions(context.backend, cityId));
+  const guides = cityIds.map((cityId) => getCityGuideQueryOptions(context.backend, cityId));
   for (const guide of guides)
     await syncEntry(context, guide, getPeriodRevision(GUIDE_REFRESH_DAYS));
   return guides.map(({ queryKey }) => queryKey);

@@ -1,6 +1,7 @@
 import { isActiveUser, toUsernamePrefix, type FollowListName, type User } from '@wayleaf/domain';
 import { useDebounce } from 'use-debounce';
 
+import { SEARCH_DEBOUNCE_MS } from '@/constants/input';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { usePagedQuery, type PagedQuery } from '@/hooks/common/usePagedQuery';
@@ -11,8 +12,6 @@ import { fetchFollowListPage } from '@/services/social/follows';
 import { fetchTravelerPage } from '@/services/social/travelers';
 
 import { useBlockedUserIds } from './useBlockedUserIds';
-
-const DEBOUNCE_MS = 300;
 
 function useVisibleTravelers(query: PagedQuery<User>): PagedQuery<User> {
   const blockedUserIds = useBlockedUserIds();
@@ -33,7 +32,7 @@ export function useFollowList(userId: string, list: FollowListName): PagedQuery<
 export function useTravelerSearch(text: string): PagedQuery<User> {
   const { backend } = useDependencies();
   const prefix = toUsernamePrefix(text);
-  const [debouncedPrefix] = useDebounce(prefix, DEBOUNCE_MS);
+  const [debouncedPrefix] = useDebounce(prefix, SEARCH_DEBOUNCE_MS);
   const query = usePagedQuery<User, PageCursor>({
     queryKey: createQueryKey('travelers', { prefix }),
     fetchPage: (cursor) => fetchTravelerPage(backend, prefix, cursor),

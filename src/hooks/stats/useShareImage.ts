@@ -13,7 +13,7 @@ export function useShareImage(
   return useMutation({
     mutationFn: async (size) =>
       sharing.shareFile(await sharing.captureView(viewRef, size), 'image/png'),
-    networkMode: 'always',
+
     onError: (error) => showErrorToast(error),
   });
 }

@@ -1,3 +1,5 @@
+import type { FollowListName } from '@wayleaf/domain';
+
 import { BlockedUsersScreen } from '@/screens/social/BlockedUsersScreen';
 import { FindTravelersScreen } from '@/screens/social/FindTravelersScreen';
 import { FollowListScreen } from '@/screens/social/FollowListScreen';
@@ -5,7 +7,7 @@ import { FollowListScreen } from '@/screens/social/FollowListScreen';
 import type { RouteTable } from '../types';
 
 export type SocialParams = {
-  FollowList: { userId: string; list: 'followers' | 'following' };
+  FollowList: { userId: string; list: FollowListName };
   FindTravelers: undefined;
   BlockedUsers: undefined;
 };

@@ -1,15 +1,21 @@
 import type { Page, PageCursor } from './documents';
 
-/** Fetches every page in order, and returns the items of all of them. */
+/** Fetches every page in order. */
+export async function fetchAllPages<Result extends { nextCursor: unknown }>(
+  fetchPage: (cursor: Result['nextCursor'] | null) => Promise<Result>,
+): Promise<Result[]> {
+  const pages: Result[] = [];
+  let cursor: Result['nextCursor'] | null = null;
+  do {
+    const page: Result = await fetchPage(cursor);
+    pages.push(page);
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+  return pages;
+}
+
 export async function fetchAllItems<Item>(
   fetchPage: (cursor: PageCursor | null) => Promise<Page<Item>>,
 ): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: PageCursor | null = null;
-  do {
-    const page: Page<Item> = await fetchPage(cursor);
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
+  return (await fetchAllPages<Page<Item>>(fetchPage)).flatMap(({ items }) => items);
 }

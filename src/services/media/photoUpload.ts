@@ -1,11 +1,12 @@
 import { splitIntoChunks, type MediaFile, type Photo, type PhotoStatus } from '@wayleaf/domain';
-import { doc, updateDoc, writeBatch } from 'firebase/firestore';
+import { updateDoc, writeBatch } from 'firebase/firestore';
 
 import type { PhotoLibrary } from '@/device/photoLibrary';
 import type { Backend } from '@/services/common/backend';
 import { fetchDocument } from '@/services/common/documents';
 import { AppError, getErrorDetails, ignorePermissionDenied } from '@/services/common/errors';
 import { sendRequest } from '@/services/common/request';
+import { getPhotoReference } from '@/services/trips/photos';
 
 import type { MediaStore } from './mediaStore';
 
@@ -38,25 +39,25 @@ export function toLocalFile(uid: string, { photoId, name, uri }: PhotoUpload): M
 }
 
 export function setPhotoStatus(
-  { firestore }: Backend,
+  backend: Backend,
   photoId: string,
   status: PhotoStatus,
 ): Promise<void> {
-  return sendRequest(() => updateDoc(doc(firestore, 'photos', photoId), { status }));
+  return sendRequest(() => updateDoc(getPhotoReference(backend, photoId), { status }));
 }
 
-export async function markPhotosFailed({ firestore }: Backend, photoIds: string[]): Promise<void> {
+export async function markPhotosFailed(backend: Backend, photoIds: string[]): Promise<void> {
   for (const chunk of splitIntoChunks(photoIds, PHOTOS_PER_BATCH)) {
-    const batch = writeBatch(firestore);
+    const batch = writeBatch(backend.firestore);
     for (const photoId of chunk)
-      batch.update(doc(firestore, 'photos', photoId), { status: 'failed' });
+      batch.update(getPhotoReference(backend, photoId), { status: 'failed' });
     await sendRequest(() => batch.commit());
   }
 }
 
-function fetchOwnPhoto({ firestore }: Backend, photoId: string): Promise<Photo | null> {
+function fetchOwnPhoto(backend: Backend, photoId: string): Promise<Photo | null> {
   // The rules cannot find the owner of a deleted photo, so they deny the read.
-  return fetchDocument<Photo>(doc(firestore, 'photos', photoId)).catch(ignorePermissionDenied);
+  return fetchDocument<Photo>(getPhotoReference(backend, photoId)).catch(ignorePermissionDenied);
 }
 
 async function resolveOriginal(
