@@ -263,7 +263,7 @@ describe('offline thumbnails', () => {
     callFunction.mockRejectedValueOnce({ code: 'timeout' });
 
     expect(await resolveImageSource(owner, mediaId, 'display')).toMatchObject({
-      isSubstitute: true,
+      isFallback: true,
     });
   });
 

@@ -2,15 +2,15 @@ import { HOUR_MS } from '../common';
 
 export const TRIP_GAP_MS = 72 * HOUR_MS;
 
-interface Timed {
+interface TimedPhoto {
   takenAt: number;
 }
 
-interface Located {
+interface LocatedPhoto {
   location: { countryCode: string };
 }
 
-export function sortByTakenAt<Item extends Timed>(items: readonly Item[]): Item[] {
+export function sortByTakenAt<Item extends TimedPhoto>(items: readonly Item[]): Item[] {
   return [...items].sort((item, other) => item.takenAt - other.takenAt);
 }
 
@@ -27,7 +27,7 @@ function splitBetween<Item>(
 }
 
 /** Sorts `photos` and starts a new group wherever two are more than 72 hours apart. */
-export function groupPhotosByGap<Item extends Timed>(photos: readonly Item[]): Item[][] {
+export function groupPhotosByGap<Item extends TimedPhoto>(photos: readonly Item[]): Item[][] {
   return splitBetween(
     sortByTakenAt(photos),
     (previous, next) => next.takenAt - previous.takenAt > TRIP_GAP_MS,
@@ -35,7 +35,7 @@ export function groupPhotosByGap<Item extends Timed>(photos: readonly Item[]): I
 }
 
 /** Starts a new group wherever `sortedPhotos` enter or leave `homeCountry`. */
-export function groupPhotosByHomeStay<Item extends Located>(
+export function groupPhotosByHomeStay<Item extends LocatedPhoto>(
   sortedPhotos: readonly Item[],
   homeCountry: string,
 ): Item[][] {
@@ -43,6 +43,6 @@ export function groupPhotosByHomeStay<Item extends Located>(
   return splitBetween(sortedPhotos, (previous, next) => isAtHome(previous) !== isAtHome(next));
 }
 
-export function isLocalTrip(photos: readonly Located[], homeCountry: string): boolean {
+export function isLocalTrip(photos: readonly LocatedPhoto[], homeCountry: string): boolean {
   return photos.every((photo) => photo.location.countryCode === homeCountry);
 }

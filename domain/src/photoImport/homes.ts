@@ -19,7 +19,7 @@ function countWeeks(photos: readonly TimedCoordinate[]): number {
   return new Set(photos.map(({ takenAt }) => Math.floor(takenAt / WEEK_MS))).size;
 }
 
-function isEverydayPlace(cellPhotos: readonly TimedCoordinate[]): boolean {
+function isHomeCell(cellPhotos: readonly TimedCoordinate[]): boolean {
   const photosByYear = groupBy(cellPhotos, ({ takenAt }) => new Date(takenAt).getUTCFullYear());
   return [...photosByYear.values()].some((photos) => countWeeks(photos) >= HOME_MIN_WEEKS_PER_YEAR);
 }
@@ -27,7 +27,7 @@ function isEverydayPlace(cellPhotos: readonly TimedCoordinate[]): boolean {
 /** The places where `photos` were taken in so many weeks of one year that the traveler lived there. */
 export function findHomes(photos: readonly TimedCoordinate[]): Coordinate[] {
   return [...groupBy(photos, getCellKey).values()]
-    .filter(isEverydayPlace)
+    .filter(isHomeCell)
     .map(([{ lat, lng }]) => ({ lat, lng }));
 }
 

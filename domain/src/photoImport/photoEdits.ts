@@ -27,15 +27,15 @@ function insertPhoto(draft: ImportDraft, photo: CompletePhoto): ImportDraft {
     return { ...draft, proposals: sortProposals([...draft.proposals, proposal]) };
   }
 
-  const extended = { ...nearest, photos: sortByTakenAt([...nearest.photos, photo]) };
+  const extendedProposal = { ...nearest, photos: sortByTakenAt([...nearest.photos, photo]) };
   const others = draft.proposals.filter((proposal) => proposal !== nearest);
   // Proposals that were already within the gap of each other were split by the user.
   if (!secondNearest || getGapMs(nearest.photos, secondNearest.photos) <= TRIP_GAP_MS) {
-    return { ...draft, proposals: sortProposals([...others, extended]) };
+    return { ...draft, proposals: sortProposals([...others, extendedProposal]) };
   }
-  const unaffected = others.filter((proposal) => proposal !== secondNearest);
-  const bridged = combineProposals(extended, secondNearest);
-  return { ...draft, proposals: sortProposals([...unaffected, bridged]) };
+  const remainingProposals = others.filter((proposal) => proposal !== secondNearest);
+  const mergedProposal = combineProposals(extendedProposal, secondNearest);
+  return { ...draft, proposals: sortProposals([...remainingProposals, mergedProposal]) };
 }
 
 export function addDraftPhotos(draft: ImportDraft, photos: readonly DraftPhoto[]): ImportDraft {

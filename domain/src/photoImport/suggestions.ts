@@ -29,21 +29,23 @@ export interface SuggestionGroup {
 function suggestLocation(photo: DraftPhoto, neighbors: CompletePhoto[]): Suggestion | null {
   if (!photo.localDateTime) return null;
   const photoTime = toWallClockMs(photo.localDateTime);
-  const nearby = neighbors
+  const candidates = neighbors
     .flatMap(({ localDateTime, location: { city, timeZone } }) =>
       city ? [{ city, timeZone, offsetMs: toWallClockMs(localDateTime) - photoTime }] : [],
     )
     .filter(({ offsetMs }) => Math.abs(offsetMs) <= NEIGHBOR_MAX_GAP_MS)
     .sort((first, second) => Math.abs(first.offsetMs) - Math.abs(second.offsetMs));
-  if (nearby.length === 0) return null;
+  if (candidates.length === 0) return null;
 
-  const { city, timeZone, offsetMs } = nearby[0];
+  const { city, timeZone, offsetMs } = candidates[0];
   const isNearestEarlier = offsetMs <= 0;
-  const opposite = nearby.find((neighbor) => neighbor.offsetMs <= 0 !== isNearestEarlier);
+  const nearestOnOtherSide = candidates.find(
+    (neighbor) => neighbor.offsetMs <= 0 !== isNearestEarlier,
+  );
   return {
     label: city.name,
     reason:
-      opposite?.city.id === city.id
+      nearestOnOtherSide?.city.id === city.id
         ? `Taken between two ${city.name} photos`
         : `Taken soon ${isNearestEarlier ? 'after' : 'before'} a photo in ${city.name}`,
     change: { location: toAssignedLocation({ ...city, timeZone: timeZone ?? undefined }) },
@@ -74,10 +76,10 @@ function suggestDate(photo: DraftPhoto, neighbors: CompletePhoto[]): Suggestion 
 /** Groups the photos that lack `field`. Groups with a suggestion come first. */
 export function groupBySuggestion(draft: ImportDraft, field: MissingField): SuggestionGroup[] {
   const neighbors = draft.proposals.flatMap(({ photos }) => photos);
-  const suggest = field === 'location' ? suggestLocation : suggestDate;
+  const createSuggestion = field === 'location' ? suggestLocation : suggestDate;
   const entries = listPhotosMissing(draft, field).map((photo) => ({
     photo,
-    suggestion: suggest(photo, neighbors),
+    suggestion: createSuggestion(photo, neighbors),
   }));
   const groups = groupBy(entries, ({ suggestion }) => `${suggestion?.label}:${suggestion?.reason}`);
   return [...groups.values()]

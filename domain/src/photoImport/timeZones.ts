@@ -33,14 +33,17 @@ export function toWallClockMs(localDateTime: string): number {
   return Date.parse(`${localDateTime}Z`);
 }
 
-interface ZoneClues {
+interface TimeZoneSources {
   utcOffset: string | null;
   timeZone: string | null;
   lng: number;
 }
 
 /** Uses the photo's own offset, else its city's time zone, else the solar time at `lng`. */
-export function toInstant(localDateTime: string, { utcOffset, timeZone, lng }: ZoneClues): number {
+export function toInstant(
+  localDateTime: string,
+  { utcOffset, timeZone, lng }: TimeZoneSources,
+): number {
   if (utcOffset) return Date.parse(localDateTime + utcOffset);
   const wallClockMs = toWallClockMs(localDateTime);
   const solarInstant = wallClockMs - Math.round(lng / 15) * HOUR_MS;

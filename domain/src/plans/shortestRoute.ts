@@ -54,7 +54,7 @@ function getReversalGainKm(route: readonly Coordinate[], first: number, last: nu
 }
 
 /** The 2-opt heuristic: reverses segments until no reversal shortens the route. */
-function uncrossRoute<Stop extends Coordinate>(stops: readonly Stop[]): Stop[] {
+function applyTwoOpt<Stop extends Coordinate>(stops: readonly Stop[]): Stop[] {
   const route = [...stops];
   let hasImproved = true;
   while (hasImproved) {
@@ -79,6 +79,6 @@ export function findShortestRoute<Stop extends Coordinate>(stops: readonly Stop[
   const route =
     stops.length <= EXACT_ROUTE_MAX_STOPS
       ? findOptimalRoute(stops)
-      : uncrossRoute(sortByNearestNeighbor(stops));
+      : applyTwoOpt(sortByNearestNeighbor(stops));
   return getRouteLengthKm(route) < getRouteLengthKm(stops) ? route : [...stops];
 }

@@ -51,7 +51,7 @@ export const EMPTY_TRAVEL_STATS: TravelStats = {
 };
 
 /** `trips` may be only the first pages of the user's trips. */
-export function areTripsAheadOfStats(
+export function hasUncountedTrips(
   trips: readonly { photoCount: number }[],
   { totals }: PeriodStats,
 ): boolean {

@@ -67,16 +67,16 @@ function findCountryCode(coordinate: Coordinate, nearest?: NearbyPlace): string 
 }
 
 /** Grows with a town's size and falls with its distance. */
-function getAttraction(place: NearbyPlace): number {
+function getTownScore(place: NearbyPlace): number {
   return getRadiusKm(place) / (place.distanceKm + ROUNDING_ERROR_KM);
 }
 
 /** Between centres that the rounding cannot tell apart, the better-known town is the likelier. */
-function getCenterAttraction(place: NearbyPlace): number {
-  return getAttraction(place) * Math.sqrt(nameCounts[place.row]);
+function getCenterScore(place: NearbyPlace): number {
+  return getTownScore(place) * Math.sqrt(nameCounts[place.row]);
 }
 
-function findBestRow(places: NearbyPlace[], getScore: typeof getAttraction): number | null {
+function findBestRow(places: NearbyPlace[], getScore: typeof getTownScore): number | null {
   return [...places].sort((a, b) => getScore(b) - getScore(a))[0]?.row ?? null;
 }
 
@@ -97,7 +97,7 @@ function selectCityRow(places: NearbyPlace[]): number | null {
   );
   // A town's own centre belongs to it, however large its neighbour is.
   const centeredTowns = towns.filter(({ distanceKm }) => distanceKm <= TOWN_CENTER_RADIUS_KM);
-  return findBestRow(centeredTowns, getCenterAttraction) ?? findBestRow(towns, getAttraction);
+  return findBestRow(centeredTowns, getCenterScore) ?? findBestRow(towns, getTownScore);
 }
 
 export function reverseGeocode(coordinate: Coordinate): GeocodeResult {

@@ -44,7 +44,7 @@ export function MapStatus({ area, results }: MapStatusProps): ReactElement | nul
       </Touchable>
     );
   }
-  if (!area.isSettled) return <StatusPill text="Finding your location…" isBusy />;
+  if (!area.isInitialAreaResolved) return <StatusPill text="Finding your location…" isBusy />;
   if (results.isLoading) return <StatusPill text="Finding insights…" isBusy />;
   return results.isTruncated ? <StatusPill text="Top picks. Zoom in for more." /> : null;
 }

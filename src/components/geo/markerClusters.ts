@@ -20,16 +20,16 @@ const CLUSTER_RADIUS = 48;
 /** Above this zoom level, at about 500 m across, every marker is shown. */
 const MAX_CLUSTER_ZOOM = 16;
 /** About 35 m, which is one marker's width at the first zoom level without clusters. */
-const FAN_RADIUS_DEGREES = 0.0003;
+const OFFSET_RADIUS_DEGREES = 0.0003;
 
 /** Spreads markers that share a coordinate over a circle, so that each can be pressed. */
-function fanOutMarkers(markers: readonly MapMarker[]): MapMarker[] {
+function offsetCoincidentMarkers(markers: readonly MapMarker[]): MapMarker[] {
   const groups = groupBy(markers, ({ coordinate: { lat, lng } }) =>
     [lat.toFixed(4), lng.toFixed(4)].join(),
   );
   return [...groups.values()].flatMap((group) => {
     if (group.length === 1) return group;
-    const radius = FAN_RADIUS_DEGREES * Math.max(1, group.length / 6);
+    const radius = OFFSET_RADIUS_DEGREES * Math.max(1, group.length / 6);
     return group.map((marker, index) => {
       const { lat, lng } = marker.coordinate;
       const angle = (2 * Math.PI * index) / group.length;
@@ -49,7 +49,7 @@ export function createClusterIndex(markers: readonly MapMarker[]): ClusterIndex 
     maxZoom: MAX_CLUSTER_ZOOM,
   });
   return index.load(
-    fanOutMarkers(markers).map((marker) => ({
+    offsetCoincidentMarkers(markers).map((marker) => ({
       type: 'Feature',
       properties: { marker },
       geometry: { type: 'Point', coordinates: [marker.coordinate.lng, marker.coordinate.lat] },
@@ -84,7 +84,7 @@ export function listClusteredMarkers(
           const markers = leaves.map((leaf) => leaf.properties.marker);
           const coordinates = markers.map(({ coordinate }) => coordinate);
           const markerIds = markers.map(({ id }) => id);
-          onClusterPress(fitRegion(coordinates, FAN_RADIUS_DEGREES * 10), markerIds);
+          onClusterPress(fitRegion(coordinates, OFFSET_RADIUS_DEGREES * 10), markerIds);
         },
       };
     });

@@ -29,7 +29,7 @@ export function LocalTips({ city, insights }: LocalTipsProps): ReactElement {
     label: 'See all on the map',
     onPress: () => navigation.navigate('DiscoverMap', { city }),
   };
-  const invitation = (
+  const emptyState = (
     <Card isPadded={false}>
       <EmptyState
         icon="bulb-outline"
@@ -45,7 +45,7 @@ export function LocalTips({ city, insights }: LocalTipsProps): ReactElement {
   return (
     <View className="gap-2">
       <SectionHeader title="Local tips" action={insights.data?.length ? mapAction : undefined} />
-      <QueryState query={insights} hasBanner={false} skeleton={SKELETON} empty={invitation}>
+      <QueryState query={insights} hasBanner={false} skeleton={SKELETON} empty={emptyState}>
         {(items) => (
           <TwoColumnGrid
             items={items.slice(0, LOCAL_TIP_COUNT)}

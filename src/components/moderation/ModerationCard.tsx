@@ -20,7 +20,7 @@ function InsightModerationCard({ item }: ModerationCardProps): ReactElement {
   const navigation = useNavigation();
   const { data: insight, error } = useInsight(item.targetId);
   const content = insight && {
-    picture: <InsightCover insight={insight} className="h-full w-full" />,
+    thumbnail: <InsightCover insight={insight} className="h-full w-full" />,
     title: insight.title,
     detail: `${insight.placeName} · ${insight.city.name}`,
     text: insight.body,
@@ -34,7 +34,7 @@ function TripModerationCard({ item }: ModerationCardProps): ReactElement {
   const navigation = useNavigation();
   const { data: trip, error } = useTrip(item.targetId);
   const content = trip && {
-    picture: <TripCover trip={trip} variant="thumbnail" />,
+    thumbnail: <TripCover trip={trip} variant="thumbnail" />,
     title: trip.title,
     detail: formatTripFacts(trip),
     text: trip.story,
@@ -49,7 +49,7 @@ function UserModerationCard({ item }: ModerationCardProps): ReactElement {
   const { data, error } = useUser(item.targetId);
   const user = data?.status === 'deleted' ? null : data;
   const content = user && {
-    picture: <Avatar user={user} size={64} />,
+    thumbnail: <Avatar user={user} size={64} />,
     title: user.username,
     detail: formatQuantity(user.followerCount ?? 0, 'follower'),
     text: user.bio,

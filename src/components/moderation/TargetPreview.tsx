@@ -6,7 +6,7 @@ import { getErrorText } from '@/services/common/errors';
 
 /** What a moderator sees of a reported insight, trip or profile. */
 export interface TargetContent {
-  picture: ReactNode;
+  thumbnail: ReactNode;
   title: string;
   detail: string;
   text: string;
@@ -36,7 +36,7 @@ export function TargetPreview({ content, error }: TargetPreviewProps): ReactElem
   return (
     <Touchable className="gap-2" onPress={content.onOpen}>
       <View className="flex-row items-center gap-3">
-        <View className="h-16 w-16 overflow-hidden rounded-xl">{content.picture}</View>
+        <View className="h-16 w-16 overflow-hidden rounded-xl">{content.thumbnail}</View>
         <View className="flex-1 gap-0.5">
           <Text variant="headline" numberOfLines={2}>
             {content.title}

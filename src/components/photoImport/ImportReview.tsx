@@ -32,7 +32,7 @@ export function ImportReview({ draft, onFinish }: ImportReviewProps): ReactEleme
   const save = useSaveImport();
   const { removeMatches } = useScanRecord();
   const assetIds = useAppSelector((state) => state.importDraft.summary.assetIds);
-  const isFrozen = useAppSelector((state) => state.importDraft.unconfirmedSave !== null);
+  const isReadOnly = useAppSelector((state) => state.importDraft.unconfirmedSave !== null);
   const [isConfirming, setIsConfirming] = useState(false);
   const hasTrips = listKeptProposals(draft).length > 0;
   const incompleteCount = draft.incompletePhotos.length;
@@ -59,7 +59,7 @@ export function ImportReview({ draft, onFinish }: ImportReviewProps): ReactEleme
     <>
       <OfflineBanner message="You can keep editing, and save when you're back online." />
       <ScreenScrollView>
-        <View className={isFrozen ? 'pointer-events-none gap-3 opacity-60' : 'gap-3'}>
+        <View className={isReadOnly ? 'pointer-events-none gap-3 opacity-60' : 'gap-3'}>
           <ReviewHeading draft={draft} />
           <MissingFieldBanner draft={draft} field="location" />
           <MissingFieldBanner draft={draft} field="date" />
@@ -96,7 +96,7 @@ export function ImportReview({ draft, onFinish }: ImportReviewProps): ReactEleme
         {...discardDialogProps}
         title="Discard this import?"
         message={
-          isFrozen
+          isReadOnly
             ? 'These trips may already be saved. Retry instead, so that their photos upload.'
             : 'Your photos stay on your phone.'
         }

@@ -19,7 +19,7 @@ export function DayChips({ plan, unscheduledCount, value, onChange }: DayChipsPr
   const scrollRef = useRef<ScrollView>(null);
   const days = [...listPlanDays(plan), ...(unscheduledCount > 0 ? [null] : [])];
 
-  function revealChip({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
     const x = Math.max(0, nativeEvent.layout.x - SCROLL_MARGIN);
     scrollRef.current?.scrollTo({ x, animated: false });
   }
@@ -37,7 +37,7 @@ export function DayChips({ plan, unscheduledCount, value, onChange }: DayChipsPr
       contentContainerClassName="gap-2 px-4"
     >
       {days.map((day) => (
-        <View key={String(day)} onLayout={day === value ? revealChip : undefined}>
+        <View key={String(day)} onLayout={day === value ? scrollToChip : undefined}>
           <Chip label={getLabel(day)} isSelected={day === value} onPress={() => onChange(day)} />
         </View>
       ))}

@@ -45,7 +45,7 @@ export function DayHeading({ day, trip, selection }: DayHeadingProps): ReactElem
             label={selectLabel}
             aria-label={`${selectLabel} ${dayText}`}
             className="mr-1.5"
-            onPress={() => selection.toggle(photos)}
+            onPress={() => selection.togglePhotos(photos)}
           />
         )}
         {selection && !selection.isActive && trip && date && (

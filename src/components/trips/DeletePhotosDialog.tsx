@@ -14,13 +14,13 @@ interface DeletePhotosDialogProps {
 export function DeletePhotosDialog(props: DeletePhotosDialogProps): ReactElement {
   const { isOpen, photos, onDeleted, onClose } = props;
   const deletion = useDeletePhotos();
-  const photoCount = formatQuantity(photos.length, 'photo');
+  const photoCountText = formatQuantity(photos.length, 'photo');
   return (
     <ConfirmDialog
       isOpen={isOpen}
-      title={`Delete ${photoCount}?`}
+      title={`Delete ${photoCountText}?`}
       message="This removes Wayleaf's copy for good. Your phone's library isn't changed."
-      confirmLabel={`Delete ${photoCount}`}
+      confirmLabel={`Delete ${photoCountText}`}
       isDestructive
       isLoading={deletion.isPending}
       onConfirm={() => deletion.mutate(photos, { onSuccess: onDeleted, onSettled: onClose })}

@@ -36,7 +36,7 @@ export function PhotoList({ query, trip, selection, ...listProps }: PhotoListPro
 
   function handlePhotoPress(photo: Photo): void {
     const { id: photoId, ownerId, tripId } = photo;
-    if (selection?.isActive) selection.toggle([photo]);
+    if (selection?.isActive) selection.togglePhotos([photo]);
     else navigation.navigate('PhotoViewer', { ownerId, tripId, photoId });
   }
 
@@ -45,7 +45,7 @@ export function PhotoList({ query, trip, selection, ...listProps }: PhotoListPro
       photo={photo}
       isSelected={selection?.isActive ? selection.selectedIds.has(photo.id) : undefined}
       onPress={() => handlePhotoPress(photo)}
-      onLongPress={selection && (() => selection.toggle([photo]))}
+      onLongPress={selection && (() => selection.togglePhotos([photo]))}
     />
   );
 

@@ -23,7 +23,7 @@ export function PhotoSelectionBar({ selection, trip }: PhotoSelectionBarProps): 
   const [overlay, setOverlay] = useState<'move' | 'relocate' | 'delete' | null>(null);
   const move = useMovePhotos();
   const relocation = useRelocatePhotos();
-  const { selectedPhotos: photos, stop } = selection;
+  const { selectedPhotos: photos, stopSelection } = selection;
   const closeOverlay = (): void => setOverlay(null);
   const actionProps = {
     size: 'medium',
@@ -37,7 +37,7 @@ export function PhotoSelectionBar({ selection, trip }: PhotoSelectionBarProps): 
         <Text variant="headline" aria-live="polite">
           {photos.length > 0 ? `${formatCount(photos.length)} selected` : 'Select photos'}
         </Text>
-        <Button variant="text" size="medium" label="Done" onPress={stop} />
+        <Button variant="text" size="medium" label="Done" onPress={stopSelection} />
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button
@@ -73,7 +73,7 @@ export function PhotoSelectionBar({ selection, trip }: PhotoSelectionBarProps): 
           newTripId={newTripId}
           onSelect={(target) => {
             closeOverlay();
-            move.mutate({ photos, target }, { onSuccess: stop });
+            move.mutate({ photos, target }, { onSuccess: stopSelection });
           }}
         />
       </Sheet>
@@ -82,13 +82,13 @@ export function PhotoSelectionBar({ selection, trip }: PhotoSelectionBarProps): 
         title="Where was this?"
         suggestions={listUniqueById(trip?.cities ?? [])}
         suggestionsTitle="On this trip"
-        onSelect={(city) => relocation.mutate({ photos, city }, { onSuccess: stop })}
+        onSelect={(city) => relocation.mutate({ photos, city }, { onSuccess: stopSelection })}
         onClose={closeOverlay}
       />
       <DeletePhotosDialog
         isOpen={overlay === 'delete'}
         photos={photos}
-        onDeleted={stop}
+        onDeleted={stopSelection}
         onClose={closeOverlay}
       />
     </BottomBar>

@@ -36,7 +36,7 @@ export function TripJournal({ trip }: { trip: Trip }): ReactElement {
           <>
             {isTripPublic(trip) && <ShareTripButton trip={trip} />}
             {isOwner ? (
-              <TripMenuButton trip={trip} onSelectPhotos={selection.start} />
+              <TripMenuButton trip={trip} onSelectPhotos={selection.startSelection} />
             ) : (
               <ReportTripButton tripId={trip.id} />
             )}

@@ -19,11 +19,11 @@ export function useItineraryProposal(
 ): QueryLike<ItineraryProposal> {
   const { backend } = useDependencies();
   const requestText = JSON.stringify(request);
-  const [settledRequestText] = useDebounce(requestText, DEBOUNCE_MS);
+  const [debouncedRequestText] = useDebounce(requestText, DEBOUNCE_MS);
   return useQuery({
     queryKey: createQueryKey('itineraryProposal', request),
     queryFn: () => callFunction(backend, proposeItineraryContract, request),
-    enabled: request.interests.length > 0 && requestText === settledRequestText,
+    enabled: request.interests.length > 0 && requestText === debouncedRequestText,
     refetchOnWindowFocus: false,
   });
 }

@@ -24,7 +24,7 @@ export interface MapArea extends MapViewport {
   city: CitySummary | null;
   location: UserLocation;
   /** False while the map may still open on the user's location instead of the home country. */
-  isSettled: boolean;
+  isInitialAreaResolved: boolean;
   /** Whether the map shows the home country only for lack of a location or a city. */
   isDefaultArea: boolean;
   showCity: (city: City | CitySummary) => void;
@@ -77,7 +77,7 @@ export function useMapArea(
     initialRegion,
     city,
     location,
-    isSettled: !isDefaultArea || viewport.hasMoved || !isAwaitingFix,
+    isInitialAreaResolved: !isDefaultArea || viewport.hasMoved || !isAwaitingFix,
     isDefaultArea,
     handleRegionChange(region, details) {
       if (details.isGesture) isFixExpected.current = false;

@@ -12,7 +12,7 @@ function getGeocoder(backend: Backend, storage: AccountStorage): Geocoder {
   return geocoder;
 }
 
-/** One instance per account, so that all screens share its request pacing and its cache. */
+/** One instance per account, so that all screens share its request throttle and its cache. */
 export function useGeocoder(): Geocoder {
   return getGeocoder(useDependencies().backend, useAccount().storage);
 }

@@ -46,7 +46,7 @@ export function useImageSource(mediaId: string | null, variant: MediaVariant): I
       mediaId && !upload
         ? () => resolveImageSource({ mediaStore, mediaDevice: device.media, uid }, mediaId, variant)
         : skipToken,
-    staleTime: ({ state }) => (state.data?.isSubstitute ? 0 : MEDIA_URL_STALE_TIME_MS),
+    staleTime: ({ state }) => (state.data?.isFallback ? 0 : MEDIA_URL_STALE_TIME_MS),
     refetchOnWindowFocus: ({ state }) => state.status === 'error',
   });
   if (upload) return localSource;

@@ -6,7 +6,7 @@ import { prepareImport, type PreparedImport } from '@/services/photoImport/prepa
 import {
   readPhotos,
   throwIfAborted,
-  type PhotoSelection,
+  type ImportSelection,
   type ReadOptions,
 } from '@/services/photoImport/readPhotos';
 import type { ImportSummary } from '@/store/importDraftSlice';
@@ -17,7 +17,7 @@ type SelectionResult = Pick<PreparedImport, 'photos' | 'existingTrips'> & {
 
 /** Returns a function that turns a selection into draft photos, and resumes unfinished uploads. */
 export function useReadSelection(): (
-  selection: PhotoSelection,
+  selection: ImportSelection,
   options: ReadOptions,
 ) => Promise<SelectionResult> {
   const { backend, device } = useDependencies();

@@ -9,7 +9,7 @@ import { useDependencies } from '@/hooks/common/useDependencies';
 import type { Backend } from '@/services/common/backend';
 import { AppError } from '@/services/common/errors';
 import { toExistingTrip } from '@/services/photoImport/importedRecords';
-import type { PhotoSelection } from '@/services/photoImport/readPhotos';
+import type { ImportSelection } from '@/services/photoImport/readPhotos';
 import { fetchTrip } from '@/services/trips/trips';
 import { importDraftActions } from '@/store/importDraftSlice';
 
@@ -28,7 +28,7 @@ export interface ImportRun {
 }
 
 interface ImportStarter {
-  startImport: (selection: PhotoSelection) => void;
+  startImport: (selection: ImportSelection) => void;
   /** Null unless an import is running or has failed. */
   run: ImportRun | null;
 }
@@ -39,7 +39,7 @@ async function fetchTargetTrip(backend: Backend, tripId: string): Promise<Existi
   return toExistingTrip(trip);
 }
 
-function countSelectedPhotos(selection: PhotoSelection): number {
+function countSelectedPhotos(selection: ImportSelection): number {
   return 'files' in selection ? selection.files.length : selection.assets.length;
 }
 
@@ -54,7 +54,7 @@ export function useStartImport(origin: ImportOrigin, tripId?: string): ImportSta
   const [readCount, setReadCount] = useState(0);
 
   const { mutate, reset, variables, error, isPending, isError } = useMutation({
-    async mutationFn(selection: PhotoSelection) {
+    async mutationFn(selection: ImportSelection) {
       setReadCount('files' in selection ? selection.files.length : 0);
       const [{ photos, existingTrips, summary }, targetTrip] = await Promise.all([
         readSelection(selection, { signal: createSignal(), onProgress: setReadCount }),
@@ -67,7 +67,7 @@ export function useStartImport(origin: ImportOrigin, tripId?: string): ImportSta
     },
   });
 
-  function startImport(selection: PhotoSelection): void {
+  function startImport(selection: ImportSelection): void {
     // A callback given to `mutate` doesn't run after `reset` or unmount, so Cancel opens nothing.
     mutate(selection, {
       onSuccess(result) {
@@ -77,7 +77,7 @@ export function useStartImport(origin: ImportOrigin, tripId?: string): ImportSta
     });
   }
 
-  function cancel(): void {
+  function cancelImport(): void {
     abort();
     reset();
   }
@@ -86,6 +86,12 @@ export function useStartImport(origin: ImportOrigin, tripId?: string): ImportSta
   const totalCount = countSelectedPhotos(variables);
   return {
     startImport,
-    run: { readCount, totalCount, error, retry: () => startImport(variables), cancel },
+    run: {
+      readCount,
+      totalCount,
+      error,
+      retry: () => startImport(variables),
+      cancel: cancelImport,
+    },
   };
 }

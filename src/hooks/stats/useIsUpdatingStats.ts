@@ -1,4 +1,4 @@
-import { areTripsAheadOfStats } from '@wayleaf/domain';
+import { hasUncountedTrips } from '@wayleaf/domain';
 import { useEffect, useState } from 'react';
 
 import { useAccount } from '@/hooks/common/useAccount';
@@ -17,17 +17,17 @@ export function useIsUpdatingStats(userId: string): boolean {
   const { uid } = useAccount();
   const stats = useStats(userId).data;
   const trips = usePagedQuery({ ...getTripsQueryOptions(backend, userId), enabled: false }).data;
-  const isBehind = userId === uid && !!stats && !!trips && areTripsAheadOfStats(trips, stats);
+  const areStatsStale = userId === uid && !!stats && !!trips && hasUncountedTrips(trips, stats);
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
   useEffect(() => {
-    if (!isBehind) return;
+    if (!areStatsStale) return;
     const timer = setTimeout(() => setHasTimedOut(true), UPDATE_TIMEOUT_MS);
     return () => {
       clearTimeout(timer);
       setHasTimedOut(false);
     };
-  }, [isBehind]);
+  }, [areStatsStale]);
 
-  return isBehind && !hasTimedOut;
+  return areStatsStale && !hasTimedOut;
 }

@@ -6,10 +6,10 @@ export interface PhotoSelection {
   isActive: boolean;
   selectedIds: ReadonlySet<string>;
   selectedPhotos: Photo[];
-  start: () => void;
+  startSelection: () => void;
   /** Deselects `photos` when all of them are selected, and otherwise selects them. */
-  toggle: (photos: Photo[]) => void;
-  stop: () => void;
+  togglePhotos: (photos: Photo[]) => void;
+  stopSelection: () => void;
 }
 
 const NO_IDS = new Set<string>();
@@ -18,14 +18,14 @@ const NO_IDS = new Set<string>();
 export function usePhotoSelection(loadedPhotos: Photo[] = []): PhotoSelection {
   const navigation = useNavigation();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const stop = (): void => setSelectedIds(null);
+  const stopSelection = (): void => setSelectedIds(null);
 
   usePreventRemove(selectedIds !== null, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK' || action.type === 'POP') stop();
+    if (action.type === 'GO_BACK' || action.type === 'POP') stopSelection();
     else navigation.dispatch(action);
   });
 
-  function toggle(photos: Photo[]): void {
+  function togglePhotos(photos: Photo[]): void {
     setSelectedIds((currentIds) => {
       const nextIds = new Set(currentIds);
       const isAllSelected = photos.every(({ id }) => nextIds.has(id));
@@ -41,8 +41,8 @@ export function usePhotoSelection(loadedPhotos: Photo[] = []): PhotoSelection {
     isActive: selectedIds !== null,
     selectedIds: selectedIds ?? NO_IDS,
     selectedPhotos: loadedPhotos.filter(({ id }) => selectedIds?.has(id)),
-    start: () => setSelectedIds(NO_IDS),
-    toggle,
-    stop,
+    startSelection: () => setSelectedIds(NO_IDS),
+    togglePhotos,
+    stopSelection,
   };
 }

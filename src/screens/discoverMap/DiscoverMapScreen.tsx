@@ -24,7 +24,7 @@ export function DiscoverMapScreen({ route }: ScreenProps<'DiscoverMap'>): ReactE
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isSearchingCity, setIsSearchingCity] = useState(false);
   const search = { bbox: toBoundingBox(area.searchedRegion), category };
-  const results = useMapInsights(search, area.isSettled);
+  const results = useMapInsights(search, area.isInitialAreaResolved);
   const { insights } = results;
 
   const markers = useMemo(

@@ -15,19 +15,20 @@ export function CityGuideScreen({ route }: ScreenProps<'CityGuide'>): ReactEleme
   const guideQuery = useCityGuide(cityId);
   const insights = useCityInsights(cityId);
   const city = guideQuery.data?.city;
-  const refresh = (): Promise<unknown> => Promise.all([guideQuery.refetch(), insights.refetch()]);
+  const refetchGuide = (): Promise<unknown> =>
+    Promise.all([guideQuery.refetch(), insights.refetch()]);
   return (
     <HeroScreen
       title={city?.name ?? 'City guide'}
       actions={city && <GuideActions city={toCitySummary(city)} />}
       isKeyboardAvoiding
     >
-      <ScreenScrollView isPadded={false} onRefresh={refresh}>
+      <ScreenScrollView isPadded={false} onRefresh={refetchGuide}>
         <QueryState query={guideQuery} hasBanner={false} skeleton={<GuideSkeleton />}>
           {(guide) => (
             <>
               <GuideHero city={guide.city} insights={insights.data ?? []} />
-              <StaleDataBanner error={guideQuery.error} onRetry={refresh} />
+              <StaleDataBanner error={guideQuery.error} onRetry={refetchGuide} />
               <GuideContent guide={guide} insights={insights} />
             </>
           )}

@@ -75,16 +75,17 @@ export function PlanDetailScreen({ route }: ScreenProps<'PlanDetail'>): ReactEle
   const plan = planQuery.data;
   const items = itemsQuery.data;
   const error = planQuery.error ?? itemsQuery.error;
-  const refetch = (): Promise<unknown> => Promise.all([planQuery.refetch(), itemsQuery.refetch()]);
+  const refetchPlan = (): Promise<unknown> =>
+    Promise.all([planQuery.refetch(), itemsQuery.refetch()]);
 
   if (plan && items) {
-    return <OwnPlan key={planId} plan={plan} items={items} error={error} onRefresh={refetch} />;
+    return <OwnPlan key={planId} plan={plan} items={items} error={error} onRefresh={refetchPlan} />;
   }
   return (
     <Screen>
       <ScreenHeader title={plan?.name ?? 'Plan'} />
       <QueryState
-        query={{ data: plan === null ? null : undefined, error, refetch }}
+        query={{ data: plan === null ? null : undefined, error, refetch: refetchPlan }}
         skeleton={<PlanSkeleton />}
         empty={<PlanUnavailable />}
       >

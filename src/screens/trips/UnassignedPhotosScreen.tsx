@@ -26,7 +26,7 @@ export function UnassignedPhotosScreen({
               size="medium"
               label="Select"
               className="mr-1.5"
-              onPress={selection.start}
+              onPress={selection.startSelection}
             />
           )
         }

@@ -40,7 +40,7 @@ export function createMirrorStorage(storage: AccountStorage): MirrorStorage {
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   /** Operations run in call order, so that none sees a partly written entry. */
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = lastOperation.then(operation);
     lastOperation = result.catch(() => undefined);
     return result;
@@ -85,17 +85,17 @@ export function createMirrorStorage(storage: AccountStorage): MirrorStorage {
   }
 
   return {
-    getItem: (key) => enqueue(() => readEntry(key)),
-    setItem: (key, value) => enqueue(() => writeEntry(key, value)),
-    removeItem: (key) => enqueue(() => removeEntry(key)),
-    getHeader: (key) => enqueue(() => readHeader(key)),
+    getItem: (key) => enqueueOperation(() => readEntry(key)),
+    setItem: (key, value) => enqueueOperation(() => writeEntry(key, value)),
+    removeItem: (key) => enqueueOperation(() => removeEntry(key)),
+    getHeader: (key) => enqueueOperation(() => readHeader(key)),
     setRevision: (key, revision) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const header = await readHeader(key);
         if (header) await writeHeader(key, { ...header, revision });
       }),
     listKeys: async () =>
-      (await enqueue(() => storage.listKeys()))
+      (await enqueueOperation(() => storage.listKeys()))
         .filter((key) => key.startsWith(HEADER_PREFIX))
         .map((key) => key.slice(HEADER_PREFIX.length)),
   };

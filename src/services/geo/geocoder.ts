@@ -15,7 +15,7 @@ import type { AccountStorage } from '@/services/common/accountStorage';
 import type { Backend } from '@/services/common/backend';
 import { callFunction } from '@/services/common/callFunction';
 
-import { createRequestPacer } from './requestPacer';
+import { createRequestThrottle } from './requestThrottle';
 import { createStoredCache } from './storedCache';
 
 export interface Geocoder {
@@ -30,13 +30,13 @@ const MAX_CACHED_COORDINATES = 2000;
 const MAX_CACHED_SEARCHES = 50;
 
 export function createGeocoder(backend: Backend, storage: AccountStorage): Geocoder {
-  const paceGeocoding = createRequestPacer(REQUEST_INTERVAL_MS);
-  const paceSearch = createRequestPacer(REQUEST_INTERVAL_MS);
+  const throttleGeocoding = createRequestThrottle(REQUEST_INTERVAL_MS);
+  const throttleSearch = createRequestThrottle(REQUEST_INTERVAL_MS);
   const resultCache = createStoredCache<GeocodeResult>(storage, 'geocodes', MAX_CACHED_COORDINATES);
   const searchCache = createStoredCache<City[]>(storage, 'citySearches', MAX_CACHED_SEARCHES);
 
   async function fetchResults(coordinates: Coordinate[]): Promise<[string, GeocodeResult][]> {
-    const { geocodeResults } = await paceGeocoding(() =>
+    const { geocodeResults } = await throttleGeocoding(() =>
       callFunction(backend, reverseGeocodeCoordinatesContract, { coordinates }),
     );
     return geocodeResults.map((result, index) => [getCoordinateKey(coordinates[index]), result]);
@@ -64,7 +64,7 @@ export function createGeocoder(backend: Backend, storage: AccountStorage): Geoco
       const key = normalizePlaceName(query);
       const cachedCities = (await searchCache.readEntries()).get(key);
       if (cachedCities) return cachedCities;
-      const { cities } = await paceSearch(
+      const { cities } = await throttleSearch(
         () => callFunction(backend, searchCitiesContract, { query }),
         signal,
       );

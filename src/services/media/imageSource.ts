@@ -9,8 +9,8 @@ export interface MediaImageSource {
   uri: string;
   /** A signed URL differs on every request, so the image cache uses the object's key instead. */
   cacheKey?: string;
-  /** True when the thumbnail stands in for a display copy that cannot be reached. */
-  isSubstitute?: boolean;
+  /** True when the thumbnail replaces a display copy that cannot be reached. */
+  isFallback?: boolean;
 }
 
 async function findLocalImage(
@@ -23,12 +23,12 @@ async function findLocalImage(
   return keptUri || mediaDevice.findCachedImage(getMediaKey(mediaId, variant));
 }
 
-async function findSubstitute(
+async function findFallbackSource(
   accountMedia: AccountMedia,
   mediaId: string,
 ): Promise<MediaImageSource | null> {
   const uri = await findLocalImage(accountMedia, mediaId, 'thumbnail');
-  return uri ? { uri, isSubstitute: true } : null;
+  return uri ? { uri, isFallback: true } : null;
 }
 
 /** Prefers a copy on the device, which needs neither a connection nor a signed URL. */
@@ -39,13 +39,14 @@ export async function resolveImageSource(
 ): Promise<MediaImageSource> {
   const localUri = await findLocalImage(accountMedia, mediaId, variant);
   if (localUri) return { uri: localUri };
-  const substitute = variant === 'display' ? await findSubstitute(accountMedia, mediaId) : null;
-  if (substitute && !onlineManager.isOnline()) return substitute;
+  const fallbackSource =
+    variant === 'display' ? await findFallbackSource(accountMedia, mediaId) : null;
+  if (fallbackSource && !onlineManager.isOnline()) return fallbackSource;
   try {
     const uri = await accountMedia.mediaStore.url(mediaId, variant);
     return { uri, cacheKey: getMediaKey(mediaId, variant) };
   } catch (error) {
-    if (substitute && isUnreachableError(error)) return substitute;
+    if (fallbackSource && isUnreachableError(error)) return fallbackSource;
     throw error;
   }
 }

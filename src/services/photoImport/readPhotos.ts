@@ -8,7 +8,7 @@ import { sendRequest } from '@/services/common/request';
 const CONCURRENT_READ_COUNT = 8;
 const CLOUD_DOWNLOAD_TIMEOUT_MS = 60_000;
 
-export type PhotoSelection = { assets: LibraryAsset[] } | { files: PickedFile[] };
+export type ImportSelection = { assets: LibraryAsset[] } | { files: PickedFile[] };
 
 export interface SkippedFile {
   fileName: string;
@@ -80,7 +80,7 @@ async function readAssets(
 /** Reads each photo's metadata. A file that can't be used is reported and doesn't stop the rest. */
 export async function readPhotos(
   library: PhotoLibrary,
-  selection: PhotoSelection,
+  selection: ImportSelection,
   options: ReadOptions,
 ): Promise<ReadResult> {
   const results =

@@ -1,10 +1,10 @@
-export type PaceRequest = <Result>(
+export type ThrottleRequest = <Result>(
   startRequest: () => Promise<Result>,
   signal?: AbortSignal,
 ) => Promise<Result>;
 
 /** Starts requests in order, `intervalMs` apart. One that is aborted while it waits uses no slot. */
-export function createRequestPacer(intervalMs: number): PaceRequest {
+export function createRequestThrottle(intervalMs: number): ThrottleRequest {
   let lastSlot: Promise<unknown> = Promise.resolve();
   let lastStartedAt = -Infinity;
 
