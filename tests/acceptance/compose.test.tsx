@@ -2,8 +2,9 @@ import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/
 
 import { setMediaFault } from '../../dev/fakes/mediaFaults';
 import { findDocuments, readDocument, removeDocument } from '../support/database';
+import { LISBON } from '../support/fixtures/cities';
 import { seedInsight } from '../support/fixtures/insights';
-import { LISBON, seedTrip } from '../support/fixtures/trips';
+import { seedTrip } from '../support/fixtures/trips';
 import { fillField, navigate, press, renderApp, setOnline } from '../support/renderApp';
 import { createTestUser } from '../support/users';
 

@@ -5,7 +5,7 @@ import { AppError } from '@/services/common/errors';
 
 import { findDocuments } from '../support/database';
 import { createTestDevice } from '../support/device';
-import { LISBON, PORTO, ROME } from '../support/fixtures/photoImport';
+import { LISBON, PORTO, ROME } from '../support/fixtures/cities';
 import { createTestPhotoFile } from '../support/mediaFiles';
 import { fillField, navigate, press, renderApp } from '../support/renderApp';
 import { createTestUser } from '../support/users';

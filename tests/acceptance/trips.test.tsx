@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { findDocuments, readDocument, writeDocument } from '../support/database';
-import { LISBON, PORTO, ROME, seedTrip } from '../support/fixtures/trips';
+import { LISBON, PORTO, ROME } from '../support/fixtures/cities';
+import { seedTrip } from '../support/fixtures/trips';
 import { fillField, navigate, press, renderApp, setOnline } from '../support/renderApp';
 import { createTestUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';

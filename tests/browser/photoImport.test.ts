@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { findDocuments } from '../support/database';
-import { LISBON, ROME } from '../support/fixtures/photoImport';
+import { LISBON, ROME } from '../support/fixtures/cities';
 import { openPreview } from '../support/preview';
 import { createTestUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';

@@ -5,9 +5,9 @@ import { rebuildSearchFields } from '../../functions/src/search/rebuildSearchFie
 import { buildSearchFields } from '../../functions/src/search/searchFields';
 import { runCallable } from '../support/callables';
 import { createTestId, findDocuments, readDocument, removeDocument } from '../support/database';
+import { LISBON } from '../support/fixtures/cities';
 import { buildInsight, buildPublishRequest, seedInsight } from '../support/fixtures/insights';
 import { seedBlock } from '../support/fixtures/social';
-import { LISBON } from '../support/fixtures/trips';
 import { createTestUser } from '../support/users';
 
 /** No other test or seed has insights in these cities. */

@@ -17,8 +17,9 @@ import {
   removeDocument,
   writeDocument,
 } from '../support/database';
+import { LISBON, PORTO } from '../support/fixtures/cities';
 import { buildPublishRequest, seedInsight } from '../support/fixtures/insights';
-import { LISBON, PORTO, seedTrip } from '../support/fixtures/trips';
+import { seedTrip } from '../support/fixtures/trips';
 import { createTestUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 

@@ -261,10 +261,14 @@ test('publishInsight refuses a slur and stores nothing', async () => {
 });
 
 describe('setUserRole', () => {
-  test('grants and removes access to moderator functions', async () => {
+  test('grants access to moderator functions', async () => {
     const [user] = reporters;
     await setUserRole(`@${user.username.toUpperCase()}`, 'moderator');
     await expect(applyAction('restore', insight, user)).resolves.toEqual({});
+  });
+
+  test('removes access to moderator functions', async () => {
+    const user = await createTestUser({ role: 'moderator' });
     await setUserRole(user.username, 'traveler');
     await expect(applyAction('restore', insight, user)).rejects.toMatchObject({
       code: 'permission-denied',

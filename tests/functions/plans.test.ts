@@ -17,9 +17,9 @@ import {
   removeDocument,
   writeDocument,
 } from '../support/database';
+import { LISBON } from '../support/fixtures/cities';
 import { seedInsight } from '../support/fixtures/insights';
 import { buildPlace, seedPlan } from '../support/fixtures/plans';
-import { LISBON } from '../support/fixtures/trips';
 import { createTestUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 

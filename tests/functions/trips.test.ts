@@ -12,7 +12,8 @@ import { recomputeStats } from '../../functions/src/stats/recomputeStats';
 import { unassignTripPhotos } from '../../functions/src/trips/unassignPhotosOnTripDelete';
 import { createTestBackend } from '../support/backend';
 import { createTestId, readDocument, removeDocument, writeDocument } from '../support/database';
-import { buildPhoto, LISBON, PORTO, ROME, seedTrip } from '../support/fixtures/trips';
+import { LISBON, PORTO, ROME } from '../support/fixtures/cities';
+import { buildPhoto, seedTrip } from '../support/fixtures/trips';
 import { createTestUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 

@@ -25,11 +25,11 @@ beforeEach(() =>
   seedDocuments({ 'chatMessages/reply': MESSAGE, 'assistantQuotaSlots/owner_1_0': SLOT }),
 );
 
-test('the owner reads, lists and deletes messages', async () => {
-  await assertSucceeds(getDoc(getMessage('owner')));
-  await assertSucceeds(listOwnerMessages('owner'));
-  await assertSucceeds(deleteDoc(getMessage('owner')));
-});
+test('the owner reads a message', () => assertSucceeds(getDoc(getMessage('owner'))));
+
+test('the owner lists their messages', () => assertSucceeds(listOwnerMessages('owner')));
+
+test('the owner deletes a message', () => assertSucceeds(deleteDoc(getMessage('owner'))));
 
 test.each(['other', 'moderator', null])('%s cannot read, list or delete them', async (uid) => {
   await assertFails(getDoc(getMessage(uid)));

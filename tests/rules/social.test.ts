@@ -67,11 +67,16 @@ describe('follows', () => {
 });
 
 describe('blockedUsers', () => {
-  test('allows the owner to create, read and delete a block', async () => {
-    const reference = getReference('owner', BLOCK_PATH);
-    await assertSucceeds(setDoc(reference, BLOCK));
-    await assertSucceeds(getDoc(reference));
-    await assertSucceeds(deleteDoc(reference));
+  test('allows the owner to create a block', async () => {
+    await assertSucceeds(setDoc(getReference('owner', BLOCK_PATH), BLOCK));
+  });
+
+  test.each([
+    ['read', getDoc],
+    ['delete', deleteDoc],
+  ])('allows the owner to %s a block', async (_, sendRequest) => {
+    await seedDocuments({ [BLOCK_PATH]: BLOCK });
+    await assertSucceeds(sendRequest(getReference('owner', BLOCK_PATH)));
   });
 
   test.each(['other', 'moderator', null])('denies uid %s all access', async (uid) => {

@@ -19,7 +19,8 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { buildPhoto, buildTrip, LISBON } from '../support/fixtures/trips';
+import { LISBON } from '../support/fixtures/cities';
+import { buildPhoto, buildTrip } from '../support/fixtures/trips';
 import { setUpRulesTests } from '../support/rules';
 
 const { getDatabase, seedDocuments } = setUpRulesTests('trips');

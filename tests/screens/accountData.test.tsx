@@ -7,8 +7,9 @@ import { createQueryKey } from '@/services/common/queryKeys';
 
 import { createTestBackend } from '../support/backend';
 import { readDocument } from '../support/database';
+import { LISBON, ROME } from '../support/fixtures/cities';
 import { seedPlan } from '../support/fixtures/plans';
-import { LISBON, ROME, seedTrip } from '../support/fixtures/trips';
+import { seedTrip } from '../support/fixtures/trips';
 import { fillField, navigate, press, renderApp, setOnline } from '../support/renderApp';
 import { createTestUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';

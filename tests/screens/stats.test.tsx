@@ -4,7 +4,8 @@ import { navigationRef } from '@/navigation/navigationRef';
 import * as photoService from '@/services/trips/photos';
 
 import { findDocuments } from '../support/database';
-import { LISBON, PORTO, ROME, seedTrip } from '../support/fixtures/trips';
+import { LISBON, PORTO, ROME } from '../support/fixtures/cities';
+import { seedTrip } from '../support/fixtures/trips';
 import { fillField, navigate, press, renderApp } from '../support/renderApp';
 import { createTestUser } from '../support/users';
 

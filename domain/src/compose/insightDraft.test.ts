@@ -1,3 +1,4 @@
+import { LISBON } from '../../../tests/support/fixtures/cities';
 import {
   createInsightDraft,
   isUploadCurrent,
@@ -7,7 +8,6 @@ import {
 import { matchesPlaceName } from './pickedPlace';
 import { appendPromptOpening } from './writingPrompts';
 
-const CITY = { id: '2267057', name: 'Lisbon', countryCode: 'PT', lat: 38.73, lng: -9.15 };
 const PLACE = { insightId: null, placeName: 'Ramiro', lat: 38.72, lng: -9.14, category: 'food' };
 const EMPTY_DRAFT = createInsightDraft('a', {});
 
@@ -15,8 +15,8 @@ const createDraft = (values) => ({ ...EMPTY_DRAFT, values: { ...EMPTY_DRAFT.valu
 
 describe('createInsightDraft', () => {
   test('prefills the place and its category', () => {
-    expect(createInsightDraft('a', { city: CITY, place: PLACE }).values).toMatchObject({
-      place: { placeName: 'Ramiro', lat: 38.72, lng: -9.14, city: CITY },
+    expect(createInsightDraft('a', { city: LISBON, place: PLACE }).values).toMatchObject({
+      place: { placeName: 'Ramiro', lat: 38.72, lng: -9.14, city: LISBON },
       category: 'food',
     });
   });

@@ -1,13 +1,10 @@
 import fc from 'fast-check';
 
+import { addTimeZone, LISBON, LONDON, PORTO, ROME } from '../../../tests/support/fixtures/cities';
 import {
   buildDraft,
   buildDraftPhoto,
-  LISBON,
   listProposalPhotoIds,
-  LONDON,
-  PORTO,
-  ROME,
 } from '../../../tests/support/fixtures/photoImport';
 import { toAssignedLocation } from './draftPhoto';
 import { changeDraftPhotos, dropDraftPhotos, restoreDroppedPhotos } from './photoEdits';
@@ -22,7 +19,7 @@ import { groupBySuggestion } from './suggestions';
 const buildMayPhoto = (id, day, city, time = '10:00:00') =>
   buildDraftPhoto(id, `2026-05-${String(day).padStart(2, '0')}T${time}`, city);
 const assignCity = (draft, photoId, city) =>
-  changeDraftPhotos(draft, { [photoId]: { location: toAssignedLocation(city) } });
+  changeDraftPhotos(draft, { [photoId]: { location: toAssignedLocation(addTimeZone(city)) } });
 
 test('splits two journeys where the traveler was home', () => {
   const draft = buildDraft([

@@ -1,12 +1,8 @@
+import { LISBON, LONDON, PORTO, ROME, SINGAPORE } from '../../../tests/support/fixtures/cities';
 import {
   buildDraft,
   buildDraftPhoto,
-  LISBON,
   listProposalPhotoIds,
-  LONDON,
-  PORTO,
-  ROME,
-  SINGAPORE,
 } from '../../../tests/support/fixtures/photoImport';
 import { toCompletePhoto } from './draftPhoto';
 import { isLocalTrip } from './grouping';

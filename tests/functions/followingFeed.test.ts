@@ -1,33 +1,22 @@
-import { FEED_TRIP_RATE_LIMIT, getFollowPath } from '@wayleaf/domain';
+import { FEED_TRIP_RATE_LIMIT } from '@wayleaf/domain';
 
-import { createBlock, deleteBlock } from '@/services/social/blocks';
 import { fetchFollowedVisitPage } from '@/services/social/followedVisits';
 import { fetchFollowingFeedPage } from '@/services/social/followingFeed';
 import { createFollow, deleteFollow } from '@/services/social/follows';
 
 import { firestore } from '../../functions/src/common/firestore';
 import { enforceRateLimit } from '../../functions/src/common/rateLimit';
-import {
-  endFollowsOnBlock,
-  updateFeedsOnTripWrite,
-  updateFollowDataOnFollowWrite,
-} from '../../functions/src/social';
+import { updateFeedsOnTripWrite } from '../../functions/src/social';
 import {
   addToFollowerFeeds,
   removeFromFollowerFeeds,
 } from '../../functions/src/social/feedEntries';
-import { isBlocked, isFollowing } from '../../functions/src/social/relationships';
 import { createTestBackend } from '../support/backend';
-import {
-  createTestId,
-  findDocuments,
-  readDocument,
-  removeDocument,
-  writeDocument,
-} from '../support/database';
+import { createTestId, findDocuments, readDocument, writeDocument } from '../support/database';
+import { LISBON, ROME } from '../support/fixtures/cities';
+import { recordFollowEvents } from '../support/fixtures/followEvents';
 import { seedInsight } from '../support/fixtures/insights';
-import { seedBlock, seedFollow } from '../support/fixtures/social';
-import { LISBON, ROME, seedTrip } from '../support/fixtures/trips';
+import { seedTrip } from '../support/fixtures/trips';
 import { createTestUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
@@ -46,120 +35,14 @@ const listEntries = () => findDocuments('feedEntries', { followerId: follower.id
 const waitForEntryCount = (count) =>
   waitUntil(async () => expect(await listEntries()).toHaveLength(count));
 
-async function readCounts() {
-  const { followingCount } = await readDocument(`users/${follower.id}`);
-  const { followerCount } = await readDocument(`users/${followee.id}`);
-  return { followingCount, followerCount };
-}
-
-const waitForCounts = (followingCount, followerCount) =>
-  waitUntil(async () => expect(await readCounts()).toEqual({ followingCount, followerCount }));
-
+/** The trigger writes the counts after the feed. */
 async function followAndWait() {
   await createFollow(backend, pair);
-  await waitForCounts(1, 1);
+  await waitUntil(async () => {
+    expect(await readDocument(`users/${follower.id}`)).toMatchObject({ followingCount: 1 });
+    expect(await readDocument(`users/${followee.id}`)).toMatchObject({ followerCount: 1 });
+  });
 }
-
-/** Returns functions that deliver the events of a follow that was created and then deleted. */
-async function recordFollowEvents() {
-  const reference = firestore.doc(getFollowPath(follower.id, followee.id));
-  const missing = await reference.get();
-  await createFollow(backend, pair);
-  const stored = await reference.get();
-  const deliverEvent = (before, after) =>
-    updateFollowDataOnFollowWrite.run({ data: { before, after } });
-  return {
-    deliverCreation: () => deliverEvent(missing, stored),
-    deliverDeletion: () => deliverEvent(stored, missing),
-  };
-}
-
-describe('follow counts', () => {
-  test('stay right when an event repeats', async () => {
-    const { deliverCreation } = await recordFollowEvents();
-    await deliverCreation();
-    await deliverCreation();
-
-    expect(await readCounts()).toEqual({ followingCount: 1, followerCount: 1 });
-  });
-
-  test('stay right when the creation event arrives after the deletion event', async () => {
-    const { deliverCreation, deliverDeletion } = await recordFollowEvents();
-    await deleteFollow(backend, pair);
-    await deliverDeletion();
-    await deliverCreation();
-
-    expect(await readCounts()).toEqual({ followingCount: 0, followerCount: 0 });
-  });
-
-  test('stay right when events run concurrently with new follows', async () => {
-    const { deliverCreation, deliverDeletion } = await recordFollowEvents();
-    const others = await Promise.all([createTestUser(), createTestUser()]);
-    await Promise.all([
-      deliverCreation(),
-      deliverDeletion(),
-      ...others.map(({ id }) => seedFollow(id, followee.id)),
-    ]);
-
-    await waitForCounts(1, 3);
-  });
-
-  test('are not written to a deleted account', async () => {
-    await removeDocument(`users/${follower.id}`);
-    await seedFollow(follower.id, followee.id);
-    await waitUntil(async () =>
-      expect(await readDocument(`users/${followee.id}`)).toMatchObject({ followerCount: 1 }),
-    );
-
-    expect(await readDocument(`users/${follower.id}`)).toBeNull();
-  });
-});
-
-test('accepts a repeated follow', async () => {
-  await createFollow(backend, pair);
-  await createFollow(backend, pair);
-
-  expect(await isFollowing(follower.id, followee.id)).toBe(true);
-});
-
-describe('a block', () => {
-  test('ends follows in both directions', async () => {
-    await Promise.all([createFollow(backend, pair), seedFollow(followee.id, follower.id)]);
-    await createBlock(backend, follower.id, followee.id);
-
-    expect(await readDocument(getFollowPath(follower.id, followee.id))).toBeNull();
-    await waitUntil(async () =>
-      expect(await readDocument(getFollowPath(followee.id, follower.id))).toBeNull(),
-    );
-  });
-
-  test('applies to the server helpers at once, in either direction', async () => {
-    await createFollow(backend, pair);
-    await seedBlock(followee.id, follower.id);
-
-    expect(await isFollowing(follower.id, followee.id)).toBe(false);
-    expect(await isBlocked(follower.id, followee.id)).toBe(true);
-  });
-
-  test('refuses a new follow with a message', async () => {
-    await seedBlock(followee.id, follower.id);
-
-    await expect(createFollow(backend, pair)).rejects.toMatchObject({
-      details: { userMessage: "You can't follow this traveler." },
-    });
-  });
-
-  test('keeps a follow made after the unblock when its event arrives late', async () => {
-    await createBlock(backend, follower.id, followee.id);
-    const block = await firestore.doc(`users/${follower.id}/blockedUsers/${followee.id}`).get();
-    await deleteBlock(backend, follower.id, followee.id);
-    await createFollow(backend, pair);
-    const params = { uid: follower.id, blockedUserId: followee.id };
-    await endFollowsOnBlock.run({ data: block, params });
-
-    expect(await isFollowing(follower.id, followee.id)).toBe(true);
-  });
-});
 
 describe('the Following feed', () => {
   async function fetchTitles(cursor = null) {
@@ -220,15 +103,23 @@ describe('the Following feed', () => {
     await waitForEntryCount(0);
   });
 
-  test('is emptied on unfollow and not refilled by a late follow event', async () => {
-    await seedPublicTrip();
-    const { deliverCreation } = await recordFollowEvents();
-    await waitForEntryCount(1);
-    await deleteFollow(backend, pair);
-    await waitForEntryCount(0);
-    await deliverCreation();
+  describe('after an unfollow', () => {
+    let events;
+    beforeEach(async () => {
+      await seedPublicTrip();
+      events = await recordFollowEvents(backend, pair);
+      await waitForEntryCount(1);
+      await deleteFollow(backend, pair);
+    });
 
-    expect(await listEntries()).toEqual([]);
+    test('is emptied', () => waitForEntryCount(0));
+
+    test('is not refilled by a late follow event', async () => {
+      await waitForEntryCount(0);
+      await events.deliverCreation();
+
+      expect(await listEntries()).toEqual([]);
+    });
   });
 
   test('ignores late publication events that contradict the stored trip', async () => {
