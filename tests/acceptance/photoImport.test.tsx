@@ -112,6 +112,7 @@ test('saves two proposals as one renamed trip after a merge', async () => {
   await fillField('Trip name', ' Spring ');
   await press('Save name');
   await screen.findByText('Spring');
+  await screen.findByText('Lisbon, Rome');
   await saveReview('Save 1 trip');
   expect(await findTrips(user)).toMatchObject([{ title: 'Spring', countryCodes: ['PT', 'IT'] }]);
 });

@@ -30,7 +30,7 @@ import {
 import { useAppDispatch } from '@/hooks/common/useAppStore';
 import { importDraftActions } from '@/store/importDraftSlice';
 
-import { formatTripDetails } from './importText';
+import { formatProposalCities, formatTripDetails } from './importText';
 import { PhotoStrip } from './PhotoStrip';
 
 interface ProposalCardProps {
@@ -46,6 +46,7 @@ export function ProposalCard({ draft, proposal }: ProposalCardProps): ReactEleme
   const destinationTrip = getDestinationTrip(draft, proposal);
   const adjoiningTrip = draft.targetTrip ? null : findAdjoiningTrip(photos, draft.existingTrips);
   const title = destinationTrip?.title ?? getProposalTitle(proposal);
+  const cityNames = formatProposalCities(photos, title);
   const isLocal = !destinationTrip && isLocalTrip(photos, draft.homeCountry);
 
   const updateTrip = (settings: ProposalSettings): void =>
@@ -120,13 +121,20 @@ export function ProposalCard({ draft, proposal }: ProposalCardProps): ReactEleme
         onPress={openPhotos}
         className="-mt-1.5 gap-3 pb-1.5"
       >
-        <Text variant="secondary" tone="muted">
-          {formatTripDetails(
-            listPhotoCountryCodes(photos),
-            getPhotoDateRange(photos),
-            photos.length,
+        <View className="gap-0.5">
+          {cityNames && (
+            <Text variant="secondary" tone="body" numberOfLines={2}>
+              {cityNames}
+            </Text>
           )}
-        </Text>
+          <Text variant="secondary" tone="muted">
+            {formatTripDetails(
+              listPhotoCountryCodes(photos),
+              getPhotoDateRange(photos),
+              photos.length,
+            )}
+          </Text>
+        </View>
         <PhotoStrip uris={photos.map(({ uri }) => uri)} />
       </Touchable>
       {!draft.targetTrip && canSplitAtHome(proposal, draft.homeCountry) && (

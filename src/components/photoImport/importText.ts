@@ -4,6 +4,8 @@ import {
   getDestinationTrip,
   listKeptPhotos,
   listKeptProposals,
+  listUnique,
+  type CompletePhoto,
   type DateRange,
   type ImportDraft,
   type MissingField,
@@ -24,6 +26,15 @@ export function formatTripDetails(
 ): string {
   const facts = `${formatDateRange(startDate, endDate)} · ${formatQuantity(photoCount, 'photo')}`;
   return prefixFlags({ countryCodes }, facts);
+}
+
+/** Returns "Lisbon, Porto, Faro", or null when `title` already names every city of `photos`. */
+export function formatProposalCities(
+  photos: readonly CompletePhoto[],
+  title: string,
+): string | null {
+  const cityNames = listUnique(photos.flatMap(({ location }) => location.city?.name ?? []));
+  return cityNames.every((name) => title.includes(name)) ? null : cityNames.join(', ');
 }
 
 function hasOnlyAdditions(draft: ImportDraft): boolean {

@@ -59,7 +59,7 @@ export function AddPastTripScreen({ navigation }: ScreenProps<'AddPastTrip'>): R
     <FormScreen
       header={
         <ScreenHeader title="Add a past trip" leading="close">
-          <OfflineBanner message="You're offline. Connect to find cities and save." />
+          <OfflineBanner message="Connect to find cities and save." />
         </ScreenHeader>
       }
       footer={<Button label="Save trip" isLoading={saving.isPending} onPress={submitForm} />}
