@@ -55,6 +55,7 @@ test('acceptance check 1: a new account shows "No trips yet", an Import button a
   await openApp([]);
   await navigate('Tabs', { screen: 'Profile' });
   expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import photos' })).toBeOnTheScreen();
   for (const label of ['Countries', 'Cities', 'Trips', 'Photos']) {
     expect(await screen.findByLabelText(new RegExp(`^0 ${label}`, 'i'))).toBeOnTheScreen();

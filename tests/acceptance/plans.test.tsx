@@ -8,6 +8,7 @@ import * as planService from '@/services/plans/plans';
 import * as sharedPlans from '@/services/plans/sharedPlans';
 
 import { createTestId, findDocuments, removeDocument } from '../support/database';
+import { LISBON } from '../support/fixtures/cities';
 import { seedInsight } from '../support/fixtures/insights';
 import { seedPlan } from '../support/fixtures/plans';
 import { seedFollow } from '../support/fixtures/social';
@@ -246,4 +247,21 @@ test('a trip offers to review the stop that its photo was taken near', async () 
     name: 'ComposeInsight',
     params: { place: { placeName: 'West' }, photoMediaIds: [photos[0].mediaId] },
   });
+});
+
+test('New plan stores the name, city, start date and length', async () => {
+  const user = await createTestUser();
+  await renderApp({ user });
+  await navigate('PlanForm', { city: LISBON });
+
+  await fillField('Plan name', 'Tiles and trams');
+  await press(/^Start date/);
+  fireEvent.changeText(screen.getByLabelText('Date picker'), '2099-05-01');
+  await press('Increase Length');
+  await press('Create plan');
+
+  await screen.findByText('No places yet');
+  expect(await findDocuments('plans', { ownerId: user.id })).toMatchObject([
+    { name: 'Tiles and trams', cityId: LISBON.id, startDate: '2099-05-01', days: 4 },
+  ]);
 });

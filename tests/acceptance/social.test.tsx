@@ -145,3 +145,13 @@ test("the feed omits a blocked traveler's insights", async () => {
 
   await waitForRemoval(insight.title);
 });
+
+test("the follower list opens a follower's profile", async () => {
+  await seedFollow(reader.id, author.id);
+  await renderApp({ user: author });
+  await navigate('FollowList', { userId: author.id, list: 'followers' });
+
+  await press(`View ${reader.username}'s profile`);
+
+  expect(await screen.findByText('No public trips yet')).toBeOnTheScreen();
+});

@@ -159,3 +159,14 @@ test('a caption written in the viewer shows under its photo', async () => {
     'Ribeira from the bridge',
   );
 });
+
+test('a chosen photo becomes the cover', async () => {
+  await openPortugal();
+
+  await press(PORTO_PHOTO_LABEL);
+  await press('Photo options');
+  await press('Use as cover');
+
+  await screen.findByText('Cover changed');
+  expect((await readPortugal()).coverPhotoId).toBe(portugal.photos[1].id);
+});

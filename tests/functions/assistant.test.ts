@@ -63,6 +63,22 @@ describe('askAssistant', () => {
     expect(reply).toMatchObject({ topic: 'recommendation', insightIds: [visible.id] });
   });
 
+  test('cites at most 3 insights', async () => {
+    const user = await createTestUser();
+    await Promise.all(
+      ['A', 'B', 'C', 'D'].map((placeName) =>
+        seedOsakaInsight(user, { placeName, title: 'Lockers for suitcases' }),
+      ),
+    );
+
+    const reply = await fetchReply(user, {
+      cityId: OSAKA.id,
+      text: 'Where can I leave my luggage?',
+    });
+
+    expect(reply.insightIds).toHaveLength(3);
+  });
+
   test('completes a follow-up from the stored reply', async () => {
     const user = await createTestUser();
     await sendQuestion(user, { text: '50 euros in yen' });

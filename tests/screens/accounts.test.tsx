@@ -195,6 +195,16 @@ describe('settings', () => {
     });
   });
 
+  it.each([
+    ['moderator', 1],
+    ['traveler', 0],
+  ])('shows a %s %i Reports row', async (role, expectedCount) => {
+    await renderApp({ user: await createTestUser({ role }) });
+    await navigate('Settings');
+    await screen.findByText('Blocked travelers');
+    expect(screen.queryAllByText('Reports')).toHaveLength(expectedCount);
+  });
+
   it('reports a taken username while it is typed', async () => {
     const [user, other] = await Promise.all([createTestUser(), createTestUser()]);
     await renderApp({ user });

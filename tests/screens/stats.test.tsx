@@ -85,6 +85,24 @@ test('the share image leaves out private trips until they are switched on', asyn
   expect(screen.getByRole('img', { name: /2 countries, 3 cities, 2 trips$/ })).toBeOnTheScreen();
 });
 
+test('a stat that is switched off leaves the share image', async () => {
+  await openScreen('ShareStats');
+  await screen.findByRole('img', { name: /^Preview/ });
+
+  await press('Cities', 'checkbox');
+
+  expect(screen.getByRole('img', { name: /1 country, 1 trip$/ })).toBeOnTheScreen();
+});
+
+test('choosing a template changes the share image', async () => {
+  await openScreen('ShareStats');
+  await screen.findByRole('img', { name: /^Preview: 1% of the world/ });
+
+  await press('Top cities', 'tab');
+
+  expect(screen.getByRole('img', { name: /^Preview: My top cities/ })).toBeOnTheScreen();
+});
+
 test('a story is captured at 1080 by 1920 pixels and shared', async () => {
   const { device } = await openScreen('ShareStats');
   await screen.findByRole('img', { name: /^Preview/ });

@@ -1,4 +1,5 @@
 import { InfiniteQueryObserver, onlineManager } from '@tanstack/react-query';
+import { DAY_MS } from '@wayleaf/domain';
 
 import { createMemoryStorage } from '../../../tests/support/memoryStorage';
 import { waitUntil } from '../../../tests/support/waitUntil';
@@ -78,6 +79,12 @@ describe('eviction', () => {
     await mirror.evictEntries(() => true);
     expect(storage.rows.size).toBe(0);
   });
+});
+
+test('restores an entry a week after it was written', async () => {
+  await mirror.writeData(KEY, 'stored');
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 7 * DAY_MS);
+  expect(await mirror.readData(KEY)).toBe('stored');
 });
 
 describe('a failed refetch', () => {
