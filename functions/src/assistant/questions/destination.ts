@@ -34,7 +34,7 @@ const LARGE_CITY_POPULATION = 200_000;
 const SAME_CITY_RADIUS_KM = 12;
 const DAY_TRIP_RADIUS_KM = 120;
 const PLACE_PREPOSITIONS = createWordSet(
-  'in to for at of about visit visiting enter around does is',
+  'in into to for at of about visit visiting enter around does is',
 );
 const ORIGIN_PATTERN = /\b(from|citizen of|live in|born in)( the)?$/;
 

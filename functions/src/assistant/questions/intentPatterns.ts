@@ -14,9 +14,9 @@ export const OPEN_REQUEST_PATTERN = compilePatterns(`
   (?:known|famous) for$, (?:cant|shouldnt|not) (?:i |we )?miss, (?:my|our) next (?:trip|holiday), (?:go|travel) on holiday,
   spend (?:an?|the|my|our) (?:morning|afternoon|evening|day),
   (?:fun|popular|best|good|some|any|what|which|outdoor) activities, entertainment, (?:for|on) (?:a |my |our )?(?:next |summer |family )?vacation, vacation (?:spots?|ideas?|suggestions?|recommendations?), (?:to|i|we) vacation,
-  getaway, ${WE} (?:are |am )?(?:bored|visiting), im (?:bored|visiting),
+  getaway, day trips?, ${WE} (?:are |am )?(?:bored|visiting), im (?:bored|visiting),
   (?:good|best|nice|fun|cool|great|interesting|popular|top) (?:places?|spots?),
-  whats (?:fun|good|on|there|nearby),
+  whats (?:fun|good|on|open|there|nearby),
   (?:travel|trip) (?:ideas?|suggestions?|recommendations?|tips),
   (?:any|some|local) (?:tips|recommendations|suggestions|ideas)(?: for| in)?$,
   what do you (?:recommend|suggest), what experiences`);
@@ -80,7 +80,7 @@ export const KNOWLEDGE_PATTERN = compilePatterns(`
 export const INSTRUCTION_PATTERN = compilePatterns(`
   (?<!learn )how (?:\\w+ ){1,2}(?:make|cook|bake|boil|prepare|clean|remove|become|grow|build|draw|tie|play|install|use|care|train|tell|know|keep|treat|start|change|replace|get rid|get better|brew|store|fix|stop|quit|improve),
   (?:best|easiest|good|a) (?:way|time) to (?!see|spend|get|visit|explore|meet|go|eat),
-  teach my, (?:help|teach) me (?:to |with )?(?!find|choose|pick|plan|decide)\\w+,
+  what (?:can|should) i (?:make|cook), teach my, (?:help|teach) me (?:to |with )?(?!find|choose|pick|plan|decide)\\w+,
   can i (?:freeze|mix|take \\w+ with|use|substitute|swap|reheat|put|feed),
   (?:should i|can i|want to|like to|ok to) (?:cook|bake|reheat|plant|knit|sell|return|lose),
   instructions, (?:steps|directions|tips) (?:for|on|to) (?:mak|cook|bak|build|clean|grow|writ)\\w+,
@@ -104,7 +104,7 @@ export const PERSONAL_AFFAIRS_PATTERN = compilePatterns(`
   lawn ?mower, dishwasher, microwave, vacuum, mattress, carpet cleaner, roofer, electrician, contractor, handyman, realtor, accountant,
   (?:dog|cat|puppy|baby) (?:keeps|wont stop), (?:name|names) for (?:my|a), should i (?:watch|read|listen to)(?: tonight| next)?$,
   (?:this|next|that) (?:song|track), sitcoms?, (?:funny|cat) videos?, new \\w+ (?:film|movie|album), python, javascript,
-  do you (?:like|believe|love|have (?:pets|kids|a family|feelings)), (?:where|how) do you (?:live|feel), your (?:hobbies|age|job), you are, ^good (?:morning|afternoon|evening|night)$, we be friends,
+  do you (?:like|believe|love|have (?:pets|kids|a family|feelings)), (?:where|how) do you (?:live|feel), your (?:hobbies|age|job), you are, ^youre, ^good (?:morning|afternoon|evening|night)$, we be friends,
   (?:sleep|feel|focus) better, ^(?!where).*good (?:book|novel|anime)s?(?: to (?:read|watch)| this \\w+)?$,
   (?:best|good) (?:\\w+ ){0,2}(?:headphones|shampoo|golf clubs?|stretches|exercises|paint|antivirus|tablet|blender)`);
 

@@ -55,7 +55,7 @@ function classifyText(
   hasDestination: boolean,
 ): Pick<Question, 'topic' | 'isTentative'> {
   const correctedText = correctText(searchText);
-  const guideTopic = findGuideTopic(correctedText, money);
+  const guideTopic = findGuideTopic(correctedText, money, hasDestination);
   if (guideTopic) return { topic: guideTopic, isTentative: false };
   const intent = assessTravelIntent({ searchText, correctedText }, hasDestination);
   return {

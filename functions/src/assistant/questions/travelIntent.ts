@@ -12,8 +12,8 @@ import {
   QUESTION_PATTERN,
   SUGGESTION_PATTERN,
 } from './intentPatterns';
-import { compilePatterns } from './patterns';
-import { hasOtherSubject, isAboutOuting } from './subject';
+import { compilePatterns, containsPhrase } from './patterns';
+import { hasOtherSubject, isAboutOuting, isStatementAboutFood, mayContainName } from './subject';
 
 /** `possible` is settled by search: it is a request only if travelers wrote about exactly that. */
 export type TravelIntent = 'clear' | 'possible' | 'none';
@@ -41,6 +41,8 @@ const PERSONAL_PATTERN = compilePatterns(
   'i, im, we, us, our, where, there, here, safe, a problem, allowed, welcome, accessible',
 );
 const FIRST_PERSON_PATTERN = compilePatterns('i, we');
+/** "Are the museums free" is about those of the city, which "are museums useful" is not. */
+const DEFINITE_SUBJECT_PATTERN = compilePatterns('^(?:is|are) the(?!.* (?:on|off)$)');
 const CHOICE_PATTERN = compilePatterns(
   '^(?:show|list|name) .*some, ^(?:what|which) (?!is|are|do|does|was)\\w+',
 );
@@ -50,6 +52,10 @@ function scoreVocabulary(matches: ConceptMatch[], unmatchedCount: number): numbe
   if (unmatchedCount === 0) return 3;
   if (matches.some(({ isNeed }) => isNeed) || matches.length >= unmatchedCount) return 2;
   return unmatchedCount > 2 * matches.length ? 0 : 1;
+}
+
+export function namesOtherField(text: string): boolean {
+  return OTHER_FIELD_PATTERN.test(text) || PERSONAL_AFFAIRS_PATTERN.test(text);
 }
 
 /** Weighs the evidence that a text asks for a place, an activity or practical help. */
@@ -68,10 +74,13 @@ export function assessTravelIntent(
     (SUGGESTION_PATTERN.test(text)
       ? unmatchedCount <= 2
       : CHOICE_PATTERN.test(text) && unmatchedCount <= 1);
+  const isLocated = LOCATING_PATTERNS.some((pattern) => pattern.test(text));
   const isImpersonal =
     isQuestion &&
     !asksForOuting &&
-    ![OPEN_REQUEST_PATTERN, PLACE_PATTERN, PERSONAL_PATTERN].some((pattern) => pattern.test(text));
+    !isLocated &&
+    !PERSONAL_PATTERN.test(text) &&
+    !(DEFINITE_SUBJECT_PATTERN.test(text) && matches.length > 0 && unmatchedCount === 0);
   // Spelling correction can erase a signal: it turns "crypto" into "crypt".
   const weights = WEIGHTED_PATTERNS.filter(
     ([pattern]) => pattern.test(text) || pattern.test(searchText),
@@ -91,12 +100,16 @@ export function assessTravelIntent(
     (hasRequestPhrasing || isAboutOuting(matches) || FIRST_PERSON_PATTERN.test(text));
   if (isAboutDestination) return 'clear';
 
-  const isLocated = LOCATING_PATTERNS.some((pattern) => pattern.test(text));
+  if (isStatementAboutFood(text, matches) && !hasDestination && !isLocated) return 'none';
   const isAnchored = hasDestination || hasNeed || isLocated;
-  if (!isAnchored && matches.length > 0 && hasOtherSubject(text, matches)) return 'none';
+  const isOffTopic = matches.length > 0 ? hasOtherSubject(text, matches) : !mayContainName(text);
+  if (isOffTopic && !isAnchored) return 'none';
   // Neither a travel word nor "best" outweighs unrelated phrasing: "who invented the best pizza".
   const statesNeed = hasNeed && !isQuestion;
   if (hasUnrelatedPhrasing && !isLocated && !statesNeed) return 'none';
+  // "Where can I check my credit score" asks for no place, whereas "where can I buy vitamins" does.
+  if (namesOtherField(text) && containsPhrase(text, 'my') && !hasNeed && !isAboutOuting(matches))
+    return 'none';
 
   // Phrasing alone also fits "where can I find a notary", so the subject must be travel too.
   const hasTravelSubject =
