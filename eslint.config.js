@@ -20,6 +20,16 @@ const LAYER_ZONES = [
   forbidImports('./src/device', ['./src/screens', './src/services']),
 ];
 
+/** Node and Chromium have these, so only a phone would show that they are missing. */
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Map', 'Object'].map((object) => ({ object, property: 'groupBy' })),
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', '.cache', 'functions/lib', 'functions/data'] },
   expoConfig,
@@ -48,6 +58,7 @@ module.exports = defineConfig([
     files: ['src/**', 'domain/**'],
     rules: {
       'no-console': 'error',
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
       'no-restricted-imports': [
         'error',
         ...['date-fns', '@expo/vector-icons', '@expo-google-fonts/inter'].map((name) => ({

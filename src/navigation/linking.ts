@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { StackActions, type LinkingOptions } from '@react-navigation/native';
 
 import { consumePendingLink, getLinkPrefixes } from './pendingLink';
 import { stackRoutes } from './stackRoutes';
@@ -9,6 +9,11 @@ export function createLinking(linkOrigin: string): LinkingOptions<RootStackParam
   return {
     prefixes: getLinkPrefixes(linkOrigin),
     getInitialURL: consumePendingLink,
+    // The default action would replace the parameters of an open screen of the same type.
+    getActionFromState({ routes }) {
+      const { name, params } = routes[routes.length - 1];
+      return StackActions.push(name, params);
+    },
     config: {
       initialRouteName: 'Tabs',
       screens: Object.fromEntries(linkedRoutes.map(({ name, path }) => [name, path])),

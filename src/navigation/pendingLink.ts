@@ -17,6 +17,8 @@ export function watchPendingLinks(linkOrigin: string): () => void {
   function storeLink(url: string | null): void {
     const isAppLink = getLinkPrefixes(linkOrigin).some((prefix) => url?.startsWith(prefix));
     if (isAppLink && !navigationRef.isReady()) pendingUrl = url;
+    // On Android the native copy outlives the activity, and would open again on the next launch.
+    clearInitialURL();
   }
   if (pendingUrl === null) storeLink(getLinkingURL());
   const subscription = Linking.addEventListener('url', ({ url }) => storeLink(url));
@@ -25,7 +27,7 @@ export function watchPendingLinks(linkOrigin: string): () => void {
 
 export function consumePendingLink(): string | null {
   const url = pendingUrl ?? getLinkingURL();
-  pendingUrl = null;
+  clearPendingLink();
   return url;
 }
 

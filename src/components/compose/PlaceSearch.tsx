@@ -5,7 +5,7 @@ import {
   type PickedPlace,
 } from '@wayleaf/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Chip, ListRow, OfflineBanner, SearchField } from '@/components/ui';
@@ -53,7 +53,7 @@ export function PlaceSearch({
         className="mx-4 mb-2"
       />
       <OfflineBanner message="You can still pin a place." />
-      <KeyboardAwareScrollView
+      <ScrollView
         // A new list starts at the top when the city changes.
         key={city?.id}
         keyboardShouldPersistTaps="handled"
@@ -81,7 +81,7 @@ export function PlaceSearch({
         />
         {city && <CityPlaceResults city={city} text={text} onSelect={onSelect} />}
         {!isCityFixed && <CityMatches text={text} hasCity={!!city} onSelect={selectCity} />}
-      </KeyboardAwareScrollView>
+      </ScrollView>
     </>
   );
 }

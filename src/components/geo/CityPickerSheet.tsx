@@ -1,7 +1,6 @@
 import { MAX_CITY_QUERY_LENGTH, type City, type CitySummary } from '@wayleaf/domain';
 import { useRef, useState, type ReactElement, type Ref } from 'react';
-import { View, type TextInput } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { ScrollView, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, ErrorState, ListSkeleton, SearchField, Sheet, Text } from '@/components/ui';
@@ -82,13 +81,13 @@ function CityPicker<Suggestion extends CitySummary>({
         maxLength={MAX_CITY_QUERY_LENGTH}
         className="mx-4 mb-2"
       />
-      <KeyboardAwareScrollView
+      <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom }}
       >
         <CityResults {...listProps} text={text} />
         <GeoNamesCredit />
-      </KeyboardAwareScrollView>
+      </ScrollView>
     </>
   );
 }

@@ -22,6 +22,8 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
     >
       <ThemeScope>
         <ScrollView
+          // Otherwise the first press only closes the keyboard of the form behind the dialog.
+          keyboardShouldPersistTaps="handled"
           className="bg-scrim"
           contentContainerClassName="grow items-center justify-center px-4 py-16"
         >

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -58,5 +59,8 @@ const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_CLEARANCE} />;
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window does not resize.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottomOffset = Math.max(bottom, keyboardHeight) + BOTTOM_CLEARANCE;
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
 }

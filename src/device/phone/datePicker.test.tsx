@@ -7,7 +7,7 @@ import { phoneDatePicker } from './datePicker';
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
 const { DatePicker } = phoneDatePicker;
@@ -33,20 +33,24 @@ const picker = Platform.select({
   },
 });
 
-function renderPicker() {
+function renderPicker(props) {
   const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
-  render(
-    <DatePicker title="Start" initialDate="2026-05-01" minimumDate="2026-04-30" {...handlers} />,
-  );
+  render(<DatePicker title="Start" initialDate="2026-05-01" {...handlers} {...props} />);
   return handlers;
 }
 
-test('passes dates to the native picker as local midnights', () => {
-  renderPicker();
+test('passes dates to the native picker as local noons', () => {
+  renderPicker({ minimumDate: '2026-04-30', maximumDate: '2026-05-02' });
   expect(picker.getOptions()).toMatchObject({
-    value: new Date(2026, 4, 1),
-    minimumDate: new Date(2026, 3, 30),
+    value: new Date(2026, 4, 1, 12),
+    minimumDate: new Date(2026, 3, 30, 12),
+    maximumDate: new Date(2026, 4, 2, 12),
   });
+});
+
+test('offers dates before 1970 when there is no minimum', () => {
+  renderPicker();
+  expect(picker.getOptions().minimumDate).toEqual(new Date(1900, 0, 1, 12));
 });
 
 test('returns the local day of a late-evening instant', () => {
@@ -60,3 +64,18 @@ test('reports a cancellation', () => {
   picker.cancel();
   expect(onCancel).toHaveBeenCalledTimes(1);
 });
+
+if (Platform.OS === 'android') {
+  test('reports a dialog that could not open as a cancellation', () => {
+    const { onCancel } = renderPicker();
+    picker.getOptions().onError(new Error('E_NO_ACTIVITY'));
+    expect(onCancel).toHaveBeenCalledTimes(1);
+  });
+
+  test('dismisses the dialog when its field unmounts', () => {
+    renderPicker();
+    DateTimePickerAndroid.dismiss.mockClear();
+    screen.unmount();
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
+  });
+}

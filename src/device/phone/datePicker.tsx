@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { parseCalendarDate, toCalendarDate } from '@wayleaf/domain';
+import { parseCalendarDate, toCalendarDate, type CalendarDate } from '@wayleaf/domain';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -8,13 +8,26 @@ import type { DatePickerDevice, DatePickerProps } from '@/device/datePicker';
 import { useThemeColors } from '@/hooks/ui/useThemeColors';
 import { useThemeScheme } from '@/hooks/ui/useThemeScheme';
 
-function getDateLimits({ minimumDate, maximumDate }: DatePickerProps): {
-  minimumDate?: Date;
+/** Without a minimum, Android's picker moves a selection before 1970 to that year. */
+const EARLIEST_DATE = '1900-01-01';
+
+/**
+ * Hermes keeps the UTC offset that it started with, while the picker follows the phone into a new
+ * time zone. Noon is on the same day in both while they differ by less than 12 hours.
+ */
+function toLocalNoon(date: CalendarDate): Date {
+  const instant = parseCalendarDate(date);
+  instant.setHours(12);
+  return instant;
+}
+
+function getDateLimits({ minimumDate = EARLIEST_DATE, maximumDate }: DatePickerProps): {
+  minimumDate: Date;
   maximumDate?: Date;
 } {
   return {
-    minimumDate: minimumDate ? parseCalendarDate(minimumDate) : undefined,
-    maximumDate: maximumDate ? parseCalendarDate(maximumDate) : undefined,
+    minimumDate: toLocalNoon(minimumDate),
+    maximumDate: maximumDate ? toLocalNoon(maximumDate) : undefined,
   };
 }
 
@@ -24,19 +37,24 @@ function AndroidDatePicker(props: DatePickerProps): null {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: parseCalendarDate(props.initialDate),
+      value: toLocalNoon(props.initialDate),
       ...getDateLimits(props),
       onValueChange: (_, date) => confirmDate(date),
       onDismiss: props.onCancel,
+      onError: props.onCancel,
     }),
   );
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    // The dialog belongs to the activity, so it would outlive its field.
+    return () => void Promise.allSettled([DateTimePickerAndroid.dismiss('date')]);
+  }, []);
   return null;
 }
 
 /** iOS provides a calendar view without buttons, so the app supplies the dialog. */
 function IosDatePicker(props: DatePickerProps): ReactElement {
-  const [date, setDate] = useState(() => parseCalendarDate(props.initialDate));
+  const [date, setDate] = useState(() => toLocalNoon(props.initialDate));
   return (
     <Dialog title={props.title} onClose={props.onCancel}>
       <DateTimePicker

@@ -1,13 +1,17 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createRef, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { createRef, useEffect, useImperativeHandle } from 'react';
+import { Platform, View } from 'react-native';
 
 import { createPhoneMap } from './map';
 
 const mockAnimateToRegion = jest.fn();
+const mockOnNativeMount = jest.fn();
 
 function MockMapView({ ref, ...props }) {
   useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+  useEffect(() => void mockOnNativeMount(), []);
   return <View {...props} />;
 }
 
@@ -37,6 +41,7 @@ function renderMap(props) {
 beforeEach(() => {
   jest.useFakeTimers();
   mockAnimateToRegion.mockClear();
+  mockOnNativeMount.mockClear();
 });
 afterEach(() => jest.useRealTimers());
 
@@ -90,4 +95,54 @@ test('draws a newly selected marker above the deselected one', () => {
   renderMap({ markers: [createMarker('Arles'), createMarker('Lyon', true)] });
   screen.rerender(createMap({ markers: [createMarker('Arles', true), createMarker('Lyon')] }));
   expect(getZIndex('Arles')).toBeGreaterThan(getZIndex('Lyon'));
+});
+
+describe('on a screen of a stack', () => {
+  const Stack = createNativeStackNavigator();
+  const navigation = createNavigationContainerRef();
+
+  function renderStack(props) {
+    render(
+      <NavigationContainer ref={navigation}>
+        <Stack.Navigator>
+          <Stack.Screen name="Map">{() => createMap(props)}</Stack.Screen>
+          <Stack.Screen name="Detail" component={View} />
+        </Stack.Navigator>
+      </NavigationContainer>,
+    );
+    return screen.getByLabelText('Map');
+  }
+
+  function coverAndReturn() {
+    act(() => navigation.navigate('Detail'));
+    act(() => navigation.goBack());
+  }
+
+  test('mounts one native map when the screen opens', () => {
+    renderStack();
+    expect(mockOnNativeMount).toHaveBeenCalledTimes(1);
+  });
+
+  test('replaces the native map after the screen was covered, on Android only', () => {
+    renderStack();
+    coverAndReturn();
+    expect(mockOnNativeMount).toHaveBeenCalledTimes(Platform.select({ android: 2, ios: 1 }));
+  });
+
+  if (Platform.OS === 'android') {
+    test('opens the replacement at the region that the user left', () => {
+      const region = { latitude: 38, longitude: -9, latitudeDelta: 1, longitudeDelta: 1 };
+      fireEvent(renderStack(), 'regionChangeComplete', region, { isGesture: true });
+      coverAndReturn();
+      expect(screen.getByLabelText('Map').props.initialRegion).toEqual(region);
+    });
+
+    test('defers an animation until the replacement is ready', () => {
+      const ref = createRef();
+      fireEvent(renderStack({ ref }), 'mapReady');
+      coverAndReturn();
+      ref.current.animateToRegion(EUROPE);
+      expect(mockAnimateToRegion).not.toHaveBeenCalled();
+    });
+  }
 });

@@ -1,6 +1,6 @@
 import type { MapRegion } from '@wayleaf/domain';
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { type Details, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -13,6 +13,7 @@ import { fromLatLng, fromNativeRegion, toNativeRegion } from './mapConversions';
 import { RouteLine, ShadedCountry } from './mapShapes';
 import { createMapStyle } from './mapStyle';
 import { PhoneMarker } from './PhoneMarker';
+import { useScreenRefocus } from './useScreenRefocus';
 
 /** `undefined` is the platform's own map, which Expo Go on iOS needs. */
 type MapProvider = 'google' | undefined;
@@ -45,8 +46,19 @@ function PhoneMapView({
   const pendingRegion = useRef<MapRegion | null>(null);
   const hasDragged = useRef(false);
   const [isZoomedOut, setIsZoomedOut] = useState(initialRegion.lngDelta >= MIN_OUTLINE_LNG_DELTA);
+  const latestRegion = useRef(initialRegion);
+  const [nativeMount, setNativeMount] = useState({ key: 0, region: initialRegion });
+
+  // Android detaches a covered screen. A detached react-native-maps 1.27 ignores the removal of
+  // children and restores them later, so a new native map replaces it.
+  useScreenRefocus(() => {
+    if (Platform.OS !== 'android') return;
+    isReady.current = false;
+    setNativeMount({ key: nativeMount.key + 1, region: latestRegion.current });
+  });
 
   function animateToRegion(region: MapRegion): void {
+    latestRegion.current = region;
     // The native map drops camera commands until it is ready.
     if (!isReady.current) pendingRegion.current = region;
     else {
@@ -64,6 +76,7 @@ function PhoneMapView({
 
   function handleRegionChange(nativeRegion: Region, details?: Details): void {
     const region = fromNativeRegion(nativeRegion);
+    latestRegion.current = region;
     // Apple Maps does not report `isGesture`.
     const isGesture = details?.isGesture === true || hasDragged.current;
     hasDragged.current = false;
@@ -74,11 +87,12 @@ function PhoneMapView({
   return (
     <View style={StyleSheet.absoluteFill} pointerEvents={isInteractive ? 'auto' : 'none'}>
       <NativeMapView
+        key={nativeMount.key}
         ref={mapRef}
         style={StyleSheet.absoluteFill}
         provider={provider}
         accessibilityLabel={accessibilityLabel}
-        initialRegion={toNativeRegion(initialRegion)}
+        initialRegion={toNativeRegion(nativeMount.region)}
         customMapStyle={createMapStyle(colors)}
         userInterfaceStyle={scheme}
         showsUserLocation={showsUserLocation}
