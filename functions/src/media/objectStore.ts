@@ -5,6 +5,8 @@ import { getMediaConfig } from '../common/config';
 
 const RETRY_COUNT = 3;
 const DELETE_CONCURRENCY = 25;
+/** Holds a typical photo whole. */
+const READ_AHEAD_BYTES = 2 * 1024 * 1024;
 /** The store checks the expiry when a PUT starts, and a phone may start it in the background. */
 const PUT_URL_TTL_SECONDS = 60 * 60;
 
@@ -70,12 +72,14 @@ async function sendObjectRequest(key: string, init: RequestInit): Promise<Buffer
   return response && Buffer.from(await response.arrayBuffer());
 }
 
-/** Returns null when the object does not exist. */
+/** Starts the download at once, up to `READ_AHEAD_BYTES`. Returns null for a missing object. */
 export async function openObject(key: string): Promise<ObjectStream | null> {
   const response = await fetchStoreResponse(key, { method: 'GET' });
   if (!response?.body) return null;
+  const readAhead = new ByteLengthQueuingStrategy({ highWaterMark: READ_AHEAD_BYTES });
   return {
-    body: response.body,
+    // The pipe also locks the body. Node empties an unlocked body when it collects the response.
+    body: response.body.pipeThrough(new TransformStream({}, undefined, readAhead)),
     sizeBytes: Number(response.headers.get('content-length')),
     contentType: response.headers.get('content-type') ?? 'application/octet-stream',
   };

@@ -2,6 +2,7 @@ import { sendStoreRequest } from './objectStore';
 
 /** S3 takes up to 10,000 parts, each but the last of at least 5 MiB. */
 export const PART_SIZE_BYTES = 8 * 1024 * 1024;
+const CONCURRENT_PART_COUNT = 4;
 
 /** Returns the named element of the response. S3 can report an error in a body with status 200. */
 async function readResultElement(response: Response, name: string): Promise<{ UploadId: string }> {
@@ -12,7 +13,8 @@ async function readResultElement(response: Response, name: string): Promise<{ Up
 }
 
 class MultipartUpload {
-  private readonly partElements: string[] = [];
+  /** Each resolves to its part's element of the completion request. */
+  private readonly partUploads: Promise<string>[] = [];
 
   private constructor(private readonly path: string) {}
 
@@ -22,28 +24,37 @@ class MultipartUpload {
     return new MultipartUpload(`${key}?uploadId=${encodeURIComponent(UploadId)}`);
   }
 
-  async putPart(body: Uint8Array<ArrayBuffer>): Promise<void> {
-    const partNumber = this.partElements.length + 1;
+  private async putPart(partNumber: number, body: Uint8Array<ArrayBuffer>): Promise<string> {
     const partPath = `${this.path}&partNumber=${partNumber}`;
     const { headers } = await sendStoreRequest(partPath, { method: 'PUT', body });
-    this.partElements.push(
-      `<Part><PartNumber>${partNumber}</PartNumber><ETag>${headers.get('etag')}</ETag></Part>`,
-    );
+    return `<Part><PartNumber>${partNumber}</PartNumber><ETag>${headers.get('etag')}</ETag></Part>`;
+  }
+
+  /** Resolves when the part has started. A failed part rejects a later call, or `complete`. */
+  async startPart(body: Uint8Array<ArrayBuffer>): Promise<void> {
+    await this.partUploads.at(-CONCURRENT_PART_COUNT);
+    const partUpload = this.putPart(this.partUploads.length + 1, body);
+    // Until it is awaited, a rejection would end the process as unhandled.
+    partUpload.catch(() => {});
+    this.partUploads.push(partUpload);
   }
 
   async complete(): Promise<void> {
-    const body = `<CompleteMultipartUpload>${this.partElements.join('')}</CompleteMultipartUpload>`;
+    const partElements = await Promise.all(this.partUploads);
+    const body = `<CompleteMultipartUpload>${partElements.join('')}</CompleteMultipartUpload>`;
     const response = await sendStoreRequest(this.path, { method: 'POST', body });
     await readResultElement(response, 'CompleteMultipartUploadResult');
   }
 
   async abort(): Promise<void> {
+    // S3 may keep a part that arrives after the abort.
+    await Promise.allSettled(this.partUploads);
     await sendStoreRequest(this.path, { method: 'DELETE' });
   }
 }
 
 /**
- * Stores what `writeBody` writes, holding about one part in memory, and returns its size in bytes.
+ * Stores what `writeBody` writes, holding a few parts in memory, and returns its size in bytes.
  * A body smaller than one part is a single PUT. Nothing is stored when `writeBody` rejects.
  */
 export async function uploadObjectStream(
@@ -66,7 +77,7 @@ export async function uploadObjectStream(
       pendingChunks = [pending.subarray(PART_SIZE_BYTES)];
       pendingBytes -= PART_SIZE_BYTES;
       upload ??= await MultipartUpload.start(key, headers);
-      await upload.putPart(pending.subarray(0, PART_SIZE_BYTES));
+      await upload.startPart(pending.subarray(0, PART_SIZE_BYTES));
     }
   }
 
@@ -74,7 +85,7 @@ export async function uploadObjectStream(
     await writeBody(new WritableStream({ write: writeChunk }));
     const body = Buffer.concat(pendingChunks);
     if (upload) {
-      await upload.putPart(body);
+      await upload.startPart(body);
       await upload.complete();
     } else {
       await sendStoreRequest(key, { method: 'PUT', headers, body });

@@ -1,4 +1,4 @@
-import { isOwnMediaId, listUnique, splitIntoChunks, type Trip } from '@wayleaf/domain';
+import { isOwnMediaId, listUnique, type Trip } from '@wayleaf/domain';
 import { TextReader, ZipWriter } from '@zip.js/zip.js';
 
 import { openObject, type ObjectStream } from '../../media/objectStore';
@@ -7,7 +7,7 @@ import { ARCHIVE_README } from './archiveReadme';
 import { fetchExportProfile, fetchExportRecords, type RecordKind } from './exportRecords';
 import { toTripGeoJson } from './tripGeoJson';
 
-const CONCURRENT_DOWNLOAD_COUNT = 8;
+const CONCURRENT_DOWNLOAD_COUNT = 16;
 const EXTENSION_BY_CONTENT_TYPE: Record<string, string> = {
   'image/jpeg': '.jpg',
   'video/mp4': '.mp4',
@@ -44,20 +44,26 @@ async function addObject(archive: Archive, mediaId: string, object: ObjectStream
   await archive.add(path, { readable: object.body, size: object.sizeBytes }, { level: 0 });
 }
 
+function startDownload(mediaId: string): Promise<ObjectStream | null> {
+  const download = openObject(mediaId);
+  // The caller awaits it later; until then, a rejection would end the process as unhandled.
+  download.catch(() => {});
+  return download;
+}
+
 /** Streams each object into the archive, so memory use does not depend on the media's size. */
 async function addMedia(
   archive: Archive,
   mediaIds: string[],
   onProgress: ProgressListener,
 ): Promise<void> {
-  let addedCount = 0;
-  for (const chunk of splitIntoChunks(mediaIds, CONCURRENT_DOWNLOAD_COUNT)) {
-    const objects = await Promise.all(chunk.map(openObject));
-    for (const [index, object] of objects.entries()) {
-      if (object) await addObject(archive, chunk[index], object);
-    }
-    addedCount += chunk.length;
-    await onProgress(addedCount / mediaIds.length);
+  const downloads = mediaIds.slice(0, CONCURRENT_DOWNLOAD_COUNT).map(startDownload);
+  for (const [index, mediaId] of mediaIds.entries()) {
+    const object = await downloads.shift();
+    const nextMediaId = mediaIds[index + CONCURRENT_DOWNLOAD_COUNT];
+    if (nextMediaId) downloads.push(startDownload(nextMediaId));
+    if (object) await addObject(archive, mediaId, object);
+    await onProgress((index + 1) / mediaIds.length);
   }
 }
 
