@@ -10,6 +10,7 @@ export function createLinking(linkOrigin: string): LinkingOptions<RootStackParam
     prefixes: getLinkPrefixes(linkOrigin),
     getInitialURL: consumePendingLink,
     // The default action would replace the parameters of an open screen of the same type.
+    // @ts-expect-error -- The library dispatches any action, but its type omits the stack's.
     getActionFromState({ routes }) {
       const { name, params } = routes[routes.length - 1];
       return StackActions.push(name, params);

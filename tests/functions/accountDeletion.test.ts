@@ -15,6 +15,7 @@ import { findDocuments, readDocument, removeDocument, writeDocument } from '../s
 import { seedFullAccount, seedReport } from '../support/fixtures/accountData';
 import { seedInsight } from '../support/fixtures/insights';
 import { removeModerationRecords } from '../support/fixtures/social';
+import { createUserInOnboarding } from '../support/fixtures/accounts';
 import { createTestUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
@@ -166,6 +167,12 @@ test("publishes a hidden insight whose last open report was the user's", async (
 
 test('deletes a suspended user', async () => {
   const user = await createTestUser({ status: 'suspended' });
+  await deleteAndWait(user);
+  expect(await readDocument(`users/${user.id}`)).toBeNull();
+});
+
+test('deletes a user who has not finished onboarding', async () => {
+  const user = await createUserInOnboarding();
   await deleteAndWait(user);
   expect(await readDocument(`users/${user.id}`)).toBeNull();
 });

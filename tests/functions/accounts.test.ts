@@ -5,13 +5,18 @@ import { createUserRecord, saveProfile } from '@/services/accounts/users';
 import { signInWithGoogle, signInWithPassword } from '@/services/accounts/signIn';
 
 import { createGoogleIdToken } from '../../dev/standIns/googleIdToken';
-import { sendEmailCode, verifyEmailCode } from '../../functions/src/accounts';
+import {
+  sendEmailCode,
+  syncSessionRevocation,
+  verifyEmailCode,
+} from '../../functions/src/accounts';
 import { getEmailCodeReference } from '../../functions/src/accounts/emailCodeStore';
 import { adminApp } from '../../functions/src/common/firestore';
 import { createTestBackend } from '../support/backend';
 import { createTestId, readDocument } from '../support/database';
 import { fetchEmailCode } from '../support/inbox';
 import { createTestUser } from '../support/users';
+import { waitUntil } from '../support/waitUntil';
 
 const auth = getAuth(adminApp);
 const createEmail = () => `${createTestId()}@example.test`;
@@ -205,6 +210,63 @@ describe("an unverified registration, after the address's owner signs in", () =>
     await signInByCode(registrant.email);
     const { sessionsValidAfter } = await readDocument(`users/${registrant.id}`);
     expect(sessionsValidAfter).toBe(Math.floor(revokedAt / 1000));
+  });
+});
+
+describe('sessions after a Google sign-in', () => {
+  const PROFILE = { bio: '', homeCountry: 'PT', interests: ['art'] };
+
+  /** Revocation has a resolution of one second, so this waits until the sign-in is in the past. */
+  async function createEarlierSession(user) {
+    const backend = await createTestBackend(user);
+    const nextSecond = (Math.floor(Date.now() / 1000) + 1) * 1000;
+    await waitUntil(() => expect(Date.now()).toBeGreaterThanOrEqual(nextSecond));
+    return backend;
+  }
+
+  async function createGoogleSession(email) {
+    const backend = await createTestBackend();
+    await signInWithGoogle(backend, createGoogleIdToken(email));
+    return backend;
+  }
+
+  const editProfile = (backend, { id, username }) =>
+    saveProfile(backend, id, { ...PROFILE, username });
+
+  it("refuses the unverified registrant's ID token", async () => {
+    const registrant = await createTestUser();
+    const registrantSession = await createEarlierSession(registrant);
+    await createGoogleSession(registrant.email);
+    await expect(editProfile(registrantSession, registrant)).rejects.toMatchObject({
+      code: 'permission-denied',
+    });
+  });
+
+  it("accepts the ID token of the address's owner", async () => {
+    const registrant = await createTestUser();
+    const ownerSession = await createGoogleSession(registrant.email);
+    await expect(editProfile(ownerSession, registrant)).resolves.toBeUndefined();
+  });
+
+  it("accepts a verified user's earlier ID token", async () => {
+    const user = await createTestUser();
+    await auth.updateUser(user.id, { emailVerified: true });
+    const earlierSession = await createEarlierSession(user);
+    await createGoogleSession(user.email);
+    await expect(editProfile(earlierSession, user)).resolves.toBeUndefined();
+  });
+
+  it('keeps a later revocation time', async () => {
+    const sessionsValidAfter = Math.floor(Date.now() / 1000) + 3600;
+    const registrant = await createTestUser({ sessionsValidAfter });
+    await createGoogleSession(registrant.email);
+    expect(await readDocument(`users/${registrant.id}`)).toMatchObject({ sessionsValidAfter });
+  });
+
+  it('refuses to sync for a signed-out caller', async () => {
+    await expect(runSignInCallable(syncSessionRevocation, {})).rejects.toMatchObject({
+      code: 'unauthenticated',
+    });
   });
 });
 

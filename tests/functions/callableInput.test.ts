@@ -36,6 +36,7 @@ const VALID_REQUESTS = {
     display: { contentType: 'image/jpeg', sizeBytes: 1 },
     thumbnailSizeBytes: 1,
   },
+  syncSessionRevocation: {},
   verifyEmailCode: { email: CALLER.email, code: '123456' },
 };
 

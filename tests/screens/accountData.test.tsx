@@ -7,6 +7,7 @@ import { createQueryKey } from '@/services/common/queryKeys';
 
 import { createTestBackend } from '../support/backend';
 import { readDocument } from '../support/database';
+import { createUserInOnboarding } from '../support/fixtures/accounts';
 import { LISBON, ROME } from '../support/fixtures/cities';
 import { seedPlan } from '../support/fixtures/plans';
 import { seedTrip } from '../support/fixtures/trips';
@@ -136,5 +137,17 @@ test('deletes the account after a new sign-in and a confirmation, and signs out'
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   expect(await createAccountStorage(backend.auth, user.id).listKeys()).toEqual([]);
+  await waitUntil(async () => expect(await readDocument(`users/${user.id}`)).toBeNull());
+});
+
+test('lets a user delete the account during onboarding', async () => {
+  const user = await createUserInOnboarding();
+  await renderApp({ user });
+
+  await press('Delete account');
+  await fillField('Current password', user.password);
+  await press('Confirm');
+  await press('Delete for good');
+
   await waitUntil(async () => expect(await readDocument(`users/${user.id}`)).toBeNull());
 });

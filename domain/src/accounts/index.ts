@@ -1,3 +1,4 @@
 export * from './credentials';
 export * from './emailCode';
+export * from './sessionRevocation';
 export * from './user';

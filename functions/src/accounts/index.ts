@@ -1,2 +1,3 @@
 export { sendEmailCode } from './sendEmailCode';
+export { syncSessionRevocation } from './syncSessionRevocation';
 export { verifyEmailCode } from './verifyEmailCode';

@@ -6,14 +6,17 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { firestore } from '../common/firestore';
 
 /** Revocation does not reach issued ID tokens, so rules and callables compare with this field. */
-async function recordSessionRevocation(uid: string, sessionsValidAfter: number): Promise<void> {
+export async function recordSessionRevocation(
+  uid: string,
+  sessionsValidAfter: number,
+): Promise<void> {
   const userReference = firestore.doc(`users/${uid}`);
   await firestore.runTransaction(async (transaction) => {
     const [user, deletion] = await transaction.getAll(
       userReference,
       firestore.doc(`accountDeletions/${uid}`),
     );
-    if (deletion.exists) return;
+    if (deletion.exists || user.get('sessionsValidAfter') >= sessionsValidAfter) return;
     const initialFields = user.exists
       ? {}
       : { authId: uid, createdAt: FieldValue.serverTimestamp() };

@@ -24,6 +24,8 @@ interface CallerOptions extends CallableOptions {
   requiresModerator?: boolean;
   /** Set for the calls that a suspended user keeps, such as export and account deletion. */
   allowsSuspendedUser?: boolean;
+  /** Accepts a user record without a profile. The handler must read no profile field. */
+  allowsOnboardingUser?: boolean;
 }
 
 export function parseRequest<Contract extends CallableContract>(
@@ -47,7 +49,7 @@ export function parseRequest<Contract extends CallableContract>(
 
 async function fetchAuthorizedUser(uid: string, options: CallerOptions): Promise<User> {
   const user = await fetchEntity<User>(`users/${uid}`);
-  if (!user?.username) {
+  if (!user || (!user.username && !options.allowsOnboardingUser)) {
     throw createCallableError('failed-precondition', `User ${uid} has not completed onboarding.`, {
       userMessage: 'Finish setting up your profile first.',
     });

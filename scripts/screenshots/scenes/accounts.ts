@@ -88,6 +88,12 @@ export const scenes: Scene[] = [
     await pressButton(page, 'Send code');
   }),
   createSignedOutScene('onboarding-profile', 'Set up your profile', fillProfileSetup),
+  createSignedOutScene('onboarding-delete', 'Delete your account for good?', async (page) => {
+    await fillProfileSetup(page);
+    await pressButton(page, 'Delete account');
+    await fillField(page, 'Current password', 'correct horse');
+    await pressButton(page, 'Confirm');
+  }),
   createSignedOutScene('onboarding-import', 'Fill in your map', async (page) => {
     await fillProfileSetup(page);
     await pressButton(page, 'Continue');

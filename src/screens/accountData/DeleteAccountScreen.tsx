@@ -1,19 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { DataSummaryCard, type DataSummaryRow } from '@/components/accountData/DataSummaryCard';
+import { DeleteAccountButton } from '@/components/accountData/DeleteAccountButton';
 import { FormIntroduction } from '@/components/accounts/FormIntroduction';
-import { ReauthenticateSheet } from '@/components/accounts/ReauthenticateSheet';
-import { SubmitError } from '@/components/accounts/SubmitError';
-import {
-  Button,
-  Card,
-  ConfirmDialog,
-  FormScreen,
-  ListRow,
-  OfflineBanner,
-  ScreenHeader,
-} from '@/components/ui';
-import { useDeleteAccount } from '@/hooks/accountData/useDeleteAccount';
+import { Card, FormScreen, ListRow, OfflineBanner, ScreenHeader } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/accounts/useCurrentUser';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -40,10 +30,6 @@ const CONSEQUENCES: DataSummaryRow[] = [
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { username } = useCurrentUser();
-  const [step, setStep] = useState<'reauthenticate' | 'confirm' | null>(null);
-  const { mutate, error, isPending } = useDeleteAccount();
-  const startDeletion = (): void => setStep('reauthenticate');
-  const closeStep = (): void => setStep(null);
 
   const header = (
     <>
@@ -52,15 +38,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     </>
   );
   const footer = (
-    <>
-      <SubmitError error={error} onRetry={startDeletion} />
-      <Button
-        label="Delete my account"
-        variant="danger"
-        isLoading={isPending}
-        onPress={startDeletion}
-      />
-    </>
+    <DeleteAccountButton
+      label="Delete my account"
+      variant="danger"
+      confirmationMessage={`Everything in @${username} will be erased. You can't get it back.`}
+    />
   );
 
   return (
@@ -80,24 +62,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           onPress={() => navigation.navigate('ExportData')}
         />
       </Card>
-      <ReauthenticateSheet
-        isOpen={step === 'reauthenticate'}
-        onClose={() => setStep((current) => (current === 'reauthenticate' ? null : current))}
-        onConfirmed={() => setStep('confirm')}
-      />
-      <ConfirmDialog
-        isOpen={step === 'confirm'}
-        title="Delete your account for good?"
-        message={`Everything in @${username} will be erased. You can't get it back.`}
-        confirmLabel="Delete for good"
-        cancelLabel="Keep my account"
-        isDestructive
-        onConfirm={() => {
-          closeStep();
-          mutate();
-        }}
-        onClose={closeStep}
-      />
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useLocales } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DeleteAccountButton } from '@/components/accountData/DeleteAccountButton';
 import { FormIntroduction } from '@/components/accounts/FormIntroduction';
 import { HomeCountryField } from '@/components/accounts/HomeCountryField';
 import { InterestsField } from '@/components/accounts/InterestsField';
@@ -40,6 +41,12 @@ export function ProfileSetupScreen(): ReactElement {
       <View>
         <LegalLinks />
         <Button label="Use another account" variant="text" size="medium" onPress={signOut} />
+        <DeleteAccountButton
+          label="Delete account"
+          variant="text"
+          size="medium"
+          confirmationMessage="Your sign-in and email address will be erased. You can sign up again at any time."
+        />
       </View>
     </FormScreen>
   );

@@ -1,16 +1,19 @@
 import {
   sendEmailCodeContract,
+  syncSessionRevocationContract,
   verifyEmailCodeContract,
   type EmailCodeVerification,
   type PasswordCredentials,
 } from '@wayleaf/domain';
 import {
   createUserWithEmailAndPassword,
+  getAdditionalUserInfo,
   GoogleAuthProvider,
   sendPasswordResetEmail,
   signInWithCredential,
   signInWithCustomToken,
   signInWithEmailAndPassword,
+  type UserCredential,
 } from 'firebase/auth';
 
 import type { Backend } from '@/services/common/backend';
@@ -32,9 +35,11 @@ export async function signInWithPassword(
   await sendRequest(() => signInWithEmailAndPassword(auth, email, password));
 }
 
-export async function signInWithGoogle({ auth }: Backend, idToken: string): Promise<void> {
+async function exchangeGoogleIdToken({ auth }: Backend, idToken: string): Promise<UserCredential> {
   try {
-    await sendRequest(() => signInWithCredential(auth, GoogleAuthProvider.credential(idToken)));
+    return await sendRequest(() =>
+      signInWithCredential(auth, GoogleAuthProvider.credential(idToken)),
+    );
   } catch (error) {
     // Firebase links by email only when Google hosts the address.
     if (getErrorCode(error) !== 'auth/account-exists-with-different-credential') throw error;
@@ -42,6 +47,12 @@ export async function signInWithGoogle({ auth }: Backend, idToken: string): Prom
       userMessage: 'That email already has an account. Use your password or an emailed code.',
     });
   }
+}
+
+export async function signInWithGoogle(backend: Backend, idToken: string): Promise<void> {
+  const credential = await exchangeGoogleIdToken(backend, idToken);
+  if (getAdditionalUserInfo(credential)?.isNewUser) return;
+  await callFunction(backend, syncSessionRevocationContract, {});
 }
 
 /** Also resolves for an unknown address, so the screen cannot show whether an account exists. */

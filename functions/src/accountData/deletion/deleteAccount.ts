@@ -28,5 +28,5 @@ export const deleteAccount = defineCallable(
       .commit();
     return {};
   },
-  { allowsSuspendedUser: true },
+  { allowsSuspendedUser: true, allowsOnboardingUser: true },
 );
