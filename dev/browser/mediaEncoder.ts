@@ -1,7 +1,6 @@
 import {
   blankVideoLocation,
   fitImageSize,
-  toRandomAccessFile,
   type ImageEncoding,
   type MediaContentType,
 } from '@wayleaf/domain';
@@ -9,6 +8,7 @@ import {
 import type { EncodedFile, MediaEncoder } from '@/device/media';
 import { AppError } from '@/services/common/errors';
 
+import { toRandomAccessFile } from '../standIns/randomAccessFile';
 import { isHeicFile } from './heic';
 import { fetchBlob } from './keptFiles';
 

@@ -2,11 +2,12 @@ import { TextWriter, Uint8ArrayReader, ZipReader } from '@zip.js/zip.js';
 
 import { setMediaFault } from '../../dev/fakes/mediaFaults';
 import { requestDataExport } from '../../functions/src/accountData';
-import { getObject, hasObject } from '../../functions/src/media/objectStore';
+import { hasObject } from '../../functions/src/media/objectStore';
 import { runCallable } from '../support/callables';
 import { readDocument } from '../support/database';
 import { seedFullAccount } from '../support/fixtures/accountData';
 import { removeModerationRecords } from '../support/fixtures/social';
+import { readObjectBytes } from '../support/fixtures/storedObjects';
 import { createTestUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
 
@@ -20,7 +21,7 @@ async function runExport(user) {
 }
 
 async function readArchive(mediaId) {
-  const bytes = new Uint8Array(await getObject(mediaId));
+  const bytes = new Uint8Array(await readObjectBytes(mediaId));
   const options = { useWebWorkers: false, checkSignature: true };
   const textByPath = {};
   for (const entry of await new ZipReader(new Uint8ArrayReader(bytes), options).getEntries()) {

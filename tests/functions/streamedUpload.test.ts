@@ -2,9 +2,10 @@ import { randomBytes } from 'node:crypto';
 
 import { LOOPBACK_HOST } from '../../dev/environment';
 import { startMediaServer } from '../../dev/fakes/mediaServer';
-import { getObject, hasObject, signGetUrl } from '../../functions/src/media/objectStore';
+import { hasObject, signGetUrl } from '../../functions/src/media/objectStore';
 import { PART_SIZE_BYTES, uploadObjectStream } from '../../functions/src/media/streamedUpload';
 import { createTestId } from '../support/database';
+import { readObjectBytes } from '../support/fixtures/storedObjects';
 import { MEDIA_STORES } from '../support/mediaStores';
 
 const HEADERS = {
@@ -38,7 +39,7 @@ describe.each(MEDIA_STORES)('streamed upload to %s', (name, settings) => {
   ])('stores a body of %s', async (_, sizeBytes) => {
     const bytes = randomBytes(sizeBytes);
     expect(await uploadBytes(bytes)).toBe(sizeBytes);
-    expect(bytes.equals(await getObject(key))).toBe(true);
+    expect(bytes.equals(await readObjectBytes(key))).toBe(true);
   });
 
   test('serves a multipart object with its file name', async () => {

@@ -6,13 +6,13 @@ import {
   type ReactElement,
 } from 'react';
 
-import { unprojectPoint, type Point, type Viewport } from '@/components/geo/projection';
+import type { Point, Viewport } from '@/components/geo/projection';
 import type { MapViewProps } from '@/device/map';
 import { useThemeColors } from '@/hooks/ui/useThemeColors';
 
 import { drawMap } from './drawMap';
 import type { MapCamera } from './useMapCamera';
-import { panViewport, zoomViewport } from './viewport';
+import { panViewport, unprojectPoint, zoomViewport } from './viewport';
 
 interface MapCanvasProps extends Pick<MapViewProps, 'route' | 'shadedCountryCodes' | 'onPress'> {
   viewport: Viewport;

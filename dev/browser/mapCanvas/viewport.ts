@@ -1,16 +1,21 @@
-import { clampNumber, type MapRegion } from '@wayleaf/domain';
+import { clampNumber, wrapLongitude, type Coordinate, type MapRegion } from '@wayleaf/domain';
 
-import {
-  toMercatorY,
-  unprojectPoint,
-  type Point,
-  type Viewport,
-} from '@/components/geo/projection';
+import { toLatitude, toMercatorY, type Point, type Viewport } from '@/components/geo/projection';
 
 const MAX_SCALE = 400_000;
 
 export function getCenterPoint({ width, height }: Viewport): Point {
   return { x: width / 2, y: height / 2 };
+}
+
+export function unprojectPoint(
+  { center, scale, width, height }: Viewport,
+  point: Point,
+): Coordinate {
+  return {
+    lat: toLatitude(toMercatorY(center.lat) - (point.y - height / 2) / scale),
+    lng: wrapLongitude(center.lng + (point.x - width / 2) / scale),
+  };
 }
 
 export function getVisibleRegion(viewport: Viewport): MapRegion {

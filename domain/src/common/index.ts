@@ -7,4 +7,5 @@ export * from './durations';
 export * from './firestoreLimits';
 export * from './hashText';
 export * from './identifiers';
+export * from './numbers';
 export * from './text';

@@ -1,4 +1,4 @@
-import type { Coordinate } from '../common';
+import { clampNumber, type Coordinate } from '../common';
 
 /** A map viewport: its centre and its extent in degrees. Both deltas are positive. */
 export interface MapRegion extends Coordinate {
@@ -14,10 +14,6 @@ export const WORLD_REGION: MapRegion = { lat: 25, lng: 10, latDelta: 110, lngDel
 /** The latitude at which a Web Mercator map ends. */
 export const MAX_MAP_LATITUDE = 85;
 const FIT_PADDING_FACTOR = 1.4;
-
-export function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 /** Returns the equivalent longitude between -180 and 180. */
 export function wrapLongitude(lng: number): number {

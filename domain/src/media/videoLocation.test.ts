@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
+import { toRandomAccessFile } from '../../../dev/standIns/randomAccessFile';
 import { createBox, TEST_VIDEO_LOCATION as LOCATION } from '../../../tests/support/mediaFiles';
-import { blankVideoLocation, toRandomAccessFile } from './videoLocation';
+import { blankVideoLocation } from './videoLocation';
 
 const FILE_TYPE = createBox('ftyp', 'isom');
 const FRAMES = createBox('mdat', 'frames');

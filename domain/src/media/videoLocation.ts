@@ -138,12 +138,3 @@ export function blankVideoLocation(file: RandomAccessFile): 'video/mp4' | 'video
   const isQuickTime = !fileType || readType(file, fileType.contentStart) === 'qt  ';
   return isQuickTime ? 'video/quicktime' : 'video/mp4';
 }
-
-/** Adapts bytes in memory; writes change `bytes`. */
-export function toRandomAccessFile(bytes: Uint8Array): RandomAccessFile {
-  return {
-    size: bytes.length,
-    read: (offset, length) => bytes.subarray(offset, offset + length),
-    write: (offset, data) => bytes.set(data, offset),
-  };
-}

@@ -5,7 +5,7 @@ export interface PhotoFile {
   fileName: string;
   width: number;
   height: number;
-  /** The photo library doesn't report it. */
+  /** Null for a photo from the library. */
   byteCount: number | null;
   exif: ExifTags | null;
 }

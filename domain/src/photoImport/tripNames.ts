@@ -1,5 +1,5 @@
 import { listUnique } from '../common';
-import { getCountryName } from '../geo';
+import { getCountryName, type CitySummary } from '../geo';
 import { TRIP_TITLE_MAX_LENGTH } from '../trips';
 
 interface VisitedLocation {
@@ -26,4 +26,8 @@ export function createTripName(locations: readonly VisitedLocation[]): string {
   return name.length > TRIP_TITLE_MAX_LENGTH
     ? `${name.slice(0, TRIP_TITLE_MAX_LENGTH - 1).trimEnd()}…`
     : name;
+}
+
+export function createRouteName(cities: readonly CitySummary[]): string {
+  return createTripName(cities.map((city) => ({ city, countryCode: city.countryCode })));
 }

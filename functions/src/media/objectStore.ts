@@ -90,10 +90,6 @@ export async function putObject(key: string, body: Uint8Array, contentType: stri
   await sendObjectRequest(key, { method: 'PUT', headers, body: body as Uint8Array<ArrayBuffer> });
 }
 
-export function getObject(key: string): Promise<Uint8Array | null> {
-  return sendObjectRequest(key, { method: 'GET' });
-}
-
 export async function hasObject(key: string): Promise<boolean> {
   return (await sendObjectRequest(key, { method: 'HEAD' })) !== null;
 }

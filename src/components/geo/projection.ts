@@ -2,7 +2,6 @@ import {
   clampNumber,
   MAX_MAP_LATITUDE,
   unwrapLongitude,
-  wrapLongitude,
   type Coordinate,
   type MapRegion,
 } from '@wayleaf/domain';
@@ -31,7 +30,7 @@ export function toMercatorY(lat: number): number {
   return Math.asinh(Math.tan(radians)) / RADIANS_PER_DEGREE;
 }
 
-function toLatitude(mercatorY: number): number {
+export function toLatitude(mercatorY: number): number {
   return Math.atan(Math.sinh(mercatorY * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
 
@@ -57,16 +56,6 @@ export function projectCoordinate(viewport: Viewport, { lat, lng }: Coordinate):
 /** Projects the copy of `coordinate` that is nearest the centre, as across the antimeridian. */
 export function projectNearCenter(viewport: Viewport, { lat, lng }: Coordinate): Point {
   return projectCoordinate(viewport, { lat, lng: unwrapLongitude(lng, viewport.center.lng) });
-}
-
-export function unprojectPoint(
-  { center, scale, width, height }: Viewport,
-  point: Point,
-): Coordinate {
-  return {
-    lat: toLatitude(toMercatorY(center.lat) - (point.y - height / 2) / scale),
-    lng: wrapLongitude(center.lng + (point.x - width / 2) / scale),
-  };
 }
 
 export function toSvgPath(points: readonly Point[]): string {

@@ -1,14 +1,10 @@
-import { createTripName, type CitySummary, type PastTripForm } from '@wayleaf/domain';
+import { createRouteName, type PastTripForm } from '@wayleaf/domain';
 
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { useDocumentId } from '@/hooks/common/useDocumentId';
 import { useTripWrite, type TripWrite } from '@/hooks/trips/useTripWrite';
 import { createManualTrip } from '@/services/trips/trips';
-
-export function createRouteName(cities: readonly CitySummary[]): string {
-  return createTripName(cities.map((city) => ({ city, countryCode: city.countryCode })));
-}
 
 export function useAddPastTrip(): TripWrite<PastTripForm> & { tripId: string } {
   const { backend } = useDependencies();

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  createRouteName,
   pastTripFormSchema,
   toCalendarDate,
   TRIP_TITLE_MAX_LENGTH,
@@ -20,7 +21,7 @@ import {
   ScreenHeader,
   SwitchRow,
 } from '@/components/ui';
-import { createRouteName, useAddPastTrip } from '@/hooks/stats/useAddPastTrip';
+import { useAddPastTrip } from '@/hooks/stats/useAddPastTrip';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -4,8 +4,9 @@ import { request as createRequest } from 'node:http';
 import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
-import { blankVideoLocation, toRandomAccessFile } from '@wayleaf/domain';
+import { blankVideoLocation } from '@wayleaf/domain';
 
+import { toRandomAccessFile } from '../../../dev/standIns/randomAccessFile';
 import {
   createJpeg,
   createTemporaryPath,
