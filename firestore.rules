@@ -215,7 +215,7 @@ service cloud.firestore {
     }
 
     // Viewers of a share link read through a function. Only functions write `visibility`,
-    // `shareToken`, `itemCount` and `insightIds`, and the `saves` and `planViewers` collections.
+    // `shareToken`, the plan's counts, and the `saves` and `planViewers` collections.
     match /plans/{planId} {
       allow get: if isMissingDocument() || isUser(resource.data.ownerId);
       allow list: if isUser(resource.data.ownerId);
