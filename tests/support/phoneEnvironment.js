@@ -1,22 +1,11 @@
 const { execFileSync } = require('node:child_process');
-const { Agent } = require('node:http');
 
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const { cssToReactNativeRuntimeOptions } = require('nativewind/dist/metro/common');
 const { cssToReactNativeRuntime } = require('react-native-css-interop/dist/css-to-rn');
-const NodeXMLHttpRequest = require('xhr2');
 
 const { fetchAndClose } = require('./closingFetch');
-
-/** Firestore's transport sends '' as a GET body, which xhr2 warns about. */
-class FirestoreXMLHttpRequest extends NodeXMLHttpRequest {
-  send(body) {
-    super.send(body || null);
-  }
-}
-
-// The emulator closes each connection without saying so, which breaks a request that reuses it.
-FirestoreXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+const { StreamingRequest } = require('./streamingRequest');
 
 const stylesByPlatform = new Map();
 
@@ -41,7 +30,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   constructor(config, context) {
     super(config, context);
     Object.assign(this.global, {
-      hostNetwork: { fetch: fetchAndClose, XMLHttpRequest: FirestoreXMLHttpRequest },
+      hostNetwork: { fetch: fetchAndClose, XMLHttpRequest: StreamingRequest },
       compiledStyles: getCompiledStyles(config.projectConfig.haste.defaultPlatform),
       // Firestore and React Query leave long timers pending, which would keep the worker alive.
       setTimeout: (...parameters) => {
