@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 
 import { LOOPBACK_HOST, PORTS } from '../dev/environment';
+import type { CaughtMessage } from '../dev/fakes/mailCatcher';
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/testLogins';
 import { seedBackend, startBackend } from './localBackend/backend';
 import { startExpo } from './localBackend/expo';
@@ -14,6 +15,10 @@ function findLanAddress(): string {
     .find((entry) => entry?.family === 'IPv4' && !entry.internal);
   if (!lanInterface) throw new CommandError('This computer has no local network address.');
   return lanInterface.address;
+}
+
+function printMail({ recipients, subject, text }: CaughtMessage): void {
+  console.log(`\nMail to ${recipients.join(', ')}: ${subject}\n${text}`);
 }
 
 function printInstructions(host: string): void {
@@ -39,7 +44,7 @@ Ctrl-C stops everything.
 runCommand(async () => {
   const host = process.argv.includes('--lan') ? findLanAddress() : LOOPBACK_HOST;
   await assertPortFree('expo', PORTS.expo);
-  await startBackend(host);
+  await startBackend({ host, onMail: printMail });
   await seedBackend();
   printInstructions(host);
   await once(startExpo(host), 'exit');

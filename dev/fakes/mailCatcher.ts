@@ -16,6 +16,7 @@ interface MailCatcherOptions {
   host: string;
   smtpPort: number;
   inboxPort: number;
+  onMessage?: (message: CaughtMessage) => void;
 }
 
 export interface MailCatcher {
@@ -48,17 +49,18 @@ function createInboxServer(messages: CaughtMessage[]): Server {
   });
 }
 
-/** Accepts every message over SMTP, prints it and delivers none. */
+/** Accepts every message over SMTP and delivers none. */
 export async function startMailCatcher({
   host,
   smtpPort,
   inboxPort,
+  onMessage,
 }: MailCatcherOptions): Promise<MailCatcher> {
   const messages: CaughtMessage[] = [];
   const smtpServer = createSmtpServer((message) => {
     messages.unshift(message);
     messages.splice(MAX_STORED_MESSAGES);
-    console.log(`\nMail to ${message.recipients.join(', ')}: ${message.subject}\n${message.text}`);
+    onMessage?.(message);
   });
   const inboxServer = createInboxServer(messages);
   // Without a listener, a client that resets its connection would end the process.

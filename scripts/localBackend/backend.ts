@@ -1,5 +1,5 @@
 import { LOOPBACK_HOST, PORTS } from '../../dev/environment';
-import { startMailCatcher } from '../../dev/fakes/mailCatcher';
+import { startMailCatcher, type CaughtMessage } from '../../dev/fakes/mailCatcher';
 import { startMediaServer } from '../../dev/fakes/mediaServer';
 import { startEmulators } from './emulators';
 import { assertInstalled, assertPortFree } from './prerequisites';
@@ -7,8 +7,17 @@ import { runProcess } from './processes';
 
 const BACKEND_SERVICES = ['auth', 'firestore', 'functions', 'media', 'smtp', 'inbox'] as const;
 
-/** Builds the functions and starts the emulators and fakes, reachable at `host`. */
-export async function startBackend(host: string = LOOPBACK_HOST): Promise<void> {
+interface BackendOptions {
+  /** The address at which the app reaches the backend. */
+  host?: string;
+  onMail?: (message: CaughtMessage) => void;
+}
+
+/** Builds the functions and starts the emulators and fakes. */
+export async function startBackend({
+  host = LOOPBACK_HOST,
+  onMail,
+}: BackendOptions = {}): Promise<void> {
   assertInstalled('java');
   assertInstalled('firebase');
   for (const service of BACKEND_SERVICES) await assertPortFree(service, PORTS[service]);
@@ -18,7 +27,12 @@ export async function startBackend(host: string = LOOPBACK_HOST): Promise<void> 
 
   console.log('Starting the emulators…');
   await startMediaServer({ host: host === LOOPBACK_HOST ? host : '0.0.0.0', port: PORTS.media });
-  await startMailCatcher({ host: LOOPBACK_HOST, smtpPort: PORTS.smtp, inboxPort: PORTS.inbox });
+  await startMailCatcher({
+    host: LOOPBACK_HOST,
+    smtpPort: PORTS.smtp,
+    inboxPort: PORTS.inbox,
+    onMessage: onMail,
+  });
   await startEmulators(host);
 }
 

@@ -17,5 +17,8 @@ export function createStore(): AppStore {
       const isAccountChange = setSignedInUid.match(action) && action.payload !== state?.session.uid;
       return combinedReducer(isAccountChange ? undefined : state, action);
     },
+    // In development these checks traverse the whole upload queue on each progress action.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
   });
 }
