@@ -14,7 +14,7 @@ import { fetchDocuments, watchDocuments, type PageCursor } from '@/services/comm
 import { createQueryKey } from '@/services/common/queryKeys';
 import { fetchRestrictionPage, queryOpenReports } from '@/services/moderation/queue';
 
-const REPORTS_PER_PAGE = 100;
+const REPORTS_PER_PAGE = 30;
 
 /** One listener covers all loaded pages, so the next page raises its limit. */
 export function useReportQueue(): PagedQuery<ReportGroup> {
