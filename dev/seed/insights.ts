@@ -4,6 +4,7 @@ import { subHours } from 'date-fns/subHours';
 import { firestore } from '../../functions/src/common/firestore';
 import { buildInsightDocument } from '../../functions/src/compose/insightDocument';
 import { findVisit } from '../../functions/src/compose/visits';
+import { updateSearchEntry } from '../../functions/src/search/searchEntries';
 import { resolveCity } from './cities';
 import { CITY_INSIGHTS } from './content/insights';
 import type { SeedInsight } from './content/types';
@@ -65,6 +66,7 @@ async function seedInsight(source: SeedInsight, city: CitySummary, now: Date): P
     createdAt: subHours(now, getAgeHours(id)).getTime(),
   });
   await reference.set(document, { mergeFields: Object.keys(document) });
+  await updateSearchEntry(id);
 }
 
 /** Runs after the trips are stored, because they confirm each author's visits. */

@@ -10,5 +10,4 @@ export * from './media';
 export * from './moderation';
 export * from './plans';
 export * from './social';
-export * from './stats';
-export * from './trips';
+export * from './triggers';

@@ -1,4 +1,4 @@
-import { FEED_TRIP_RATE_LIMIT } from '@wayleaf/domain';
+import { DAY_MS, FEED_TRIP_RATE_LIMIT } from '@wayleaf/domain';
 
 import { fetchFollowedVisitPage } from '@/services/social/followedVisits';
 import { fetchFollowingFeedPage } from '@/services/social/followingFeed';
@@ -6,11 +6,11 @@ import { createFollow, deleteFollow } from '@/services/social/follows';
 
 import { firestore } from '../../functions/src/common/firestore';
 import { enforceRateLimit } from '../../functions/src/common/rateLimit';
-import { updateFeedsOnTripWrite } from '../../functions/src/social';
 import {
   addToFollowerFeeds,
   removeFromFollowerFeeds,
 } from '../../functions/src/social/feedEntries';
+import { updateFeeds } from '../../functions/src/social/publicationTriggers';
 import { createTestBackend } from '../support/backend';
 import { createTestId, findDocuments, readDocument, writeDocument } from '../support/database';
 import { LISBON, ROME } from '../support/fixtures/cities';
@@ -77,13 +77,29 @@ describe('the Following feed', () => {
     expect((await fetchTitles()).titles).toEqual(['Trip', 'Insight']);
   });
 
+  test('sets entries to expire a year after they are written, however old the post', async () => {
+    await seedInsight(followee, { createdAt: 1000 });
+    await followAndWait();
+    await seedInsight(followee, { createdAt: 2000 });
+    await waitForEntryCount(2);
+
+    const { docs } = await firestore
+      .collection('feedEntries')
+      .where('followerId', '==', follower.id)
+      .get();
+    const lifetimesInDays = docs.map((entry) =>
+      Math.round((entry.get('expiresAt').toMillis() - entry.updateTime.toMillis()) / DAY_MS),
+    );
+    expect(lifetimesInDays).toEqual([365, 365]);
+  });
+
   test("omits a traveler's 51st public trip of the day", async () => {
     await followAndWait();
     await enforceRateLimit(followee.id, 'publishTrip', FEED_TRIP_RATE_LIMIT, 50);
     const reference = firestore.doc(`trips/${createTestId()}`);
     const before = await reference.get();
     await seedPublicTrip({ id: reference.id });
-    await updateFeedsOnTripWrite.run({ data: { before, after: await reference.get() } });
+    await updateFeeds('trip', { before, after: await reference.get() });
 
     expect(await listEntries()).toEqual([]);
   });

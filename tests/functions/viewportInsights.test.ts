@@ -1,8 +1,9 @@
-import { isInBoundingBox, toBoundingBox, wrapLongitude } from '@wayleaf/domain';
+import { computeMapTileIds, isInBoundingBox, toBoundingBox, wrapLongitude } from '@wayleaf/domain';
 import fc from 'fast-check';
 
 import { fetchViewportInsights } from '@/services/discoverMap/viewportInsights';
 
+import indexFile from '../../firestore.indexes.json';
 import { buildInsight } from '../support/fixtures/insights';
 import { setUpRulesTests } from '../support/rules';
 
@@ -78,3 +79,15 @@ test('returns insights on both sides of the antimeridian', async () => {
   ]);
   expect(await fetchRankScores([177, -20, -178, -15])).toEqual([2, 1]);
 });
+
+// The index coverage check does not see this file's project.
+test.each(Object.keys(computeMapTileIds({ lat: 0, lng: 0 })))(
+  '%s has an index with a category and one without',
+  (levelKey) => {
+    const indexedFields = indexFile.indexes.map(({ fields }) =>
+      fields.map(({ fieldPath }) => fieldPath).join(' '),
+    );
+    expect(indexedFields).toContain(`mapTileIds.${levelKey} status rankScore lat lng`);
+    expect(indexedFields).toContain(`mapTileIds.${levelKey} status category rankScore lat lng`);
+  },
+);

@@ -70,3 +70,15 @@ describe.each(['owner', 'other', 'moderator', null])('with uid %s', (uid) => {
     await assertFails(deleteDoc(getReference(uid, 'published')));
   });
 });
+
+describe.each(['owner', 'other', 'moderator', null])('the search entries, with uid %s', (uid) => {
+  const getEntryReference = () => doc(getDatabase(uid), 'searchEntries/published');
+
+  test('denies reading', async () => {
+    await assertFails(getDoc(getEntryReference()));
+  });
+
+  test('denies writing', async () => {
+    await assertFails(setDoc(getEntryReference(), { authorId: uid }));
+  });
+});

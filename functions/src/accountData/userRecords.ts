@@ -26,6 +26,7 @@ export const OWN_RECORDS = {
 /** Derived records, and other users' records that name the user. These are never exported. */
 export const RELATED_RECORDS = {
   usernames: createFieldQuery('usernames', 'uid'),
+  searchEntries: createFieldQuery('searchEntries', 'authorId'),
   entriesInOwnFeed: createFieldQuery('feedEntries', 'followerId'),
   entriesInOtherFeeds: createFieldQuery('feedEntries', 'followeeId'),
   citiesOfFollowees: createFieldQuery('followeeCities', 'followerId'),

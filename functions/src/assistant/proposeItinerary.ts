@@ -1,4 +1,10 @@
-import { listUnique, proposeItineraryContract, type Category, type Insight } from '@wayleaf/domain';
+import {
+  listUnique,
+  proposeItineraryContract,
+  type Category,
+  type Insight,
+  type ItineraryProposal,
+} from '@wayleaf/domain';
 
 import { defineCallable } from '../common/defineCallable';
 import { firestore, toEntity } from '../common/firestore';
@@ -29,22 +35,40 @@ async function fetchTopInsights(
 export const proposeItinerary = defineCallable(
   proposeItineraryContract,
   async ({ cityId, dayCount, interests }, user) => {
-    const limit = Math.min(
-      dayCount * STOPS_PER_DAY * CANDIDATES_PER_STOP,
-      MAX_CANDIDATES_PER_CATEGORY,
-    );
-    const categories = listInsightCategories(listUnique(interests));
-    const [{ composeCityGuide }, city, pages] = await Promise.all([
+    const [{ composeCityGuide }, city] = await Promise.all([
       import('../guides/composeGuide'),
       fetchCity(cityId),
-      Promise.all(categories.map((category) => fetchTopInsights(cityId, category, limit))),
     ]);
-    const candidates = pages.flat();
-    const [insights, { sights }] = await Promise.all([
-      takeUnblockedInsights(user.id, candidates, Math.max(1, candidates.length)),
-      composeCityGuide(city),
-    ]);
-    return proposeStops({ insights, sights }, dayCount, interests);
+    const { sights } = await composeCityGuide(city);
+    const categories = listInsightCategories(listUnique(interests));
+    const stopCount = dayCount * STOPS_PER_DAY;
+
+    /** `needsMore` is true if insights fill less than every stop although a category has more. */
+    async function proposeFromTop(
+      limit: number,
+    ): Promise<{ proposal: ItineraryProposal; needsMore: boolean }> {
+      const pages = await Promise.all(
+        categories.map((category) => fetchTopInsights(cityId, category, limit)),
+      );
+      const candidates = pages.flat();
+      const insights = await takeUnblockedInsights(
+        user.id,
+        candidates,
+        Math.max(1, candidates.length),
+      );
+      const proposal = proposeStops({ insights, sights }, dayCount, interests);
+      const insightStops = proposal.stopsByDay.flat().filter(({ insightId }) => insightId);
+      const hasFullPage = pages.some((page) => page.length === limit);
+      return { proposal, needsMore: hasFullPage && insightStops.length < stopCount };
+    }
+
+    // The categories take turns, so each usually supplies an equal share of the stops.
+    const maxLimit = Math.min(stopCount * CANDIDATES_PER_STOP, MAX_CANDIDATES_PER_CATEGORY);
+    const shareLimit = Math.ceil((stopCount * CANDIDATES_PER_STOP) / categories.length);
+    const { proposal, needsMore } = await proposeFromTop(Math.min(shareLimit, maxLimit));
+    return needsMore && shareLimit < maxLimit
+      ? (await proposeFromTop(maxLimit)).proposal
+      : proposal;
   },
   { memory: '512MiB' },
 );

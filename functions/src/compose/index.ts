@@ -1,4 +1,2 @@
 export { deleteInsight } from './deleteInsight';
 export { publishInsight } from './publishInsight';
-export { updateInsightAuthorsOnUserUpdate } from './updateInsightAuthors';
-export { updateInsightVisitsOnTripWrite } from './updateInsightVisits';

@@ -16,6 +16,7 @@ import { firestore, toEntity } from '../common/firestore';
 import { enforceRateLimit } from '../common/rateLimit';
 import { fetchCity } from '../geo/fetchCity';
 import { assertAllowedText } from '../moderation/wordFilter';
+import { writeSearchEntry } from '../search/searchEntries';
 import { assertAuthor } from './assertAuthor';
 import { buildInsightDocument } from './insightDocument';
 import { assertOwnUploadedMedia, assertUnusedMedia, deleteReleasedMedia } from './insightMedia';
@@ -67,6 +68,7 @@ async function writeInsight(
   const document = buildInsightDocument(source);
   // Fields that moderation added are kept, and a map is replaced whole instead of being merged.
   transaction.set(reference, document, { mergeFields: Object.keys(document) });
+  writeSearchEntry(transaction, insightId, document);
   return storedMediaIds.filter((mediaId) => !mediaIds.includes(mediaId));
 }
 

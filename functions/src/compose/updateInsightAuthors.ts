@@ -1,10 +1,8 @@
 import { toUserSummary, type User } from '@wayleaf/domain';
-import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
 import { writeInPages } from '../common/pagedWrites';
-import { hasChangedFields, isMissingOrDeleted } from '../common/snapshots';
-import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
+import { hasChangedFields, isMissingOrDeleted, type DocumentChange } from '../common/snapshots';
 
 const AUTHOR_FIELDS = ['username', 'avatarMediaId'];
 
@@ -21,10 +19,6 @@ function updateEmbeddedAuthor(uid: string): Promise<void> {
   });
 }
 
-export const updateInsightAuthorsOnUserUpdate = onDocumentUpdated(
-  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'users/{uid}' },
-  async ({ data, params }) => {
-    if (!data || !hasChangedFields(data, AUTHOR_FIELDS)) return;
-    await updateEmbeddedAuthor(params.uid);
-  },
-);
+export async function updateInsightAuthorsOnChange(userChange: DocumentChange): Promise<void> {
+  if (hasChangedFields(userChange, AUTHOR_FIELDS)) await updateEmbeddedAuthor(userChange.after.id);
+}

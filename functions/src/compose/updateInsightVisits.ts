@@ -1,7 +1,5 @@
-import { onDocumentWritten } from 'firebase-functions/firestore';
-
 import { firestore } from '../common/firestore';
-import { hasChangedFields } from '../common/snapshots';
+import { hasChangedFields, type DocumentChange } from '../common/snapshots';
 import { findVisit } from './visits';
 
 const VISIT_SOURCE_FIELDS = ['visibility', 'moderationStatus', 'cityIds', 'startDate', 'endDate'];
@@ -19,10 +17,7 @@ export function recomputeVisits(tripId: string): Promise<void> {
   });
 }
 
-export const updateInsightVisitsOnTripWrite = onDocumentWritten(
-  { document: 'trips/{tripId}', retry: true },
-  async ({ data, params }) => {
-    if (data?.before.get('visibility') !== 'public') return;
-    if (hasChangedFields(data, VISIT_SOURCE_FIELDS)) await recomputeVisits(params.tripId);
-  },
-);
+export async function updateInsightVisitsOnChange(tripChange: DocumentChange): Promise<void> {
+  if (tripChange.before.get('visibility') !== 'public') return;
+  if (hasChangedFields(tripChange, VISIT_SOURCE_FIELDS)) await recomputeVisits(tripChange.after.id);
+}

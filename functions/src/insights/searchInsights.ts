@@ -8,26 +8,30 @@ import {
 import { defineCallable } from '../common/defineCallable';
 import { findCityByName } from '../geo/cities';
 import { takeUnblockedInsights } from '../search/blockedAuthors';
-import { createInsightIndex, type IndexedInsight } from '../search/insightIndex';
-import { retrieveInsights } from '../search/retrieval';
+import { createInsightIndex } from '../search/insightIndex';
+import { retrieveEntries } from '../search/retrieval';
+import type { SearchEntry } from '../search/searchEntries';
+import { UNIVERSAL_TERM } from '../search/terms';
+
+const globalIndex = createInsightIndex(null);
 
 /** Insights carry only their city's English name, so "lisboa" also lists those in Lisbon. */
-async function findInsights(text: string): Promise<IndexedInsight[]> {
+async function findEntries(text: string): Promise<SearchEntry[]> {
   const { parseSearchQuery } = await import('../search/searchQuery');
   const query = parseSearchQuery(text);
   const city = query.every(({ type }) => type === 'name') ? await findCityByName(text) : null;
   const isAlternateName = city && normalizePlaceName(city.name) !== normalizePlaceName(text);
-  const [hits, cityInsights] = await Promise.all([
-    retrieveInsights(createInsightIndex(null), query),
+  const [hits, cityEntries] = await Promise.all([
+    retrieveEntries(globalIndex, query, INSIGHT_SEARCH_MAX_RESULTS),
     isAlternateName
-      ? createInsightIndex(city.id).fetchInsights(null, INSIGHT_SEARCH_MAX_RESULTS)
+      ? createInsightIndex(city.id).fetchEntries(UNIVERSAL_TERM, INSIGHT_SEARCH_MAX_RESULTS)
       : [],
   ]);
-  return listUniqueById([...hits.map(({ item }) => item), ...cityInsights]);
+  return listUniqueById([...hits.map(({ item }) => item), ...cityEntries]);
 }
 
 export const searchInsights = defineCallable(searchInsightsContract, async ({ query }, user) => {
-  const matches = await findInsights(query);
-  const insights = matches.map(({ searchTerms: _searchTerms, ...insight }) => insight);
-  return { insights: await takeUnblockedInsights(user.id, insights, INSIGHT_SEARCH_MAX_RESULTS) };
+  const entries = await findEntries(query);
+  const unblocked = await takeUnblockedInsights(user.id, entries, INSIGHT_SEARCH_MAX_RESULTS);
+  return { insights: await globalIndex.fetchInsights(unblocked) };
 });

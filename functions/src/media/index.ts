@@ -1,3 +1,3 @@
 export { copyMedia, removeMedia, signMediaDownloads, signMediaUpload } from './callables';
 export { sweepMedia } from './sweep';
-export { removeDeletedPhotoMedia, removeReplacedAvatar } from './triggers';
+export { removeDeletedPhotoMedia } from './triggers';

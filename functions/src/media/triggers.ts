@@ -1,10 +1,9 @@
 import { isOwnMediaId } from '@wayleaf/domain';
-import { onDocumentDeleted, onDocumentUpdated } from 'firebase-functions/firestore';
+import { onDocumentDeleted } from 'firebase-functions/firestore';
 
 import { MEDIA_SECRETS } from '../common/config';
+import type { DocumentChange } from '../common/snapshots';
 import { deleteMediaIfUnreferenced } from './references';
-
-const OPTIONS = { secrets: MEDIA_SECRETS, retry: true };
 
 /** Checks current references, because an event can arrive after the media is in use again. */
 async function releaseMedia(mediaId: string | null | undefined, ownerId: string): Promise<void> {
@@ -12,14 +11,11 @@ async function releaseMedia(mediaId: string | null | undefined, ownerId: string)
 }
 
 export const removeDeletedPhotoMedia = onDocumentDeleted(
-  { ...OPTIONS, document: 'photos/{photoId}' },
+  { document: 'photos/{photoId}', secrets: MEDIA_SECRETS, retry: true },
   ({ data }) => releaseMedia(data?.get('mediaId'), data?.get('ownerId')),
 );
 
-export const removeReplacedAvatar = onDocumentUpdated(
-  { ...OPTIONS, document: 'users/{uid}' },
-  async ({ data, params }) => {
-    const previousId = data?.before.get('avatarMediaId');
-    if (previousId !== data?.after.get('avatarMediaId')) await releaseMedia(previousId, params.uid);
-  },
-);
+export async function removeReplacedAvatar({ before, after }: DocumentChange): Promise<void> {
+  const previousId = before.get('avatarMediaId');
+  if (previousId !== after.get('avatarMediaId')) await releaseMedia(previousId, after.id);
+}

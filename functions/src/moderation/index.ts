@@ -1,3 +1,2 @@
 export { moderateContent } from './moderateContent';
 export { reportContent } from './reportContent';
-export { updateInsightsOnSuspension } from './suspension';

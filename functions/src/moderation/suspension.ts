@@ -1,10 +1,8 @@
 import { isActiveUser, type User } from '@wayleaf/domain';
-import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
 import { writeInPages } from '../common/pagedWrites';
-import { isMissingOrDeleted } from '../common/snapshots';
-import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
+import { isMissingOrDeleted, type DocumentChange } from '../common/snapshots';
 import { toInsightVisibility } from './targets';
 
 function applyAuthorStatus(uid: string): Promise<void> {
@@ -24,11 +22,8 @@ function applyAuthorStatus(uid: string): Promise<void> {
 }
 
 /** Trips, photos and stats need no update, because their rules read the owner's status. */
-export const updateInsightsOnSuspension = onDocumentUpdated(
-  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'users/{uid}' },
-  async ({ data, params }) => {
-    const wasSuspended = data?.before.get('status') === 'suspended';
-    const isSuspended = data?.after.get('status') === 'suspended';
-    if (wasSuspended !== isSuspended) await applyAuthorStatus(params.uid);
-  },
-);
+export async function updateInsightsOnSuspension({ before, after }: DocumentChange): Promise<void> {
+  const wasSuspended = before.get('status') === 'suspended';
+  const isSuspended = after.get('status') === 'suspended';
+  if (wasSuspended !== isSuspended) await applyAuthorStatus(after.id);
+}

@@ -1,11 +1,9 @@
 import { getPlaceKey, listUnique, type PlanItem } from '@wayleaf/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { onDocumentWritten } from 'firebase-functions/firestore';
 
 import { firestore, toEntity } from '../common/firestore';
 import { writeInPages } from '../common/pagedWrites';
-import { isMissingOrDeleted } from '../common/snapshots';
-import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
+import { isMissingOrDeleted, type DocumentChange } from '../common/snapshots';
 
 /** The items keep their place name and coordinates. */
 async function unlinkPlanItems(insightId: string): Promise<void> {
@@ -25,10 +23,6 @@ async function unlinkPlanItems(insightId: string): Promise<void> {
 }
 
 /** An author's deletion sets the status; an account's deletion removes the document. */
-export const unlinkPlanItemsOnInsightDelete = onDocumentWritten(
-  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'insights/{insightId}' },
-  async ({ data, params }) => {
-    if (data && !isMissingOrDeleted(data.after)) return;
-    await unlinkPlanItems(params.insightId);
-  },
-);
+export async function unlinkPlanItemsOnInsightDelete({ after }: DocumentChange): Promise<void> {
+  if (isMissingOrDeleted(after)) await unlinkPlanItems(after.id);
+}

@@ -1,33 +1,32 @@
-import { listUnique, splitIntoChunks } from '@wayleaf/domain';
+import { listUniqueById } from '@wayleaf/domain';
 
-import type { IndexedInsight, InsightIndex } from './insightIndex';
+import type { InsightIndex } from './insightIndex';
 import { rankItems, type SearchHit } from './ranking';
+import type { SearchEntry } from './searchEntries';
 import type { Alternative, SearchQuery } from './searchQuery';
-import { isConceptTerm, listPairTerms } from './terms';
+import { isConceptTerm, listPairs, toPairTerm, UNIVERSAL_TERM } from './terms';
 
-/** Firestore's limit for `array-contains-any`. */
-const MAX_TERMS_PER_QUERY = 30;
+/** Each term costs one query. */
+const MAX_TERM_COUNT = 30;
 const MAX_ALTERNATIVE_COUNT = 16;
-const TOP_RANKED_LIMIT = 50;
-const RARE_TERMS_LIMIT = 120;
-const COMMON_TERM_LIMIT = 30;
-const MAX_COMMON_TERM_COUNT = 2;
-const PAIR_LIMIT = 15;
+/** The most entries that the first pages of all terms read together. */
+const FIRST_PAGES_LIMIT = 240;
+/** The most entries that are read to complete the terms whose first page was full. */
+const COMPLETED_TERMS_LIMIT = 120;
 const MAX_PAIRED_CONCEPT_COUNT = 3;
 
-interface CountedTerms {
-  terms: string[];
+/** The best entries of one alternative, and the number that it has in all. */
+interface Postings {
+  key: string;
+  entries: SearchEntry[];
   count: number;
+  /** A term that has more entries than were fetched. */
+  truncatedTerm?: string;
 }
 
-const getKey = ({ terms }: Pick<Alternative, 'terms'>): string => terms.join();
+const getKey = ({ terms }: Alternative): string => terms.join();
 
-function countMatches(insights: IndexedInsight[], terms: string[]): number {
-  return insights.filter(({ searchTerms }) => terms.some((term) => searchTerms.includes(term)))
-    .length;
-}
-
-/** The highest-weighted distinct alternatives whose terms fit into one query. */
+/** The highest-weighted distinct alternatives, with at most `MAX_TERM_COUNT` terms in all. */
 function selectAlternatives(query: SearchQuery): Alternative[] {
   const sorted = query
     .flatMap(({ alternatives }) => alternatives)
@@ -35,7 +34,7 @@ function selectAlternatives(query: SearchQuery): Alternative[] {
   const selected = new Map<string, Alternative>();
   let termCount = 0;
   for (const alternative of sorted) {
-    const isFitting = termCount + alternative.terms.length <= MAX_TERMS_PER_QUERY;
+    const isFitting = termCount + alternative.terms.length <= MAX_TERM_COUNT;
     if (!isFitting || selected.has(getKey(alternative))) continue;
     if (selected.size === MAX_ALTERNATIVE_COUNT) break;
     selected.set(getKey(alternative), alternative);
@@ -44,59 +43,74 @@ function selectAlternatives(query: SearchQuery): Alternative[] {
   return [...selected.values()];
 }
 
-/** Fetches what popular insights crowd out: all with a rare term, and some with two concepts. */
-async function fetchSpecificCandidates(
+/** Only a full page needs a count query. */
+async function fetchPostings(
+  index: InsightIndex,
+  alternative: Alternative,
+  pageSize: number,
+): Promise<Postings> {
+  const { terms } = alternative;
+  const pages = await Promise.all(terms.map((term) => index.fetchEntries(term, pageSize)));
+  const entries = listUniqueById(pages.flat());
+  const truncatedTerm = terms.find((_, termIndex) => pages[termIndex].length === pageSize);
+  const count = truncatedTerm ? await index.countEntries(truncatedTerm) : entries.length;
+  return { key: getKey(alternative), entries, count, truncatedTerm };
+}
+
+/**
+ * Fetches entries that satisfy several clauses without leading the page of any one: through a pair
+ * term for two concepts, and otherwise by reading the rarest terms completely.
+ */
+async function fetchConjunctions(
   index: InsightIndex,
   query: SearchQuery,
-  counts: CountedTerms[],
-): Promise<IndexedInsight[]> {
-  const rarestFirst = counts.filter(({ count }) => count > 0).sort((a, b) => a.count - b.count);
-  let remainingCount = RARE_TERMS_LIMIT;
-  const rare = rarestFirst.filter(({ count }) => (remainingCount -= count) >= 0);
-  const common = rarestFirst.slice(rare.length);
-  const mainTerms = query.map(({ alternatives }) => getKey(alternatives[0])).filter(isConceptTerm);
-  const commonConceptTerms = common.map(getKey).filter((term) => mainTerms.includes(term));
-
+  postings: Postings[],
+  pageSize: number,
+): Promise<SearchEntry[]> {
+  const truncated = postings
+    .flatMap(({ truncatedTerm: term, count }) => (term ? [{ term, count }] : []))
+    .sort((a, b) => a.count - b.count);
+  const mainTerms = query.map(({ alternatives }) => getKey(alternatives[0]));
+  const pairedTerms = truncated
+    .map(({ term }) => term)
+    .filter((term) => isConceptTerm(term) && mainTerms.includes(term))
+    .slice(0, MAX_PAIRED_CONCEPT_COUNT);
+  const isCoveredByPairs =
+    mainTerms.length <= MAX_PAIRED_CONCEPT_COUNT && mainTerms.every(isConceptTerm);
+  let remainingCount = query.length === 1 || isCoveredByPairs ? 0 : COMPLETED_TERMS_LIMIT;
+  const rare = truncated.filter(({ count }) => (remainingCount -= count) >= 0);
   const pages = await Promise.all([
-    ...splitIntoChunks(listUnique(rare.flatMap(({ terms }) => terms)), MAX_TERMS_PER_QUERY).map(
-      (terms) => index.fetchInsights(terms, RARE_TERMS_LIMIT),
-    ),
-    ...listPairTerms(commonConceptTerms.slice(0, MAX_PAIRED_CONCEPT_COUNT)).map((term) =>
-      index.fetchInsights([term], PAIR_LIMIT),
-    ),
-    ...common
-      .slice(0, MAX_COMMON_TERM_COUNT)
-      .map(({ terms }) => index.fetchInsights(terms, COMMON_TERM_LIMIT)),
+    ...listPairs(pairedTerms).map((pair) => index.fetchEntries(toPairTerm(...pair), pageSize)),
+    ...rare.map(({ term, count }) => index.fetchEntries(term, count)),
   ]);
   return pages.flat();
 }
 
-/** Relevant insights, best first. Reads at most 275 documents and 17 counts, at any index size. */
-export async function retrieveInsights(
+/**
+ * Relevant entries, best first. `resultCount` is how many of them the caller expects to use. Reads
+ * at most 360 entries and 3 more pages, and makes at most 17 counts, at any index size.
+ */
+export async function retrieveEntries(
   index: InsightIndex,
   query: SearchQuery,
-): Promise<SearchHit<IndexedInsight>[]> {
+  resultCount: number,
+): Promise<SearchHit<SearchEntry>[]> {
   const alternatives = selectAlternatives(query);
   if (alternatives.length === 0) return [];
-  const [totalCount, topRanked] = await Promise.all([
-    index.countInsights(null),
-    index.fetchInsights(listUnique(alternatives.flatMap(({ terms }) => terms)), TOP_RANKED_LIMIT),
+  const termCount = alternatives.flatMap(({ terms }) => terms).length;
+  const pageSize = Math.min(resultCount, Math.floor(FIRST_PAGES_LIMIT / termCount));
+  const [totalCount, postings] = await Promise.all([
+    index.countEntries(UNIVERSAL_TERM),
+    Promise.all(alternatives.map((alternative) => fetchPostings(index, alternative, pageSize))),
   ]);
-  const isComplete = topRanked.length < TOP_RANKED_LIMIT;
-  const counts = await Promise.all(
-    alternatives.map(async ({ terms }) => ({
-      terms,
-      count: isComplete ? countMatches(topRanked, terms) : await index.countInsights(terms),
-    })),
-  );
-  const specific = isComplete ? [] : await fetchSpecificCandidates(index, query, counts);
-
-  const candidateById = new Map([...topRanked, ...specific].map((item) => [item.id, item]));
-  const candidates = [...candidateById.values()].sort((a, b) => b.rankScore - a.rankScore);
-  const countByKey = new Map(counts.map((counted) => [getKey(counted), counted.count]));
+  const candidates = listUniqueById([
+    ...postings.flatMap(({ entries }) => entries),
+    ...(await fetchConjunctions(index, query, postings, pageSize)),
+  ]).sort((a, b) => b.rankScore - a.rankScore);
+  const countByKey = new Map(postings.map(({ key, count }) => [key, count]));
   return rankItems(query, candidates, {
     totalCount,
-    // An alternative that was not counted is taken to be common, so that it cannot dominate.
+    // An alternative that was not fetched is taken to be common, so that it cannot dominate.
     countItems: (alternative) => countByKey.get(getKey(alternative)) ?? totalCount,
   });
 }

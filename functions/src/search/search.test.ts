@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { createFillerInsights } from '../../../benchmarks/assistant/fillerInsights';
 import { createMemoryIndex } from '../../../benchmarks/assistant/memoryIndex';
-import { retrieveInsights } from './retrieval';
-import { buildSearchFields } from './searchFields';
+import { retrieveEntries } from './retrieval';
+import { computeTermScores } from './searchFields';
 import { parseSearchQuery } from './searchQuery';
 import { getVocabulary, listAncestorIds } from './vocabulary';
 
@@ -14,10 +14,10 @@ const buildText = (body, fields = {}) => ({
   body,
   ...fields,
 });
-const listTerms = (body) => buildSearchFields(buildText(body)).searchTerms;
+const listTerms = (body) => Object.keys(computeTermScores({ ...buildText(body), rankScore: 0 }));
 
 async function searchBodies(index, text) {
-  const hits = await retrieveInsights(index, parseSearchQuery(text));
+  const hits = await retrieveEntries(index, parseSearchQuery(text), 12);
   return hits.map(({ item }) => item.body);
 }
 
@@ -36,7 +36,7 @@ describe('the vocabulary', () => {
   });
 });
 
-describe('buildSearchFields', () => {
+describe('computeTermScores', () => {
   test('tags a word with its concept and the broader ones', () => {
     expect(listTerms('Oysters')).toEqual(
       expect.arrayContaining(['oyster', '#shellfish', '#seafood', '#food']),
@@ -44,7 +44,7 @@ describe('buildSearchFields', () => {
   });
 
   test('tags a negated word with the opposite concept', () => {
-    expect(listTerms('Never crowded').filter((term) => term.startsWith('#'))).toEqual(['#quiet']);
+    expect(listTerms('Never crowded').filter((term) => /^#./.test(term))).toEqual(['#quiet']);
   });
 
   test('reads a phrase as a whole', () => {
@@ -61,7 +61,7 @@ describe('buildSearchFields', () => {
   });
 });
 
-describe('retrieveInsights', () => {
+describe('retrieveEntries', () => {
   const index = createMemoryIndex([
     buildText('Every bench has a socket.'),
     buildText('Grilled sardines.'),
@@ -88,6 +88,26 @@ describe('retrieveInsights', () => {
     const [best] = await searchBodies(city, 'kosher restaurant for dinner with a view');
     expect(best).toBe('Kosher dinner.');
     expect(city.getReadCount()).toBeLessThanOrEqual(360);
+  });
+
+  test('finds the insight that is most about a common word, however low it ranks', async () => {
+    const texts = [
+      ...Array(200).fill(buildText('A park is next door.')),
+      buildText('Lawns and a lake.', { title: 'The park' }),
+    ];
+    const [best] = await searchBodies(createMemoryIndex(texts), 'park');
+    expect(best).toBe('Lawns and a lake.');
+  });
+
+  test('finds the one insight that has a concept and a name of 50 insights', async () => {
+    const bodies = [
+      ...Array(200).fill('Pork ramen.'),
+      ...Array(49).fill('Walk around Shimokita.'),
+      'Ramen in Shimokita.',
+    ];
+    const index = createMemoryIndex(bodies.map((body) => buildText(body)));
+    const [best] = await searchBodies(index, 'ramen shimokita');
+    expect(best).toBe('Ramen in Shimokita.');
   });
 
   test('finds the one insight that has two common concepts', async () => {

@@ -1,7 +1,14 @@
 import { listUnique, type Category, type Insight } from '@wayleaf/domain';
 
 import { matchConcepts } from './conceptMatches';
-import { isConceptTerm, listFuzzyTerms, listPairTerms, toConceptTerm } from './terms';
+import {
+  isConceptTerm,
+  listFuzzyTerms,
+  listPairs,
+  toConceptTerm,
+  toPairTerm,
+  UNIVERSAL_TERM,
+} from './terms';
 import { getVocabulary, listAncestorIds } from './vocabulary';
 import { isContentWord, splitWords, stemWord } from './words';
 
@@ -23,8 +30,10 @@ const HEADING_WEIGHT = 2;
 const ANCESTOR_WEIGHT = 0.7;
 const MAX_PAIRED_CONCEPT_COUNT = 12;
 const MAX_FUZZY_WORD_COUNT = 6;
-/** Firestore truncates indexed values above 1,500 bytes; no real word comes near this length. */
+/** A term is part of a field path, which Firestore limits to 1,500 bytes. No real word is longer. */
 const MAX_TERM_LENGTH = 40;
+/** Makes the smallest difference in frequency, 0.1, outweigh any difference in `rankScore`. */
+const FREQUENCY_SCALE = 100_000;
 
 type WeightedTerm = [term: string, weight: number];
 
@@ -77,13 +86,27 @@ export function countTermFrequencies(insight: SearchableText): Map<string, numbe
   return frequencies;
 }
 
-/** The fields that every write of an insight's text must store, so that search finds it. */
-export function buildSearchFields(insight: SearchableText): {
-  searchTerms: string[];
-} {
-  const terms = [...countTermFrequencies(insight)]
-    .sort(([, first], [, second]) => second - first)
-    .map(([term]) => term);
-  const pairTerms = listPairTerms(terms.filter(isConceptTerm).slice(0, MAX_PAIRED_CONCEPT_COUNT));
-  return { searchTerms: [...terms, ...pairTerms] };
+/**
+ * For each term of the insight, its sort key among all insights with that term: the term's
+ * frequency first and `rankScore` second, which is the order of a search for that term alone.
+ */
+export function computeTermScores(
+  insight: SearchableText & Pick<Insight, 'rankScore'>,
+): Record<string, number> {
+  const frequencies = [...countTermFrequencies(insight)].sort(([, a], [, b]) => b - a);
+  const concepts = frequencies
+    .filter(([term]) => isConceptTerm(term))
+    .slice(0, MAX_PAIRED_CONCEPT_COUNT);
+  // A pair has the lower of its two frequencies, which is that of the second concept.
+  const pairs = listPairs(concepts).map(([[first], [second, frequency]]): WeightedTerm => [
+    toPairTerm(first, second),
+    frequency,
+  ]);
+  const terms: WeightedTerm[] = [[UNIVERSAL_TERM, 0], ...frequencies, ...pairs];
+  return Object.fromEntries(
+    terms.map(([term, frequency]) => [
+      term,
+      Math.round(frequency * FREQUENCY_SCALE) + insight.rankScore,
+    ]),
+  );
 }

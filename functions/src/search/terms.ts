@@ -1,4 +1,7 @@
-// `searchTerms` holds word stems as they are, and the three marked kinds of term below.
+// A term is a word stem as it is, or one of the marked kinds below.
+
+/** Every insight has this term, so it counts and lists a whole scope. */
+export const UNIVERSAL_TERM = '#';
 
 const MIN_FUZZY_WORD_LENGTH = 5;
 const MAX_FUZZY_WORD_LENGTH = 14;
@@ -11,10 +14,15 @@ export function isConceptTerm(term: string): boolean {
   return term.startsWith('#');
 }
 
-/** A query can have one `array-contains` filter, so a conjunction needs a term of its own. */
-export function listPairTerms(conceptTerms: string[]): string[] {
-  return conceptTerms.flatMap((second, index) =>
-    conceptTerms.slice(0, index).map((first) => [first, second].sort().join('')),
+/** A query reads the insights of one term, so a conjunction needs a term of its own. */
+export function toPairTerm(firstConceptTerm: string, secondConceptTerm: string): string {
+  return [firstConceptTerm, secondConceptTerm].sort().join('');
+}
+
+/** Every two of `items`, each pair in the order of `items`. */
+export function listPairs<Item>(items: Item[]): [Item, Item][] {
+  return items.flatMap((second, index) =>
+    items.slice(0, index).map((first): [Item, Item] => [first, second]),
   );
 }
 

@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   getFollowPath,
   isTripPublic,
   type FeedContentType,
@@ -18,10 +19,14 @@ import { writeInPages } from '../common/pagedWrites';
 
 /** How many of a followee's latest insights, and of their latest trips, a new follow adds. */
 const BACKFILL_COUNT = 20;
+/** Counted from the write, so that a new follow also shows posts that are older than this. */
+const ENTRY_TTL_MS = 365 * DAY_MS;
 
 export type FeedContent = Pick<FeedEntry, 'followeeId' | 'contentType' | 'contentId'>;
 
 const feedEntries = firestore.collection('feedEntries');
+
+const computeExpiryTime = (): Date => new Date(Date.now() + ENTRY_TTL_MS);
 
 function getEntryReference(followerId: string, content: FeedContent): DocumentReference {
   return feedEntries.doc(`${followerId}_${content.contentType}_${content.contentId}`);
@@ -50,7 +55,7 @@ export function addToFollowerFeeds(content: FeedContent, publishedAt: Timestamp)
     if (!(await isPublished(transaction, content))) return;
     for (const follow of page) {
       const followerId: string = follow.get('followerId');
-      const entry = { ...content, followerId, publishedAt };
+      const entry = { ...content, followerId, publishedAt, expiresAt: computeExpiryTime() };
       transaction.set(getEntryReference(followerId, content), entry);
     }
   });
@@ -109,6 +114,7 @@ export function backfillFeed(
       contentType,
       contentId: document.id,
       publishedAt: document.get('createdAt'),
+      expiresAt: computeExpiryTime(),
     }));
     const storedEntries = await transaction.getAll(
       ...entries.map((entry) => getEntryReference(followerId, entry)),

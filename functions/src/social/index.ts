@@ -1,2 +1,2 @@
 export * from './followTriggers';
-export * from './publicationTriggers';
+export { updateFolloweeCitiesOnStatsWrite } from './publicationTriggers';

@@ -1,17 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { FEED_TRIP_RATE_LIMIT, type FeedContentType } from '@wayleaf/domain';
-import type { DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
-import { onDocumentWritten, type Change } from 'firebase-functions/firestore';
+import type { Timestamp } from 'firebase-admin/firestore';
+import { onDocumentWritten } from 'firebase-functions/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import { enforceRateLimit } from '../common/rateLimit';
+import type { DocumentChange } from '../common/snapshots';
 import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
 import { addToFollowerFeeds, getPublisherId, removeFromFollowerFeeds } from './feedEntries';
 import { listCityIds, updateCitiesForAllFollowers } from './followeeCities';
 
 /** A trip is new to followers when it turns public. Restored content keeps its original date. */
-function getPublicationTime({ before, after }: Change<DocumentSnapshot>): Timestamp {
+function getPublicationTime({ before, after }: DocumentChange): Timestamp {
   const wasPrivate = before.get('visibility') === 'private';
   return wasPrivate && after.updateTime ? after.updateTime : after.get('createdAt');
 }
@@ -27,11 +28,10 @@ async function isWithinTripLimit(ownerId: string): Promise<boolean> {
   }
 }
 
-async function updateFeeds(
+export async function updateFeeds(
   contentType: FeedContentType,
-  change: Change<DocumentSnapshot> | undefined,
+  change: DocumentChange,
 ): Promise<void> {
-  if (!change) return;
   const previousPublisherId = getPublisherId(contentType, change.before);
   const publisherId = getPublisherId(contentType, change.after);
   if (publisherId === previousPublisherId) return;
@@ -43,16 +43,6 @@ async function updateFeeds(
     await addToFollowerFeeds({ ...content, followeeId: publisherId }, getPublicationTime(change));
   }
 }
-
-export const updateFeedsOnInsightWrite = onDocumentWritten(
-  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'insights/{insightId}' },
-  ({ data }) => updateFeeds('insight', data),
-);
-
-export const updateFeedsOnTripWrite = onDocumentWritten(
-  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'trips/{tripId}' },
-  ({ data }) => updateFeeds('trip', data),
-);
 
 export const updateFolloweeCitiesOnStatsWrite = onDocumentWritten(
   { ...FAN_OUT_TRIGGER_OPTIONS, document: 'users/{uid}/stats/public' },

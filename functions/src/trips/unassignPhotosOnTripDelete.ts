@@ -1,7 +1,5 @@
-import { onDocumentDeleted } from 'firebase-functions/firestore';
-
 import { firestore } from '../common/firestore';
-import { FAN_OUT_TRIGGER_OPTIONS } from '../common/triggerOptions';
+import type { DocumentChange } from '../common/snapshots';
 
 const PHOTOS_PER_TRANSACTION = 400;
 
@@ -31,9 +29,6 @@ export async function unassignTripPhotos(ownerId: string, tripId: string): Promi
   } while (photoCount === PHOTOS_PER_TRANSACTION);
 }
 
-export const unassignPhotosOnTripDelete = onDocumentDeleted(
-  { ...FAN_OUT_TRIGGER_OPTIONS, document: 'trips/{tripId}' },
-  async ({ data, params }) => {
-    if (data) await unassignTripPhotos(data.get('ownerId'), params.tripId);
-  },
-);
+export async function unassignPhotosOnTripDelete({ before, after }: DocumentChange): Promise<void> {
+  if (!after.exists) await unassignTripPhotos(before.get('ownerId'), before.id);
+}

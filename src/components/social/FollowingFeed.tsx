@@ -18,10 +18,10 @@ function EmptyFollowingFeed(): ReactElement {
   return (
     <EmptyState
       icon="people-outline"
-      title={followsAnyone ? 'No posts yet' : 'Travel along with friends'}
+      title={followsAnyone ? 'No recent posts' : 'Travel along with friends'}
       message={
         followsAnyone
-          ? "The travelers you follow haven't shared a trip or an insight yet."
+          ? "The travelers you follow haven't shared a trip or an insight lately."
           : 'Follow travelers to see their public trips and insights here.'
       }
       action={{ label: 'Find travelers', onPress: () => navigation.navigate('FindTravelers') }}

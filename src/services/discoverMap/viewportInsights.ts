@@ -19,14 +19,14 @@ export const VIEWPORT_MAX_INSIGHT_COUNT = 60;
  */
 function fetchSectionInsights(
   backend: Backend,
-  { bbox: [west, south, east, north], tileIds }: ViewportSection,
+  { bbox: [west, south, east, north], levelKey, tileIds }: ViewportSection,
   category: Category | null,
 ): Promise<Insight[]> {
   return fetchDocuments(
     queryPublishedInsights(
       backend,
       ...(category ? [where('category', '==', category)] : []),
-      where('mapTileIds', 'array-contains-any', tileIds),
+      where(`mapTileIds.${levelKey}`, 'in', tileIds),
       where('lat', '>=', south),
       where('lat', '<=', north),
       where('lng', '>=', west),

@@ -5,8 +5,8 @@ import { adminApp, firestore } from '../../common/firestore';
 import { iteratePages } from '../../common/queryPages';
 import { OWN_RECORDS } from '../userRecords';
 
-/** A moderator's identity, and index fields that only repeat the content. */
-const OMITTED_FIELDS = ['moderatorId', 'searchTerms', 'mapTileIds'];
+/** A moderator's identity, and an index field that only repeats the content. */
+const OMITTED_FIELDS = ['moderatorId', 'mapTileIds'];
 
 export type RecordKind = keyof typeof OWN_RECORDS;
 

@@ -13,7 +13,7 @@ export type Answer = Pick<ChatReply, 'text'> &
   >;
 
 /** The first `limit` of `insights` that the user may see. */
-export type TakeVisible = <Item extends Insight>(
+export type TakeVisible = <Item extends Pick<Insight, 'authorId'>>(
   insights: Item[],
   limit: number,
 ) => Promise<Item[]>;

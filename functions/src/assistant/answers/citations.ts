@@ -1,15 +1,18 @@
 import { ASSISTANT_MAX_CITATIONS, type Insight } from '@wayleaf/domain';
 
 import type { SearchHit } from '../../search/ranking';
-import { retrieveInsights } from '../../search/retrieval';
+import { retrieveEntries } from '../../search/retrieval';
 import type { SearchQuery } from '../../search/searchQuery';
 import type { AnswerSources } from './answer';
 
+/** Allows for blocked authors, and for a best match that leads none of its terms. */
+const CANDIDATE_COUNT = 4 * ASSISTANT_MAX_CITATIONS;
+
 /** Turns `hits` into at most three that the user may see and has not just been shown. */
-export async function selectCitations(
-  hits: SearchHit<Insight>[],
+export async function selectCitations<Item extends Pick<Insight, 'id' | 'authorId'>>(
+  hits: SearchHit<Item>[],
   { question, takeVisible }: AnswerSources,
-): Promise<SearchHit<Insight>[]> {
+): Promise<SearchHit<Item>[]> {
   const unseen = hits
     .map(({ item }) => item)
     .filter(({ id }) => !question.excludedIds.includes(id));
@@ -21,5 +24,12 @@ export async function findCitations(
   query: SearchQuery,
   sources: AnswerSources,
 ): Promise<SearchHit<Insight>[]> {
-  return selectCitations(await retrieveInsights(sources.index, query), sources);
+  const { index, question } = sources;
+  const resultCount = CANDIDATE_COUNT + question.excludedIds.length;
+  const hits = await selectCitations(await retrieveEntries(index, query, resultCount), sources);
+  const insights = await index.fetchInsights(hits.map(({ item }) => item));
+  return hits.flatMap((hit) => {
+    const insight = insights.find(({ id }) => id === hit.item.id);
+    return insight ? [{ ...hit, item: insight }] : [];
+  });
 }

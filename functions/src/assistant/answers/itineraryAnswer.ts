@@ -39,7 +39,7 @@ export async function answerItinerary({
 }: AnswerSources): Promise<Answer | null> {
   const dayCount = findDayCount(question.correctedText);
   const limit = 2 * dayCount * STOPS_PER_DAY;
-  const insights = await takeVisible(await index.fetchInsights(null, limit), limit);
+  const insights = await takeVisible(await index.fetchTopInsights(limit), limit);
   const { stopsByDay, hasRunOut } = proposeStops(
     { insights, sights: guide.sights },
     dayCount,

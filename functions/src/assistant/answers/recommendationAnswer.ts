@@ -37,7 +37,7 @@ function isOpenRequest(text: string): boolean {
 }
 
 async function findTopCitations(sources: AnswerSources): Promise<SearchHit<Insight>[]> {
-  const insights = await sources.index.fetchInsights(null, TOP_INSIGHT_LIMIT);
+  const insights = await sources.index.fetchTopInsights(TOP_INSIGHT_LIMIT);
   const hits = insights
     .filter(
       ({ category, rating }) => category !== 'other' && (rating ?? Infinity) > MAX_POOR_RATING,

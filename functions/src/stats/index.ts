@@ -1,1 +1,0 @@
-export { updateStatsOnTripWrite } from './updateStatsOnTripWrite';

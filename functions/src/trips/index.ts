@@ -1,1 +1,0 @@
-export { unassignPhotosOnTripDelete } from './unassignPhotosOnTripDelete';
