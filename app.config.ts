@@ -86,7 +86,8 @@ const config: ExpoConfig = {
       'expo-media-library',
       {
         photosPermission: PHOTOS_EXPLANATION,
-        savePhotosPermission: false,
+        // The share sheet's "Save Image" action needs it.
+        savePhotosPermission: 'Wayleaf saves a travel image to your photos when you ask it to.',
         isAccessMediaLocationEnabled: true,
         preventAutomaticLimitedAccessAlert: true,
         granularPermissions: ['photo'],
@@ -109,6 +110,8 @@ const config: ExpoConfig = {
         androidGoogleMapsApiKey: settings.GOOGLE_MAPS_ANDROID_KEY,
       },
     ],
+    // The app is in English, and its pagers and gestures assume a left-to-right layout.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
   ],
 };

@@ -20,6 +20,7 @@ const DEV_STRINGS = [
 
 const EXPECTED_IOS_PERMISSIONS = [
   'NSLocationWhenInUseUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 const EXPECTED_ANDROID_PERMISSIONS = [

@@ -76,10 +76,13 @@ async function sendObjectRequest(key: string, init: RequestInit): Promise<Buffer
 export async function openObject(key: string): Promise<ObjectStream | null> {
   const response = await fetchStoreResponse(key, { method: 'GET' });
   if (!response?.body) return null;
-  const readAhead = new ByteLengthQueuingStrategy({ highWaterMark: READ_AHEAD_BYTES });
+  const readAhead = new TransformStream<Uint8Array, Uint8Array>({}, undefined, {
+    highWaterMark: READ_AHEAD_BYTES,
+    size: (chunk) => chunk.byteLength,
+  });
   return {
     // The pipe also locks the body. Node empties an unlocked body when it collects the response.
-    body: response.body.pipeThrough(new TransformStream({}, undefined, readAhead)),
+    body: response.body.pipeThrough(readAhead),
     sizeBytes: Number(response.headers.get('content-length')),
     contentType: response.headers.get('content-type') ?? 'application/octet-stream',
   };
