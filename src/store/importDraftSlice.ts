@@ -28,7 +28,7 @@ export interface ImportSummary {
 export interface ImportDraftState {
   draft: ImportDraft | null;
   summary: ImportSummary;
-  /** A request that may have reached the server. The draft is frozen until it is confirmed. */
+  /** A request that may have reached the server. The draft is read-only until it is confirmed. */
   unconfirmedSave: SaveRequest | null;
 }
 

@@ -25,7 +25,7 @@ const BONUS_BY_NAME_TYPE: Record<number, { exact: number; prefix: number }> = {
   [NAME_TYPE.alias]: { exact: 6, prefix: -2 },
 };
 const DISTRICT_PENALTY = 1;
-/** An alternate name is not shown, so a match on one puzzles unless it is nearly the best. */
+/** An alternate name is not shown, so a match on one is kept only near the best score. */
 const MAX_ALTERNATE_SCORE_GAP = 1;
 
 const searchNames = readTextColumn('searchName');

@@ -13,7 +13,11 @@ interface FollowButtonProps {
   size?: 'small' | 'medium';
 }
 
-function FollowToggle({ userId, username, size = 'medium' }: FollowButtonProps): ReactElement {
+function FollowToggleButton({
+  userId,
+  username,
+  size = 'medium',
+}: FollowButtonProps): ReactElement {
   const { isFollowing, isLoading, toggleFollow } = useFollow(userId);
   const isSmall = size === 'small';
   const widthClass = isSmall ? 'min-w-[94px]' : '';
@@ -47,5 +51,5 @@ export function FollowButton(props: FollowButtonProps): ReactElement | null {
   const blockedUserIds = useBlockedUserIds();
   if (props.userId === uid || blockedUserIds.has(props.userId)) return null;
   // Keyed, so that a recycled list row does not pass its queued taps to another traveler.
-  return <FollowToggle key={props.userId} {...props} />;
+  return <FollowToggleButton key={props.userId} {...props} />;
 }

@@ -64,9 +64,9 @@ export function listUnscannedAssets(
 
 /** Includes every asset of the last instant, because `scannedSince` cannot divide them. */
 function takeNextPage(assets: readonly DatedAsset[], record: ScanRecord): DatedAsset[] {
-  const unscanned = listUnscannedAssets(assets, record);
-  const oldestInstant = unscanned[SCAN_PAGE_SIZE - 1]?.createdAt ?? -Infinity;
-  return unscanned.filter(({ createdAt }) => createdAt >= oldestInstant);
+  const unscannedAssets = listUnscannedAssets(assets, record);
+  const oldestInstant = unscannedAssets[SCAN_PAGE_SIZE - 1]?.createdAt ?? -Infinity;
+  return unscannedAssets.filter(({ createdAt }) => createdAt >= oldestInstant);
 }
 
 async function readCoordinates(
@@ -97,9 +97,11 @@ async function scanPage(
   { homeCountry, homes }: ScanRecord,
 ): Promise<ScanMatch[]> {
   const { geocoder, ownerId } = environment;
-  const located = await readCoordinates(environment, page);
-  const results = await geocoder.geocodeCoordinates(located.map(({ coordinate }) => coordinate));
-  const awayPhotos = located.flatMap(({ id, createdAt, coordinate }, index) => {
+  const locatedAssets = await readCoordinates(environment, page);
+  const results = await geocoder.geocodeCoordinates(
+    locatedAssets.map(({ coordinate }) => coordinate),
+  );
+  const awayPhotos = locatedAssets.flatMap(({ id, createdAt, coordinate }, index) => {
     const { countryCode, city } = results[index];
     if (!countryCode || (countryCode === homeCountry && isNearHome(coordinate, homes))) return [];
     return {

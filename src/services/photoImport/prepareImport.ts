@@ -35,10 +35,17 @@ async function geocodePhotos(
   geocoder: ImportEnvironment['geocoder'],
   photos: readonly DraftPhoto[],
 ): Promise<DraftPhoto[]> {
-  const tagged = photos.flatMap(({ id, coordinate }) => (coordinate ? [{ id, coordinate }] : []));
-  const results = await geocoder.geocodeCoordinates(tagged.map(({ coordinate }) => coordinate));
+  const geotaggedPhotos = photos.flatMap(({ id, coordinate }) =>
+    coordinate ? [{ id, coordinate }] : [],
+  );
+  const results = await geocoder.geocodeCoordinates(
+    geotaggedPhotos.map(({ coordinate }) => coordinate),
+  );
   const locationById = new Map(
-    tagged.map(({ id, coordinate }, index) => [id, toGeocodedLocation(coordinate, results[index])]),
+    geotaggedPhotos.map(({ id, coordinate }, index) => [
+      id,
+      toGeocodedLocation(coordinate, results[index]),
+    ]),
   );
   return photos.map((photo) => ({ ...photo, location: locationById.get(photo.id) ?? null }));
 }
