@@ -14,6 +14,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: false },
 });
 
+// Without `module`, @hookform/resolvers/zod resolves to its CommonJS build, which requires a
+// second copy of react-hook-form.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
+
 module.exports = withNativeWind(config, {
   input: './global.css',
   // NativeWind's default of 14 renders every rem-based size 12.5% smaller than designed.

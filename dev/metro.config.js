@@ -9,7 +9,8 @@ const config = getDefaultConfig(__dirname);
 // Expo watches the workspaces only, and the app's source is not one of them.
 config.watchFolders.push(path.join(rootDirectory, 'src'));
 
-// The same import transform as in the release build.
+// The same resolution and import transform as in the release build.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: false },
 });

@@ -6,8 +6,7 @@ import path from 'node:path';
 import { FUNCTION_SECRETS, PROJECT_ID } from '../dev/environment';
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/testLogins';
 
-/** A regression limit just above the current size. The target of 7.0 MB is not met. */
-const ANDROID_BUNDLE_MAX_BYTES = 7_600_000;
+const ANDROID_BUNDLE_MAX_BYTES = 7_000_000;
 
 /** Present in every build; shows that the bundle's strings are searchable. */
 const APP_STRING = 'FIREBASE_API_KEY';
