@@ -316,6 +316,7 @@ service cloud.firestore {
 
     match /users/{uid}/stats/{audience} {
       allow get: if isUser(uid) || (audience == 'public' && canReadTravelsOf(uid));
+      allow list: if isUser(uid);
     }
 
     match /trips/{tripId} {

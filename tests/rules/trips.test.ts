@@ -232,6 +232,9 @@ describe('stats', () => {
     assertFails(readAs(uid, `users/owner/stats/${audience}`)),
   );
 
+  test('allows the owner to list them', () =>
+    assertSucceeds(listAs('owner', 'users/owner/stats', {})));
+
   test('refuses a list', () => assertFails(listAs('other', 'users/owner/stats', {})));
 
   test('refuses the owner to write them', () =>

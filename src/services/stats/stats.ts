@@ -1,8 +1,13 @@
 import { EMPTY_TRAVEL_STATS, type StatsAudience, type TravelStats } from '@wayleaf/domain';
-import { doc, type DocumentReference } from 'firebase/firestore';
+import { doc, documentId, query, where, type DocumentReference } from 'firebase/firestore';
 
 import type { Backend } from '@/services/common/backend';
-import { fetchDocument, watchDocument, type Subscribe } from '@/services/common/documents';
+import {
+  fetchDocument,
+  watchDocument,
+  watchDocuments,
+  type Subscribe,
+} from '@/services/common/documents';
 
 export interface StatsSource {
   userId: string;
@@ -18,7 +23,20 @@ export async function fetchStats(backend: Backend, source: StatsSource): Promise
   return stats ?? EMPTY_TRAVEL_STATS;
 }
 
+/**
+ * The first trip creates the document while its owner watches it. A listener on a missing document
+ * can lose that creation on the Firestore emulator (see docs/testing.md); a query listener cannot.
+ */
+function watchByQuery(reference: DocumentReference): Subscribe<TravelStats | null> {
+  const subscribe = watchDocuments<TravelStats>(
+    query(reference.parent, where(documentId(), '==', reference.id)),
+  );
+  return (onData, onError) => subscribe(([stats]) => onData(stats ?? null), onError);
+}
+
 export function watchStats(backend: Backend, source: StatsSource): Subscribe<TravelStats> {
-  const subscribe = watchDocument<TravelStats>(getStatsReference(backend, source));
+  const reference = getStatsReference(backend, source);
+  const subscribe =
+    source.audience === 'private' ? watchByQuery(reference) : watchDocument<TravelStats>(reference);
   return (onData, onError) => subscribe((stats) => onData(stats ?? EMPTY_TRAVEL_STATS), onError);
 }
