@@ -20,10 +20,11 @@ const CONTROL_SELECTOR = ['button', 'link', 'tab', 'checkbox', 'radio']
   .map((role) => `[role=${role}]`)
   .join(',');
 
-async function findAxeViolations(page: Page): Promise<string[]> {
+/** Checks the visible screen's labels and text contrast. */
+export async function findAxeViolations(page: Page): Promise<string[]> {
   await page.evaluate(axeSource);
   const { violations } = await page.evaluate<AxeResults>(
-    `axe.run({ runOnly: ${JSON.stringify(AXE_RULES)} })`,
+    `axe.run({ runOnly: ${JSON.stringify(AXE_RULES)}, resultTypes: ['violations'] })`,
   );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, any }) => {
@@ -33,7 +34,7 @@ async function findAxeViolations(page: Page): Promise<string[]> {
   );
 }
 
-function findSmallTargets(page: Page): Promise<string[]> {
+export function findSmallTargets(page: Page): Promise<string[]> {
   return page.$$eval(
     CONTROL_SELECTOR,
     (controls, minSize) =>
@@ -48,9 +49,4 @@ function findSmallTargets(page: Page): Promise<string[]> {
         ),
     MIN_TARGET_SIZE,
   );
-}
-
-/** Checks the visible screen's labels, text contrast and touch target sizes. */
-export async function findAccessibilityProblems(page: Page): Promise<string[]> {
-  return [...(await findAxeViolations(page)), ...(await findSmallTargets(page))];
 }

@@ -4,14 +4,18 @@ import type { Browser, Page } from 'playwright-core';
 
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { openPreview } from '../../tests/support/preview';
-import { findAccessibilityProblems } from './accessibility';
+import { findAxeViolations, findSmallTargets } from './accessibility';
+import { trackImageRequests } from './imageRequests';
 import { applyNetworkState, type NetworkState } from './networkStates';
 import type { Scene } from './scene';
 
 const TRANSITION_MS = 700;
-const CONTENT_TIMEOUT_MS = 15_000;
+const REPAINT_MS = 150;
+const CONTENT_TIMEOUT_MS = 30_000;
 /** The time within which a screen must leave its loading state when the server never answers. */
 const CLEAR_STATE_TIMEOUT_MS = 10_000;
+
+const LOAD_ERROR_TITLE = "That didn't load";
 
 export interface Appearance {
   colorScheme: 'light' | 'dark';
@@ -43,16 +47,23 @@ export async function captureScene(scene: Scene, options: CaptureOptions): Promi
   const login = scene.login === undefined ? TEST_LOGINS.traveler : (scene.login ?? undefined);
   const preview = await openPreview({ browser, login, ...appearances[0] });
   const { page } = preview;
+  const waitForImages = trackImageRequests(page, CONTENT_TIMEOUT_MS);
   const problems: string[] = [];
 
-  async function captureImages(name: string, imageAppearances: Appearance[]): Promise<void> {
-    for (const { colorScheme, viewport } of imageAppearances) {
+  async function captureImages(name: string): Promise<void> {
+    const checkedSchemes = new Set<string>();
+    for (const { colorScheme, viewport } of appearances) {
+      const isResized = viewport.width !== page.viewportSize()?.width;
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize(viewport);
-      await page.waitForTimeout(TRANSITION_MS);
+      await page.waitForTimeout(isResized ? TRANSITION_MS : REPAINT_MS);
       const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
       await page.screenshot({ path: path.join(outputDirectory, fileName) });
-      if (!name.endsWith('-loading')) problems.push(...(await findAccessibilityProblems(page)));
+      if (name.endsWith('-loading')) continue;
+      problems.push(...(await findSmallTargets(page)));
+      // Labels and contrast don't depend on the viewport.
+      if (!checkedSchemes.has(colorScheme)) problems.push(...(await findAxeViolations(page)));
+      checkedSchemes.add(colorScheme);
     }
   }
 
@@ -66,15 +77,18 @@ export async function captureScene(scene: Scene, options: CaptureOptions): Promi
 
     if (networkState === 'unanswered') {
       const clearState = waitUntilLoaded(page, CLEAR_STATE_TIMEOUT_MS);
-      await Promise.all([captureImages(`${scene.name}-loading`, appearances), clearState]);
-      await captureImages(`${scene.name}-error`, appearances);
+      await Promise.all([captureImages(`${scene.name}-loading`), clearState]);
+      await captureImages(`${scene.name}-error`);
     } else if (networkState === 'offline') {
       await waitUntilLoaded(page, CLEAR_STATE_TIMEOUT_MS);
-      await captureImages(`${scene.name}-offline`, appearances);
+      await captureImages(`${scene.name}-offline`);
     } else {
-      await (scene.prepare ? scene.prepare(preview) : waitUntilLoaded(page, CONTENT_TIMEOUT_MS));
-      await page.waitForTimeout(TRANSITION_MS);
-      await captureImages(scene.name, appearances);
+      await scene.prepare?.(preview);
+      await waitUntilLoaded(page, CONTENT_TIMEOUT_MS);
+      await waitForImages();
+      await captureImages(scene.name);
+      if (await page.getByText(LOAD_ERROR_TITLE).first().isVisible())
+        problems.push('A request failed.');
       problems.push(...preview.errors.map((error) => `console: ${error.slice(0, 300)}`));
     }
   } catch (error) {

@@ -9,7 +9,7 @@ import { assertInstalled } from '../localBackend/prerequisites';
 import { ROOT_DIRECTORY } from '../localBackend/processes';
 import { addCleanup, CommandError, runCommand } from '../localBackend/runCommand';
 import { captureScene, type Appearance } from './captureScene';
-import { NETWORK_STATES } from './networkStates';
+import { NETWORK_STATES, type NetworkState } from './networkStates';
 import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
@@ -21,8 +21,9 @@ const QUICK_APPEARANCES: Appearance[] = [
   { colorScheme: 'dark', viewport: SMALL_VIEWPORT },
 ];
 const ALL_APPEARANCES: Appearance[] = [
-  ...QUICK_APPEARANCES,
+  { colorScheme: 'light', viewport: REGULAR_VIEWPORT },
   { colorScheme: 'dark', viewport: REGULAR_VIEWPORT },
+  { colorScheme: 'dark', viewport: SMALL_VIEWPORT },
   { colorScheme: 'light', viewport: SMALL_VIEWPORT },
 ];
 
@@ -31,6 +32,7 @@ const { values: flags, positionals } = parseArgs({
   allowPositionals: true,
   options: {
     running: { type: 'boolean' },
+    workers: { type: 'string', default: '3' },
     quick: { type: 'boolean' },
     'no-network-states': { type: 'boolean' },
   },
@@ -42,6 +44,11 @@ async function loadScenes(selector: string): Promise<Scene[]> {
   return scenes
     .filter((scene) => scene.name.startsWith(namePrefix))
     .map((scene) => ({ ...scene, name: `${area}-${scene.name}` }));
+}
+
+function listCaptures(scene: Scene): { scene: Scene; networkState?: NetworkState }[] {
+  const networkStates = scene.hasNetworkStates && !flags['no-network-states'] ? NETWORK_STATES : [];
+  return [{ scene }, ...networkStates.map((networkState) => ({ scene, networkState }))];
 }
 
 runCommand(async () => {
@@ -59,15 +66,28 @@ runCommand(async () => {
   const allAreas = readdirSync(SCENE_DIRECTORY).map((file) => path.parse(file).name);
   const selectors = positionals.length > 0 ? positionals : allAreas;
   const appearances = flags.quick ? QUICK_APPEARANCES : ALL_APPEARANCES;
+  const scenes = (await Promise.all(selectors.map(loadScenes))).flat();
+  // The workers share this iterator, so each capture runs once.
+  const captures = scenes.flatMap(listCaptures).values();
   let problemCount = 0;
-  for (const scene of (await Promise.all(selectors.map(loadScenes))).flat()) {
-    const hasStates = scene.hasNetworkStates && !flags['no-network-states'];
-    for (const networkState of [undefined, ...(hasStates ? NETWORK_STATES : [])]) {
+
+  async function runWorker(): Promise<void> {
+    for (const { scene, networkState } of captures) {
       const options = { browser, appearances, networkState, outputDirectory };
-      const problems = await captureScene(scene, options);
-      console.log([[scene.name, networkState].join(' ').trim(), ...problems].join('\n  '));
+      const title = [scene.name, networkState].join(' ').trim();
+      const runCapture = (): Promise<string[]> =>
+        captureScene(scene, options).catch((error) => [String(error)]);
+      let problems = await runCapture();
+      // The first call of an emulated function starts a process, which can exceed the app's timeout.
+      if (problems.length > 0) {
+        console.log(`Repeating ${title} after: ${problems[0].split('\n')[0]}`);
+        problems = await runCapture();
+      }
+      console.log([title, ...problems].join('\n  '));
       problemCount += problems.length;
     }
   }
+
+  await Promise.all(Array.from({ length: Number(flags.workers) }, runWorker));
   if (problemCount > 0) throw new CommandError(`The scenes have ${problemCount} problems.`);
 });

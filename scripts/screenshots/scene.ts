@@ -1,5 +1,8 @@
 import type { Preview } from '../../tests/support/preview';
 
+/** The seeded traveler whose profile, trip and insight have long and non-Latin text. */
+export const LONG_TEXT_LOGIN = { email: 'longtext@example.test' };
+
 /** One screen in one state. Each file in `scenes/` exports `scenes: Scene[]`. */
 export interface Scene {
   /** Kebab-case; names the image file. */

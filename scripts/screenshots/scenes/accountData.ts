@@ -3,13 +3,14 @@ import { writeDocument } from '../../../tests/support/database';
 import type { Preview } from '../../../tests/support/preview';
 import { createTestUser } from '../../../tests/support/users';
 import type { Scene } from '../scene';
+import { fillField, pressButtons, signIn } from '../steps';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** The record has no `mediaId`, so no function prepares an archive for it. */
 function createExportScene(status: string, expectedText: string): Scene {
   async function openExport({ page, navigate }: Preview): Promise<void> {
-    const { id, email, password } = await createTestUser();
+    const { id, email } = await createTestUser();
     await writeDocument(`dataExports/${id}`, {
       status,
       progress: 0.4,
@@ -17,10 +18,7 @@ function createExportScene(status: string, expectedText: string): Scene {
       requestedAt: new Date(),
       expiresAt: new Date(Date.now() + WEEK_MS),
     });
-    await page.getByLabel('Email', { exact: true }).fill(email);
-    await page.getByLabel('Password', { exact: true }).fill(password);
-    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-    await page.getByRole('button', { name: 'Settings' }).waitFor();
+    await signIn(page, email);
     await navigate('ExportData');
     await page.getByText(expectedText).waitFor();
   }
@@ -28,9 +26,9 @@ function createExportScene(status: string, expectedText: string): Scene {
 }
 
 async function openConfirmation({ page }: Preview): Promise<void> {
-  await page.getByRole('button', { name: 'Delete my account' }).click();
-  await page.getByLabel('Current password', { exact: true }).fill(TEST_PASSWORD);
-  await page.getByRole('button', { name: 'Confirm', exact: true }).click();
+  await pressButtons(page, 'Delete my account');
+  await fillField(page, 'Current password', TEST_PASSWORD);
+  await pressButtons(page, 'Confirm');
   await page.getByText('Delete your account for good?').waitFor();
 }
 

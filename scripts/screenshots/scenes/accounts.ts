@@ -5,17 +5,13 @@ import { createTestId, writeDocument } from '../../../tests/support/database';
 import type { Preview } from '../../../tests/support/preview';
 import { createTestUser } from '../../../tests/support/users';
 import { applyNetworkState } from '../networkStates';
-import type { Scene } from '../scene';
-
-const pressButton = (page: Page, name: string | RegExp): Promise<void> =>
-  page.getByRole('button', { name, exact: true }).click();
-const fillField = (page: Page, label: string, text: string): Promise<void> =>
-  page.getByLabel(label, { exact: true }).last().fill(text);
+import { LONG_TEXT_LOGIN, type Scene } from '../scene';
+import { fillField, pressButtons, scrollToText } from '../steps';
 
 async function submitSignIn(page: Page, email: string, password: string): Promise<void> {
   await fillField(page, 'Email', email);
   await fillField(page, 'Password', password);
-  await pressButton(page, 'Sign in');
+  await pressButtons(page, 'Sign in');
 }
 
 async function signInWithStatus(page: Page, status: string): Promise<void> {
@@ -26,10 +22,10 @@ async function signInWithStatus(page: Page, status: string): Promise<void> {
 
 async function fillProfileSetup(page: Page): Promise<void> {
   await fillField(page, 'Email', `${createTestId()}@example.test`);
-  await pressButton(page, 'Create an account');
+  await pressButtons(page, 'Create an account');
   await fillField(page, 'Password', 'correct horse');
   await page.getByRole('checkbox').click();
-  await pressButton(page, 'Create account');
+  await pressButtons(page, 'Create account');
   await fillField(page, 'Username', createTestId('sam_'));
   for (const name of ['Food', 'Hidden gems', 'Cafes']) {
     await page.getByRole('checkbox', { name }).click();
@@ -38,13 +34,13 @@ async function fillProfileSetup(page: Page): Promise<void> {
 }
 
 async function openSignOutDialog({ page }: Preview): Promise<void> {
-  await pressButton(page, 'Sign out');
+  await pressButtons(page, 'Sign out');
   await page.getByText('Sign out of Wayleaf?').waitFor();
 }
 
 async function openReauthentication({ page }: Preview): Promise<void> {
   await fillField(page, 'New password', 'correct horse');
-  await pressButton(page, 'Save password');
+  await pressButtons(page, 'Save password');
   await page.getByLabel('Current password').waitFor();
 }
 
@@ -72,31 +68,31 @@ export const scenes: Scene[] = [
     await submitSignIn(page, TEST_LOGINS.traveler.email, TEST_PASSWORD);
   }),
   createSignedOutScene('sign-in-google-failure', "Google couldn't sign you in", async (page) => {
-    await pressButton(page, 'Google');
-    await pressButton(page, 'Simulate a failure');
+    await pressButtons(page, 'Google');
+    await pressButtons(page, 'Simulate a failure');
   }),
   createSignedOutScene('sign-up-invalid', 'Accept the terms', async (page) => {
-    await pressButton(page, 'Create an account');
-    await pressButton(page, 'Create account');
+    await pressButtons(page, 'Create an account');
+    await pressButtons(page, 'Create account');
   }),
   createSignedOutScene('reset-password', 'Forgot your password?', (page) =>
-    pressButton(page, 'Forgot password?'),
+    pressButtons(page, 'Forgot password?'),
   ),
   createSignedOutScene('email-code', 'Check your email', async (page) => {
     await fillField(page, 'Email', `${createTestId()}@example.test`);
-    await pressButton(page, 'Email a code');
-    await pressButton(page, 'Send code');
+    await pressButtons(page, 'Email a code');
+    await pressButtons(page, 'Send code');
   }),
   createSignedOutScene('onboarding-profile', 'Set up your profile', fillProfileSetup),
   createSignedOutScene('onboarding-delete', 'Delete your account for good?', async (page) => {
     await fillProfileSetup(page);
-    await pressButton(page, 'Delete account');
+    await pressButtons(page, 'Delete account');
     await fillField(page, 'Current password', 'correct horse');
-    await pressButton(page, 'Confirm');
+    await pressButtons(page, 'Confirm');
   }),
   createSignedOutScene('onboarding-import', 'Fill in your map', async (page) => {
     await fillProfileSetup(page);
-    await pressButton(page, 'Continue');
+    await pressButtons(page, 'Continue');
   }),
   createSignedOutScene('suspended', 'Your account is suspended', (page) =>
     signInWithStatus(page, 'suspended'),
@@ -118,4 +114,12 @@ export const scenes: Scene[] = [
     route: ['ChangePassword'],
     prepare: openReauthentication,
   },
+  { name: 'change-password', route: ['ChangePassword'] },
+  { name: 'edit-profile-long-text', login: LONG_TEXT_LOGIN, route: ['EditProfile'] },
+  {
+    name: 'settings-end',
+    route: ['Settings'],
+    prepare: ({ page }) => scrollToText(page, 'Sign out'),
+  },
+  { name: 'create-menu', prepare: ({ page }) => pressButtons(page, 'Create') },
 ];

@@ -3,14 +3,16 @@ import type { Page } from 'playwright-core';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import type { Preview } from '../../../tests/support/preview';
 import type { Scene } from '../scene';
+import { pressButtons, scrollToText } from '../steps';
 
 const LISBON = { id: '2267057', name: 'Lisbon', countryCode: 'PT', lat: 38.73, lng: -9.15 };
 const SEOUL = { id: '1835848', name: 'Seoul', countryCode: 'KR', lat: 37.57, lng: 126.98 };
+const HOBART = { id: '2163355', name: 'Hobart', countryCode: 'AU', lat: -42.88, lng: 147.33 };
 const ASSISTANT: Scene['route'] = ['Assistant', { city: LISBON }];
 
 async function sendQuestion(page: Page, text: string): Promise<void> {
   await page.getByLabel('Your question').fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButtons(page, 'Send');
 }
 
 /** Asks only if the history lacks the question, so that repeated runs keep within the daily limit. */
@@ -23,12 +25,6 @@ async function showAnswers(page: Page, texts: string[]): Promise<void> {
     await page.getByText('Looking it up…').waitFor({ state: 'hidden' });
   }
 }
-
-const scrollToText = (page: Page, text: RegExp): Promise<void> =>
-  page
-    .getByText(text)
-    .first()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
 export const scenes: Scene[] = [
   { name: 'welcome', login: TEST_LOGINS.newUser, route: ASSISTANT, hasNetworkStates: true },
@@ -64,4 +60,6 @@ export const scenes: Scene[] = [
     route: ['BuildItinerary', { city: SEOUL }],
     prepare: ({ page }) => scrollToText(page, /^\d stops?/),
   },
+  { name: 'itinerary-empty', route: ['BuildItinerary', { city: HOBART }] },
+  { name: 'no-city', login: TEST_LOGINS.newUser, route: ['Assistant'] },
 ];

@@ -2,11 +2,12 @@ import type { Page } from 'playwright-core';
 
 import type { Preview } from '../../../tests/support/preview';
 import type { Scene } from '../scene';
+import { pressButtons } from '../steps';
 
 const GUIDES_TAB: Scene['route'] = ['Tabs', { screen: 'Guides' }];
 
 async function searchForCity(page: Page, text: string, expectedText: string): Promise<void> {
-  await page.getByRole('button', { name: 'Search for a city' }).click();
+  await pressButtons(page, 'Search for a city');
   await page.locator('[role=searchbox]:focus').fill(text);
   await page.getByText(expectedText, { exact: true }).first().waitFor();
 }
@@ -26,7 +27,7 @@ export const scenes: Scene[] = [
     name: 'country-picker',
     route: ['EditProfile'],
     async prepare({ page }: Preview): Promise<void> {
-      await page.getByRole('button', { name: /^Home country/ }).click();
+      await pressButtons(page, /^Home country/);
       await page.getByText('Afghanistan').waitFor();
     },
   },

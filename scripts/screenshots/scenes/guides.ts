@@ -1,7 +1,6 @@
-import type { Page } from 'playwright-core';
-
 import type { Preview } from '../../../tests/support/preview';
 import type { Scene } from '../scene';
+import { pressButtons, scrollToText } from '../steps';
 
 const TOKYO: Scene['route'] = ['CityGuide', { cityId: '1850147' }];
 const LISBON: Scene['route'] = ['CityGuide', { cityId: '2267057' }];
@@ -9,21 +8,13 @@ const NAIROBI: Scene['route'] = ['CityGuide', { cityId: '184745' }];
 const HANOI: Scene['route'] = ['CityGuide', { cityId: '1581130' }];
 const GUIDES_TAB: Scene['route'] = ['Tabs', { screen: 'Guides' }];
 
-const pressButton = (page: Page, name: string): Promise<void> =>
-  page.getByRole('button', { name, exact: true }).click();
-
-const scrollToText = (page: Page, text: string): Promise<void> =>
-  page
-    .getByText(text, { exact: true })
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-
 export const scenes: Scene[] = [
   { name: 'tab', route: GUIDES_TAB },
   {
     name: 'tab-search',
     route: GUIDES_TAB,
     async prepare({ page }: Preview): Promise<void> {
-      await pressButton(page, 'Search for a city');
+      await pressButtons(page, 'Search for a city');
       await page.getByRole('searchbox', { name: 'Search cities' }).fill('san');
       await page.getByText('San Francisco', { exact: true }).first().waitFor();
     },
@@ -33,7 +24,7 @@ export const scenes: Scene[] = [
     name: 'city-phrases',
     route: TOKYO,
     async prepare({ page }: Preview): Promise<void> {
-      await pressButton(page, 'Phrases');
+      await pressButtons(page, 'Phrases');
       await scrollToText(page, 'Yes');
     },
   },
@@ -41,8 +32,8 @@ export const scenes: Scene[] = [
     name: 'city-entry',
     route: LISBON,
     async prepare({ page }: Preview): Promise<void> {
-      await pressButton(page, 'Entry requirements');
-      await pressButton(page, 'Emergency');
+      await pressButtons(page, 'Entry requirements');
+      await pressButtons(page, 'Emergency');
       await scrollToText(page, 'Open the official page');
     },
   },
@@ -51,7 +42,7 @@ export const scenes: Scene[] = [
     name: 'city-facts-only',
     route: NAIROBI,
     async prepare({ page }: Preview): Promise<void> {
-      await pressButton(page, 'Good to know');
+      await pressButtons(page, 'Good to know');
       await scrollToText(page, 'Local tips');
     },
   },
@@ -60,15 +51,15 @@ export const scenes: Scene[] = [
     route: HANOI,
     async prepare({ page }: Preview): Promise<void> {
       await page.getByLabel('Amount in VND').fill('12,500,000');
-      await pressButton(page, 'Use my own rate');
+      await pressButtons(page, 'Use my own rate');
     },
   },
   {
     name: 'phrase',
     route: TOKYO,
     async prepare({ page }: Preview): Promise<void> {
-      await pressButton(page, 'Phrases');
-      await page.getByRole('button', { name: 'Where is the station?' }).click();
+      await pressButtons(page, 'Phrases');
+      await pressButtons(page, /Where is the station/);
     },
   },
 ];

@@ -1,16 +1,23 @@
+import { seedInsight } from '../../../tests/support/fixtures/insights';
 import type { Preview } from '../../../tests/support/preview';
+import { createTestUser } from '../../../tests/support/users';
 import type { Scene } from '../scene';
+import { pressButtons, scrollDown, signIn, waitForText } from '../steps';
 
 const DISCOVER: Scene['route'] = ['Tabs', { screen: 'Discover' }];
-
-async function pressButton({ page }: Preview, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).filter({ visible: true }).first().click();
-}
 
 async function searchInTab({ page }: Preview, text: string, tab: string): Promise<void> {
   await page.getByRole('searchbox').fill(text);
   await page.getByRole('tab', { name: tab }).click();
   await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+}
+
+async function openHiddenInsight({ page, navigate }: Preview): Promise<void> {
+  const author = await createTestUser();
+  const insight = await seedInsight(author, { status: 'hidden' });
+  await signIn(page, author.email);
+  await navigate('InsightDetail', { insightId: insight.id });
+  await waitForText(page, 'This insight is hidden');
 }
 
 function createDetailScene(name: string, insightId: string): Scene {
@@ -23,8 +30,8 @@ export const scenes: Scene[] = [
     name: 'ranking',
     route: DISCOVER,
     prepare: async (preview: Preview): Promise<void> => {
-      await pressButton(preview, /^Options for/);
-      await pressButton(preview, 'Why am I seeing this?');
+      await pressButtons(preview.page, /^Options for/);
+      await pressButtons(preview.page, /^Why am I seeing this/);
       await preview.page.getByText('Nothing else counts').waitFor();
     },
   },
@@ -35,13 +42,13 @@ export const scenes: Scene[] = [
   createDetailScene('detail-unavailable', 'missing'),
   {
     ...createDetailScene('detail-full-screen', 'insight-1'),
-    prepare: (preview) => pressButton(preview, /^View full screen/),
+    prepare: (preview) => pressButtons(preview.page, /^View full screen/),
   },
   {
     ...createDetailScene('detail-author-menu', 'insight-2'),
     prepare: async (preview: Preview): Promise<void> => {
       await preview.page.getByRole('button', { name: 'Pause video' }).waitFor();
-      await pressButton(preview, /^Options for/);
+      await pressButtons(preview.page, /^Options for/);
     },
   },
   { name: 'search', route: ['Search'] },
@@ -54,5 +61,26 @@ export const scenes: Scene[] = [
     name: 'search-cities',
     route: ['Search'],
     prepare: (preview) => searchInTab(preview, 'porto', 'Cities'),
+  },
+  {
+    name: 'search-travelers',
+    route: ['Search'],
+    prepare: (preview) => searchInTab(preview, 'ma', 'Travelers'),
+  },
+  {
+    name: 'search-no-results',
+    route: ['Search'],
+    prepare: (preview) => searchInTab(preview, '温泉旅館', 'Insights'),
+  },
+  { name: 'detail-hidden', login: null, prepare: openHiddenInsight },
+  {
+    ...createDetailScene('detail-place', 'insight-1'),
+    async prepare({ page }: Preview): Promise<void> {
+      await page
+        .getByRole('button', { name: /^View full screen/ })
+        .first()
+        .waitFor();
+      await scrollDown(page, 2000);
+    },
   },
 ];

@@ -4,11 +4,11 @@ import { formatMediaId } from '@wayleaf/domain';
 import sharp from 'sharp';
 
 import { setMediaFault } from '../../../dev/fakes/mediaFaults';
-import { TEST_PASSWORD } from '../../../dev/testLogins';
 import { createTestId, writeDocument } from '../../../tests/support/database';
 import type { Preview } from '../../../tests/support/preview';
 import { createTestUser } from '../../../tests/support/users';
 import type { Scene } from '../scene';
+import { discardRefusalErrors, pressButtons, signIn } from '../steps';
 
 const FILE_NAMES = [
   'IMG_4471.jpg',
@@ -46,8 +46,7 @@ async function openUploads(
     [`account:${uid}:uploadQueue`]: JSON.stringify(uploads),
     [`account:${uid}:wifiOnlyUploads`]: String(isWifiOnly),
   });
-  await page.evaluate(`wayleafPreview.signIn('${email}', '${TEST_PASSWORD}')`);
-  await page.getByText('Plans').first().waitFor();
+  await signIn(page, email);
   await navigate('Uploads');
   await page.getByText(FILE_NAMES[0], { exact: true }).waitFor();
 }
@@ -55,9 +54,7 @@ async function openUploads(
 async function openFailedUploads(preview: Preview): Promise<void> {
   await openUploads(preview, { isRefusing: true });
   await preview.page.getByText("5 photos didn't upload").last().waitFor();
-  // Chromium logs each refusal, which this scene causes on purpose.
-  const unexpectedErrors = preview.errors.filter((error) => !error.includes('status of 403'));
-  preview.errors.splice(0, Infinity, ...unexpectedErrors);
+  discardRefusalErrors(preview);
 }
 
 async function openStopDialog(preview: Preview): Promise<void> {
@@ -79,4 +76,12 @@ export const scenes: Scene[] = [
   },
   { name: 'uploads-failed', login: null, prepare: openFailedUploads },
   { name: 'uploads-stop-dialog', login: null, prepare: openStopDialog },
+  {
+    name: 'profile-uploads-failed',
+    login: null,
+    async prepare(preview: Preview): Promise<void> {
+      await openFailedUploads(preview);
+      await pressButtons(preview.page, 'Back');
+    },
+  },
 ];

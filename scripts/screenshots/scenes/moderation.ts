@@ -1,6 +1,7 @@
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import type { Preview } from '../../../tests/support/preview';
 import type { Scene } from '../scene';
+import { pressButtons } from '../steps';
 
 const MODERATOR = TEST_LOGINS.moderator;
 
@@ -9,9 +10,9 @@ export const scenes: Scene[] = [
     name: 'report-sheet',
     route: ['UserProfile', { userId: 'kenji' }],
     async prepare({ page }: Preview): Promise<void> {
-      await page.getByRole('button', { name: 'Options for kenji_eats' }).click();
-      await page.getByRole('button', { name: 'Report' }).click();
-      await page.getByRole('radio', { name: 'Spam' }).click();
+      await pressButtons(page, 'Options for kenji_eats', 'Report');
+      // `click` would scroll the page to reach a sheet that is still sliding in.
+      await page.getByRole('radio', { name: 'Spam' }).dispatchEvent('click');
     },
   },
   { name: 'queue', login: MODERATOR, route: ['Reports'], hasNetworkStates: true },
@@ -19,11 +20,7 @@ export const scenes: Scene[] = [
     name: 'suspend-dialog',
     login: MODERATOR,
     route: ['Reports'],
-    prepare: ({ page }) =>
-      page
-        .getByRole('button', { name: /^Suspend/ })
-        .first()
-        .click(),
+    prepare: ({ page }) => pressButtons(page, /^Suspend/),
   },
   {
     name: 'restricted',
@@ -34,4 +31,5 @@ export const scenes: Scene[] = [
       await page.getByRole('progressbar').waitFor({ state: 'hidden' });
     },
   },
+  { name: 'not-a-moderator', route: ['Reports'] },
 ];

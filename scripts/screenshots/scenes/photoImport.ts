@@ -1,6 +1,7 @@
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import type { Preview } from '../../../tests/support/preview';
 import type { Scene } from '../scene';
+import { pressButtons } from '../steps';
 
 const login = TEST_LOGINS.newUser;
 
@@ -11,19 +12,15 @@ async function openWithLibrary(preview: Preview, route: string, access = 'full')
   await preview.navigate(route);
 }
 
-function pressButton({ page }: Preview, name: RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
-
 async function findTrips(preview: Preview): Promise<void> {
   await openWithLibrary(preview, 'FindTrips');
-  await pressButton(preview, /^Start searching/);
+  await pressButtons(preview.page, /^Start searching/);
   await preview.page.getByText('Search finished').waitFor();
 }
 
 async function reviewFoundTrips(preview: Preview): Promise<void> {
   await findTrips(preview);
-  await pressButton(preview, /^Review the next/);
+  await pressButtons(preview.page, /^Review the next/);
   await preview.page.getByText(/^We found/).waitFor();
 }
 
@@ -37,7 +34,7 @@ async function selectLatestDay(preview: Preview, access?: string): Promise<void>
 
 async function reviewLatestDay(preview: Preview): Promise<void> {
   await selectLatestDay(preview);
-  await pressButton(preview, /^Import \d+ photos/);
+  await pressButtons(preview.page, /^Import \d+ photos/);
   await preview.page.getByText(/^We found/).waitFor();
 }
 
@@ -47,7 +44,7 @@ function createReviewScene(name: string, buttonName: RegExp): Scene {
     login,
     async prepare(preview) {
       await reviewLatestDay(preview);
-      await pressButton(preview, buttonName);
+      await pressButtons(preview.page, buttonName);
     },
   };
 }
@@ -78,4 +75,7 @@ export const scenes: Scene[] = [
   createReviewScene('import-rename', /^Rename/),
   { name: 'find-trips-start', login, prepare: (preview) => openWithLibrary(preview, 'FindTrips') },
   { name: 'find-trips-results', login, prepare: findTrips },
+  { name: 'find-trips-no-library', login, route: ['FindTrips'] },
+  { name: 'import-no-draft', login, route: ['ReviewImport', { origin: 'profile' }] },
+  createReviewScene('import-discard', /^(Back|Close)$/),
 ];

@@ -1,6 +1,9 @@
 import { TEST_LOGINS } from '../../../dev/testLogins';
+import { seedPlan } from '../../../tests/support/fixtures/plans';
 import type { Preview } from '../../../tests/support/preview';
+import { createTestUser } from '../../../tests/support/users';
 import type { Scene } from '../scene';
+import { pressControl, signIn, waitForText } from '../steps';
 
 const LIST_ROUTE: Scene['route'] = ['Tabs', { screen: 'Plans' }];
 const PLAN_ROUTE: Scene['route'] = ['PlanDetail', { planId: 'maya-lisbon' }];
@@ -11,9 +14,29 @@ type Step = [role: 'button' | 'radio' | 'tab', name: string | RegExp];
 /** Presses the controls in order, then waits for `text`. */
 function pressAndWait(steps: Step[], text: string | RegExp): NonNullable<Scene['prepare']> {
   return async ({ page }: Preview) => {
-    for (const [role, name] of steps) await page.getByRole(role, { name }).last().click();
-    await page.getByText(text).filter({ visible: true }).first().waitFor();
+    for (const [role, name] of steps) await pressControl(page, role, name);
+    await waitForText(page, text);
   };
+}
+
+const LONG_NAME = '東京と京都を路面電車でゆっくり巡る、とても長い名前の旅 Straßenbahnrundfahrt';
+const LONG_TEXT_STOPS = [
+  {
+    placeName: 'Museu Nacional do Azulejo e Convento da Madre de Deus',
+    note: 'Билеты лучше купить заранее: по выходным очередь тянется вокруг всего здания.',
+  },
+  { placeName: 'مقهى الساحة القديمة', category: 'cafes', lat: 38.71, lng: -9.13 },
+];
+
+function createOwnPlanScene(name: string, planName: string, stops: object[]): Scene {
+  async function openPlan({ page, navigate }: Preview): Promise<void> {
+    const { id, email } = await createTestUser();
+    const plan = await seedPlan(id, { name: planName }, stops);
+    await signIn(page, email);
+    await navigate('PlanDetail', { planId: plan.id });
+    await waitForText(page, planName);
+  }
+  return { name, login: null, prepare: openPlan };
 }
 
 export const scenes: Scene[] = [
@@ -32,7 +55,7 @@ export const scenes: Scene[] = [
   {
     name: 'form',
     route: ['PlanForm', { planId: 'maya-lisbon' }],
-    prepare: pressAndWait([['button', 'Decrease Length']], /^Stops after day 2/),
+    prepare: pressAndWait([['button', /^Decrease Length/]], /^Stops after day 2/),
   },
   { name: 'day', route: PLAN_ROUTE, prepare: pressAndWait([], 'Sunset'), hasNetworkStates: true },
   {
@@ -61,8 +84,8 @@ export const scenes: Scene[] = [
     route: ['InsightDetail', { insightId: 'insight-2' }],
     prepare: pressAndWait(
       [
-        ['button', /^Save to plan$/],
-        ['radio', 'Day 2'],
+        ['button', 'Save to plan'],
+        ['radio', /^Day 2/],
       ],
       'New plan in Lisbon',
     ),
@@ -70,7 +93,7 @@ export const scenes: Scene[] = [
   {
     name: 'save-new-plan',
     route: ['InsightDetail', { insightId: 'insight-40' }],
-    prepare: pressAndWait([['button', /^Save to plan$/]], 'Plan name'),
+    prepare: pressAndWait([['button', 'Save to plan']], 'Plan name'),
   },
   {
     name: 'link',
@@ -89,4 +112,8 @@ export const scenes: Scene[] = [
     route: ['SharedPlan', { shareToken: 'revoked' }],
     prepare: pressAndWait([], 'Link no longer valid'),
   },
+  createOwnPlanScene('day-empty', 'Lisbon weekend', []),
+  createOwnPlanScene('day-long-text', LONG_NAME, LONG_TEXT_STOPS),
+  { name: 'form-new', route: ['PlanForm'] },
+  { name: 'unavailable', route: ['PlanDetail', { planId: 'missing' }] },
 ];

@@ -1,16 +1,16 @@
+import type { Page } from 'playwright-core';
+
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { seedBlock } from '../../../tests/support/fixtures/social';
 import type { Preview } from '../../../tests/support/preview';
+import { createTestUser } from '../../../tests/support/users';
 import type { Scene } from '../scene';
+import { pressButtons, signIn, waitForText } from '../steps';
 
 const DISCOVER: Scene['route'] = ['Tabs', { screen: 'Discover' }];
 const KENJI_PROFILE: Scene['route'] = ['UserProfile', { userId: 'kenji' }];
 const NEW_TRAVELER = TEST_LOGINS.newUser;
 const LISBON_ID = '2267057';
-
-async function pressButtons({ page }: Preview, ...names: string[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function waitForContent({ page }: Preview): Promise<void> {
   await page.getByRole('progressbar').filter({ visible: true }).waitFor({ state: 'hidden' });
@@ -19,6 +19,12 @@ async function waitForContent({ page }: Preview): Promise<void> {
 async function openFollowingTab(preview: Preview): Promise<void> {
   await preview.page.getByRole('tab', { name: 'Following' }).click();
   await waitForContent(preview);
+}
+
+async function signInAsBlocker(page: Page): Promise<void> {
+  const { id, email } = await createTestUser();
+  await seedBlock(id, 'longtext');
+  await signIn(page, email);
 }
 
 export const scenes: Scene[] = [
@@ -46,21 +52,30 @@ export const scenes: Scene[] = [
   {
     name: 'profile-menu',
     route: KENJI_PROFILE,
-    prepare: (preview) => pressButtons(preview, 'Options for kenji_eats'),
+    prepare: ({ page }) => pressButtons(page, 'Options for kenji_eats'),
   },
   {
     name: 'block-dialog',
     route: KENJI_PROFILE,
-    prepare: (preview) => pressButtons(preview, 'Options for kenji_eats', 'Block'),
+    prepare: ({ page }) => pressButtons(page, 'Options for kenji_eats', 'Block'),
   },
   { name: 'blocked-empty', route: ['BlockedUsers'], hasNetworkStates: true },
   {
     name: 'blocked',
-    login: { email: 'priya@example.test' },
+    login: null,
     async prepare({ page, navigate }: Preview): Promise<void> {
-      await seedBlock('priya', 'longtext');
+      await signInAsBlocker(page);
       await navigate('BlockedUsers');
       await page.getByRole('button', { name: /^Unblock/ }).waitFor();
+    },
+  },
+  {
+    name: 'blocked-profile',
+    login: null,
+    async prepare({ page, navigate }: Preview): Promise<void> {
+      await signInAsBlocker(page);
+      await navigate('UserProfile', { userId: 'longtext' });
+      await waitForText(page, 'You blocked this traveler');
     },
   },
   {

@@ -1,6 +1,7 @@
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import type { Preview } from '../../../tests/support/preview';
-import type { Scene } from '../scene';
+import { LONG_TEXT_LOGIN, type Scene } from '../scene';
+import { pressButtons, pressControl } from '../steps';
 
 const LISBON_CITY_ID = '2267057';
 
@@ -11,7 +12,7 @@ const createListRoute = (list: string, userId = 'maya'): Scene['route'] => [
 
 async function addCities({ page }: Preview): Promise<void> {
   for (const name of ['Lisbon, Lisbon, Portugal', 'Rome, Lazio, Italy']) {
-    await page.getByRole('button', { name: /^Add (a|the next) city/ }).click();
+    await pressButtons(page, /^Add (a|the next) city/);
     await page.locator('[role=searchbox]:focus').fill(name.split(',')[0]);
     await page.getByRole('button', { name }).click();
     await page.getByRole('searchbox').waitFor({ state: 'hidden' });
@@ -19,14 +20,28 @@ async function addCities({ page }: Preview): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: 'map', route: ['TravelMap', { userId: 'maya' }], hasNetworkStates: true },
+  { name: 'map', route: ['TravelMap', { userId: 'maya' }] },
+  { name: 'map-other-user', route: ['TravelMap', { userId: 'ines' }], hasNetworkStates: true },
   { name: 'map-city', route: ['TravelMap', { userId: 'maya', cityId: LISBON_CITY_ID }] },
   { name: 'map-empty', login: TEST_LOGINS.newUser, route: ['TravelMap', { userId: 'noor' }] },
-  { name: 'countries', route: createListRoute('countries'), hasNetworkStates: true },
+  { name: 'countries', route: createListRoute('countries') },
   { name: 'cities', route: createListRoute('cities') },
-  { name: 'trips-other-user', route: createListRoute('trips', 'longtext') },
+  { name: 'trips-other-user', route: createListRoute('trips', 'longtext'), hasNetworkStates: true },
   { name: 'photos', route: createListRoute('photos') },
   { name: 'share', route: ['ShareStats'], hasNetworkStates: true },
+  {
+    name: 'share-numbers',
+    route: ['ShareStats'],
+    prepare: ({ page }) => pressControl(page, 'tab', 'Numbers'),
+  },
+  {
+    name: 'share-top-cities-story',
+    route: ['ShareStats'],
+    async prepare({ page }: Preview): Promise<void> {
+      await pressControl(page, 'tab', 'Story');
+      await pressControl(page, 'tab', 'Top cities');
+    },
+  },
   { name: 'past-trip', route: ['AddPastTrip'] },
   { name: 'past-trip-route', route: ['AddPastTrip'], prepare: addCities },
   {
@@ -35,4 +50,12 @@ export const scenes: Scene[] = [
     prepare: ({ page }) => page.getByRole('button', { name: '2. Kanazawa' }).click(),
     hasNetworkStates: true,
   },
+  { name: 'share-empty', login: TEST_LOGINS.newUser, route: ['ShareStats'] },
+  { name: 'share-long-text', login: LONG_TEXT_LOGIN, route: ['ShareStats'] },
+  {
+    name: 'countries-empty',
+    login: TEST_LOGINS.newUser,
+    route: createListRoute('countries', 'noor'),
+  },
+  { name: 'replay-unavailable', route: ['TripReplay', { tripId: 'missing' }] },
 ];
