@@ -8,6 +8,7 @@ import { DeviceEventEmitter, View } from 'react-native';
 
 import {
   BackButton,
+  BottomBar,
   Button,
   ConfirmDialog,
   PagedList,
@@ -180,6 +181,18 @@ describe('useDiscardGuard', () => {
     for (const name of buttonNames) await pressButton(name);
     expect(navigationRef.getCurrentRoute().name).toBe(expectedRoute);
   });
+});
+
+test('keeps toasts above a tall bottom bar', async () => {
+  renderUi(
+    <NavigationContainer>
+      <BottomBar testID="bar" />
+    </NavigationContainer>,
+  );
+  fireEvent(await screen.findByTestId('bar'), 'layout', {
+    nativeEvent: { layout: { height: 190 } },
+  });
+  await waitFor(() => expect(screen.getByTestId('toast-area')).toHaveStyle({ bottom: 190 }));
 });
 
 test("runs a toast's action", async () => {

@@ -14,7 +14,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashScreen } from './CrashScreen';
 import { ThemedStatusBar } from './ThemedStatusBar';
 import { ThemeProvider } from './ThemeProvider';
-import { ToastHost } from './ToastHost';
+import { ToastProvider } from './ToastProvider';
 
 const FONTS = {
   Inter_400Regular,
@@ -41,13 +41,14 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement {
           <ThemeProvider>
             <FontGate>
               <ThemedStatusBar />
-              <ErrorBoundary
-                FallbackComponent={CrashScreen}
-                onError={() => SplashScreen.hideAsync()}
-              >
-                {children}
-              </ErrorBoundary>
-              <ToastHost />
+              <ToastProvider>
+                <ErrorBoundary
+                  FallbackComponent={CrashScreen}
+                  onError={() => SplashScreen.hideAsync()}
+                >
+                  {children}
+                </ErrorBoundary>
+              </ToastProvider>
             </FontGate>
           </ThemeProvider>
         </KeyboardProvider>

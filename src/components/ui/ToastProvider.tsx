@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { FLOATING_SHADOW } from '@/constants/theme';
+import { BarHeightsContext } from '@/hooks/ui/useToastClearance';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -12,8 +13,9 @@ import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
 import type { ToastOptions } from './toast';
 
-/** Clears the tab bar and a BottomBar. */
-const BOTTOM_CLEARANCE = 84;
+/** Clears the tab bar. */
+const MIN_CLEARANCE = 72;
+const BAR_GAP = 12;
 
 function renderToast({
   type,
@@ -57,10 +59,32 @@ function renderToast({
 
 const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
-export function ToastHost(): ReactElement {
+/** Draws toasts over its children, above the tallest visible BottomBar. */
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const [barHeights, setBarHeights] = useState<number[]>([]);
   // The library avoids the keyboard on iOS only, and an edge-to-edge Android window does not resize.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const bottomOffset = Math.max(bottom, keyboardHeight) + BOTTOM_CLEARANCE;
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
+  const barHeight = Math.max(bottom + MIN_CLEARANCE, ...barHeights);
+  // A bar's height includes the bottom inset, which the keyboard covers.
+  const clearance = barHeight + Math.max(0, keyboardHeight - bottom);
+  return (
+    <BarHeightsContext value={setBarHeights}>
+      {children}
+      {/* The library reads `bottomOffset` once per toast, and the bar may change while it shows. */}
+      <View
+        testID="toast-area"
+        pointerEvents="box-none"
+        className="absolute inset-x-0 top-0"
+        style={{ bottom: clearance }}
+      >
+        <Toast
+          config={TOAST_CONFIG}
+          position="bottom"
+          bottomOffset={BAR_GAP}
+          avoidKeyboard={false}
+        />
+      </View>
+    </BarHeightsContext>
+  );
 }
