@@ -161,6 +161,7 @@ export const ARTWORK_PALETTES: Record<Category, ArtworkPalette> = {
 export const MEDIA_GRADIENT = {
   clear: 'rgba(0, 0, 0, 0)',
   light: 'rgba(0, 0, 0, 0.4)',
+  medium: 'rgba(0, 0, 0, 0.48)',
   dark: 'rgba(0, 0, 0, 0.78)',
 };
 

@@ -37,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         onPress={selectTab}
       >
         <Icon name={isSelected ? icons.selected : icons.unselected} size={24} tone={tone} />
-        <Text variant="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text variant="badge" tone={tone} numberOfLines={1} isCompact adjustsFontSizeToFit>
           {route.name}
         </Text>
       </Touchable>

@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor, within } from '@testing-library/react-nativ
 
 import { findDocuments, readDocument, writeDocument } from '../support/database';
 import { LISBON, PORTO, ROME } from '../support/fixtures/cities';
-import { seedTrip } from '../support/fixtures/trips';
+import { buildPhoto, seedPhoto, seedTrip } from '../support/fixtures/trips';
 import { fillField, navigate, press, renderApp, setOnline } from '../support/renderApp';
 import { createTestUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
@@ -46,7 +46,7 @@ test("acceptance check 4: a private trip is absent from another user's view and 
   await renderApp({ user: await createTestUser() });
   await navigate('UserProfile', { userId: owner.id });
 
-  await expectTiles('1 Countries', '1 Cities', '1 Trips', '1 Photos');
+  await expectTiles('1 Country', '1 City', '1 Trip', '1 Photo');
   expect(await screen.findByRole('button', { name: /^Rome,/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Portugal,/ })).toBeNull();
 });
@@ -61,7 +61,7 @@ test("acceptance check 12: a deleted trip's photos become unassigned and the sta
   await press('Delete trip');
   await press('Delete');
 
-  await expectTiles('1 Countries', '1 Cities', '1 Trips', '1 Photos');
+  await expectTiles('1 Country', '1 City', '1 Trip', '1 Photo');
   await press('Unassigned photos');
   await waitFor(() => expect(screen.getAllByRole('button', { name: /^Photo:/ })).toHaveLength(2));
 });
@@ -80,11 +80,23 @@ test('an open trip closes for another user when it turns private', async () => {
   expect(await screen.findByText("This trip isn't available")).toBeOnTheScreen();
 });
 
-test('a grid cell loads the thumbnail', async () => {
-  await openPortugal();
+async function findPortoImageSource() {
   const cell = await screen.findByRole('button', { name: PORTO_PHOTO_LABEL });
   const image = await within(cell).findByTestId('media-image', { includeHiddenElements: true });
-  expect(JSON.stringify(image.props.source)).toContain(`${portugal.photos[1].mediaId}_thumbnail`);
+  return JSON.stringify(image.props.source);
+}
+
+test('a grid cell loads the thumbnail', async () => {
+  await seedPhoto(
+    buildPhoto(owner.id, { tripId: portugal.trip.id, localDateTime: '2026-05-03T19:00:00' }),
+  );
+  await openPortugal();
+  expect(await findPortoImageSource()).toContain(`${portugal.photos[1].mediaId}_thumbnail`);
+});
+
+test("a day's only photo loads the display copy", async () => {
+  await openPortugal();
+  expect(await findPortoImageSource()).toContain(`${portugal.photos[1].mediaId}"`);
 });
 
 test("a trip does not report the failed upload of another trip's photo", async () => {

@@ -1,10 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
+import { seedInsight } from '../support/fixtures/insights';
 import { fillField, navigate, press, renderApp, setOnline } from '../support/renderApp';
 import { createTestUser } from '../support/users';
 
 const TOKYO_ID = '1850147';
 const LISBON_ID = '2267057';
+const SYDNEY = { id: '2147714', name: 'Sydney', countryCode: 'AU', lat: -33.87, lng: 151.21 };
 
 async function openGuide(cityId, homeCountry = 'GB') {
   const app = await renderApp({ user: await createTestUser({ homeCountry }) });
@@ -33,6 +35,18 @@ test('opens the guide of a city found by search', async () => {
   await press(/^Coimbra.*Portugal$/);
 
   expect(await screen.findByText(/haven't written about Coimbra's sights/)).toBeOnTheScreen();
+});
+
+test("a city's tile shows the photo of its best insight", async () => {
+  const user = await createTestUser();
+  const mediaId = `public/${user.id}/${'a'.repeat(32)}`;
+  await seedInsight(user, { city: SYDNEY, media: [{ mediaId, type: 'photo' }] });
+  await renderApp({ user });
+  await navigate('Tabs', { screen: 'Guides' });
+
+  const tile = await screen.findByRole('button', { name: 'Sydney, Australia' });
+  const image = await within(tile).findByTestId('media-image', { includeHiddenElements: true });
+  expect(JSON.stringify(image.props.source)).toContain(mediaId);
 });
 
 test("converts in both directions at the user's own rate", async () => {

@@ -13,7 +13,7 @@ const THEME_OPTIONS = [
 ] as const;
 
 const UNIT_OPTIONS = [
-  { value: 'km', label: 'Kilometres' },
+  { value: 'km', label: 'Kilometers' },
   { value: 'mi', label: 'Miles' },
 ] as const;
 

@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 
 const LABEL = 'What do you travel for?';
 
@@ -26,8 +27,9 @@ function InterestOption({ interest, isSelected, onPress }: InterestOptionProps):
   const frameClasses = isSelected
     ? 'border-2 border-primary bg-primary-wash p-[9px]'
     : 'border border-border bg-surface p-2.5';
+  const isLargeText = useIsLargeText();
   return (
-    <View className="w-1/2 p-1">
+    <View className={`p-1 ${isLargeText ? 'w-full' : 'w-1/2'}`}>
       <Touchable
         role="checkbox"
         aria-label={CATEGORY_LABELS[interest]}

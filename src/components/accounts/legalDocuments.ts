@@ -17,7 +17,7 @@ const PRIVACY_NOTICE: LegalDocument = {
     },
     {
       heading: 'Your photos and location',
-      text: "Wayleaf reads a photo's date and place on your phone. Uploaded copies carry no location, and the place we store is rounded to about a kilometre. Your current location is used only to show what's near you.",
+      text: "Wayleaf reads a photo's date and place on your phone. Uploaded copies carry no location, and the place we store is rounded to about a kilometer. Your current location is used only to show what's near you.",
     },
     {
       heading: 'What other travelers see',

@@ -12,7 +12,7 @@ import { View } from 'react-native';
 
 import { MapView } from '@/components/geo/MapView';
 import { toNumberedMarker } from '@/components/plans/planMarkers';
-import { ListCard, ListRow, SectionHeader, Text } from '@/components/ui';
+import { ListCard, ListRow, NumberDisc, SectionHeader } from '@/components/ui';
 import { useDistanceUnit } from '@/hooks/accounts/useDistanceUnit';
 
 interface ItineraryDayProps {
@@ -27,13 +27,7 @@ function StopRow({ stop, number }: { stop: ProposedStop; number: number }): Reac
     <ListRow
       title={placeName}
       subtitle={`${insightId ? "Traveler's insight" : 'From the Wayleaf guide'} · ${summary}`}
-      leading={
-        <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primary">
-          <Text variant="label" tone="onPrimary">
-            {number}
-          </Text>
-        </View>
-      }
+      leading={<NumberDisc value={number} />}
       className="py-1"
       onPress={insightId ? () => navigation.navigate('InsightDetail', { insightId }) : undefined}
     />

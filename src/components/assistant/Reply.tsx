@@ -7,6 +7,7 @@ import { InsightTile } from '@/components/insights/InsightTile';
 import { AddPlacesSheet } from '@/components/plans/AddPlacesSheet';
 import { Button, Chip, ChipRow } from '@/components/ui';
 import { useInsightsByIds } from '@/hooks/insights/useInsightsByIds';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 
 import { ReplyBubble } from './ChatBubbles';
 import { GuideSights } from './GuideSights';
@@ -21,6 +22,7 @@ export function Reply({ reply, onAsk }: ReplyProps): ReactElement {
   const navigation = useNavigation();
   const insights = useInsightsByIds(reply.insightIds);
   const [isAdding, setIsAdding] = useState(false);
+  const tileWidthClass = useIsLargeText() ? 'w-64' : 'w-40';
   const places = [...insights.map(toInsightPlace), ...sights.map(toSightPlace)];
   const canAddPlaces = places.length > 0 && dayCount === null;
 
@@ -34,7 +36,7 @@ export function Reply({ reply, onAsk }: ReplyProps): ReactElement {
           contentContainerClassName="gap-2 px-4"
         >
           {insights.map((insight, index) => (
-            <View key={insight.id} className="w-40">
+            <View key={insight.id} className={tileWidthClass}>
               <InsightTile insight={insight} badgeNumber={index + 1} />
             </View>
           ))}

@@ -55,7 +55,7 @@ export function PlaceField({ form, suggestedCity }: PlaceFieldProps): ReactEleme
               {formatCityAndCountry(place.city)}
             </Text>
           </View>
-          <Text variant="label" tone="primary">
+          <Text variant="label" tone="primary" isCompact>
             Change
           </Text>
         </Card>

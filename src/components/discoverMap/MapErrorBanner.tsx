@@ -11,6 +11,7 @@ export function MapErrorBanner({ results }: { results: MapInsights }): ReactElem
       <StaleDataBanner
         error={results.error}
         onRetry={results.retry}
+        errorTitle={hasPins ? undefined : "The pins didn't load."}
         offlineMessage={hasPins ? 'Showing pins you saw before.' : 'Pins load when you reconnect.'}
       />
     </View>

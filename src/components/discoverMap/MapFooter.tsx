@@ -43,7 +43,7 @@ function FooterCard({
       <MapNotice
         icon="navigate-outline"
         title="Location access is off"
-        message="Near me needs it. You can explore any city instead."
+        message="Turn it on to see tips near you, or explore any city."
         action={searchAction}
         secondaryAction={
           location.permission === 'blocked'

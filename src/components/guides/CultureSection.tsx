@@ -13,7 +13,7 @@ export function CultureSection({ guide }: { guide: CityGuide }): ReactElement {
       {cityNotes && (
         <>
           <GuideParagraph title={`Customs in ${city.name}`} text={cityNotes.customs} />
-          <GuideParagraph title="Neighbourhoods" text={cityNotes.neighbourhoods} />
+          <GuideParagraph title="Neighborhoods" text={cityNotes.neighbourhoods} />
         </>
       )}
     </Accordion>

@@ -12,11 +12,7 @@ export function EssentialsSection({ guide }: { guide: CityGuide }): ReactElement
     { icon: 'flash-outline', title: 'Plugs', text: sections.electricity },
     { icon: 'language-outline', title: 'Languages', text: languages.join(', ') },
     { icon: 'car-outline', title: 'Driving', text: drivingSide && `On the ${drivingSide}` },
-    {
-      icon: 'time-outline',
-      title: 'Local time',
-      text: localTime && `${localTime} · ${city.timeZone.replace(/_/g, ' ')}`,
-    },
+    { icon: 'time-outline', title: 'Local time', text: localTime },
   ] as const;
   return (
     <Accordion title="Good to know" icon="flash" accent="hiddenGems" preview={sections.electricity}>

@@ -32,6 +32,7 @@ export function GuideHero({ city, insights }: GuideHeroProps): ReactElement {
           mediaId={photo?.mediaId ?? null}
           variant="display"
           className="h-full w-full"
+          hasPlaceholder
           fallback={<Artwork seed={id} countryCode={countryCode} className="h-full w-full" />}
         />
       }

@@ -29,7 +29,7 @@ export function GuideOverview(): ReactElement {
             icon="sparkles"
             accent="primary"
             title="Ask the assistant"
-            subtitle="Answers and itineraries from guides and travelers' tips"
+            subtitle="Quick answers and day plans"
             className="py-1.5"
             onPress={() => navigation.navigate('Assistant')}
           />

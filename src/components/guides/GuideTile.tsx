@@ -3,28 +3,28 @@ import { getCountryFlag, getCountryName, type CitySummary } from '@wayleaf/domai
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Artwork, MediaScrim, Text, Touchable } from '@/components/ui';
+import { MediaScrim, Text, Touchable } from '@/components/ui';
 
-export function GuideTile({
-  city: { id, name, countryCode },
-}: {
-  city: CitySummary;
-}): ReactElement {
+import { CityCover } from './CityCover';
+
+export function GuideTile({ city }: { city: CitySummary }): ReactElement {
+  const { id, name, countryCode } = city;
   const navigation = useNavigation();
   const countryName = getCountryName(countryCode);
   return (
     <Touchable
       aria-label={`${name}, ${countryName}`}
-      className="min-h-36 grow justify-end overflow-hidden rounded-2xl bg-media-backdrop"
+      className="min-h-44 grow justify-end overflow-hidden rounded-2xl bg-media-backdrop"
       onPress={() => navigation.navigate('CityGuide', { cityId: id })}
     >
-      <Artwork seed={id} countryCode={countryCode} className="absolute inset-0" />
-      <MediaScrim />
+      <CityCover city={city} />
+
       <View className="p-3">
-        <Text variant="cardTitle" tone="onMedia" numberOfLines={2}>
+        <MediaScrim />
+        <Text variant="cardTitle" tone="onMedia" isCompact numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="caption" tone="onMedia" numberOfLines={1}>
+        <Text variant="caption" tone="onMedia" isCompact numberOfLines={1}>
           {`${getCountryFlag(countryCode)} ${countryName}`}
         </Text>
       </View>

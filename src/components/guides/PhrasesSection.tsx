@@ -4,19 +4,21 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Accordion, Icon, Text, Touchable } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 
 import { GuideParagraph } from './GuideParagraph';
 
 const PREVIEW_PHRASE = 'Thank you';
 
 function PhraseRow({ phrase, onPress }: { phrase: Phrase; onPress: () => void }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={`${phrase.english}: ${phrase.local}`}
-      className="flex-row items-center gap-3 border-t border-border py-2.5"
+      className="flex-row flex-wrap items-center gap-x-3 border-t border-border py-2.5"
       onPress={onPress}
     >
-      <Text variant="secondary" tone="body" className="w-[36%]">
+      <Text variant="secondary" tone="body" className={isLargeText ? 'w-full' : 'w-[36%]'}>
         {phrase.english}
       </Text>
       <View className="flex-1 items-start">

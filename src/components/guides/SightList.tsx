@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SaveToPlanButton } from '@/components/plans/SaveToPlanButton';
-import { Badge, Banner, CATEGORY_ICONS, ListCard, ListRow, SectionHeader } from '@/components/ui';
+import { Badge, Banner, CATEGORY_ICONS, ListCard, ListRow, Text } from '@/components/ui';
 
 export function SightList({ guide: { city, sights } }: { guide: CityGuide }): ReactElement {
   if (sights.length === 0) {
@@ -11,17 +11,17 @@ export function SightList({ guide: { city, sights } }: { guide: CityGuide }): Re
       <Banner
         accent="neutral"
         icon="information-circle-outline"
-        message={`We haven't written about ${city.name}'s sights, neighbourhoods or local transport yet. The sections above cover the country.`}
+        message={`We haven't written about ${city.name}'s sights, neighborhoods or local transport yet. The sections above cover the country.`}
       />
     );
   }
   return (
     <View className="gap-2">
-      <View className="flex-row items-center gap-2">
-        <SectionHeader title="Sights" className="flex-1" />
-        <View>
-          <Badge label="From the Wayleaf guide" icon="book-outline" accent="primary" />
-        </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text role="heading" variant="section">
+          Sights
+        </Text>
+        <Badge label="From the Wayleaf guide" icon="book-outline" accent="primary" />
       </View>
       <ListCard>
         {sights.map((sight) => (

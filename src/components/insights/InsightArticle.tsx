@@ -20,6 +20,7 @@ import { PlaceCard } from './PlaceCard';
 export function InsightArticle({ insight }: { insight: Insight }): ReactElement {
   const navigation = useNavigation();
   const { author, city, saveCount, visitedMonth } = insight;
+  const postedText = `Posted ${formatPostAge(insight.createdAt)}`;
   return (
     <View className="gap-3 p-4">
       {insight.status === 'hidden' && (
@@ -32,10 +33,11 @@ export function InsightArticle({ insight }: { insight: Insight }): ReactElement 
       <View className="flex-row flex-wrap items-center gap-2">
         <CategoryBadge category={insight.category} />
         <RatingStars value={insight.rating} size={16} />
-        <Text variant="caption" tone="muted" className="grow text-right">
-          {saveCount > 0 && `${formatQuantity(saveCount, 'save')} · `}
-          {formatPostAge(insight.createdAt)}
-        </Text>
+        {saveCount > 0 && (
+          <Text variant="caption" tone="muted" className="grow text-right">
+            {formatQuantity(saveCount, 'save')}
+          </Text>
+        )}
       </View>
       <Text role="heading" variant="title">
         {insight.title}
@@ -51,7 +53,7 @@ export function InsightArticle({ insight }: { insight: Insight }): ReactElement 
               {author.username}
             </Text>
             <Text variant="caption" tone="muted">
-              {visitedMonth ? formatVisit(visitedMonth) : 'View profile'}
+              {visitedMonth ? formatVisit(visitedMonth) : postedText}
             </Text>
           </View>
         </Touchable>
@@ -60,13 +62,18 @@ export function InsightArticle({ insight }: { insight: Insight }): ReactElement 
       <Text tone="body" selectable>
         {insight.body}
       </Text>
+      {!!visitedMonth && (
+        <Text variant="caption" tone="muted">
+          {postedText}
+        </Text>
+      )}
       <PlaceCard {...insight} />
       <Card isPadded={false}>
         <ListRow
           icon="book"
           accent="primary"
           title={`${city.name} guide`}
-          subtitle="Getting around, phrases and more local tips"
+          subtitle="Transport, phrases and local tips"
           onPress={() => navigation.navigate('CityGuide', { cityId: city.id })}
         />
       </Card>

@@ -24,6 +24,7 @@ export function InsightCover({
       mediaId={media?.mediaId ?? null}
       variant={media?.type === 'photo' ? variant : 'thumbnail'}
       className={className}
+      hasPlaceholder
       fallback={<Artwork seed={insight.id} category={insight.category} className="flex-1" />}
     />
   );

@@ -1,6 +1,6 @@
 import type { Insight } from '@wayleaf/domain';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { HeroHeader, IconButton } from '@/components/ui';
 
@@ -10,7 +10,8 @@ import { InsightVideo } from './InsightVideo';
 import { MediaBadges } from './MediaBadges';
 import { MediaPager } from './MediaPager';
 
-const MEDIA_HEIGHT = 320;
+const MEDIA_MAX_HEIGHT = 340;
+const MEDIA_WINDOW_SHARE = 0.42;
 const ARTWORK_HEIGHT = 200;
 
 export function InsightHero({ insight }: { insight: Insight }): ReactElement {
@@ -18,6 +19,7 @@ export function InsightHero({ insight }: { insight: Insight }): ReactElement {
   const [isMuted, setIsMuted] = useState(true);
   const [isPaused, setIsPaused] = useState(false);
   const [isFullScreen, setIsFullScreen] = useState(false);
+  const mediaHeight = Math.min(MEDIA_MAX_HEIGHT, useWindowDimensions().height * MEDIA_WINDOW_SHARE);
   const media = insight.media.at(index);
   if (!media) {
     const artwork = <InsightCover insight={insight} className="flex-1" />;
@@ -42,7 +44,7 @@ export function InsightHero({ insight }: { insight: Insight }): ReactElement {
   );
   return (
     <View>
-      <HeroHeader height={MEDIA_HEIGHT} cover={pager} />
+      <HeroHeader height={mediaHeight} cover={pager} />
       <MediaBadges media={insight.media} index={index} className="bottom-3.5 right-4" />
       {isVideo && (
         <View className="absolute bottom-2 left-3.5 flex-row gap-1">

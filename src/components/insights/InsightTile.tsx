@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Card, CategoryBadge, MediaBadge, Text } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { useOpenInsight } from '@/hooks/insights/useOpenInsight';
 
 import { InsightCover } from './InsightCover';
@@ -16,6 +17,7 @@ interface InsightTileProps {
 /** A compact card that fills its parent's width and opens the insight. */
 export function InsightTile({ insight, badgeNumber }: InsightTileProps): ReactElement {
   const openInsight = useOpenInsight();
+  const titleLineCount = useIsLargeText() ? 5 : 2;
   return (
     <Card isPadded={false} className="grow" onPress={() => openInsight(insight)}>
       <InsightCover insight={insight} className="aspect-[3/2] w-full" />
@@ -29,7 +31,7 @@ export function InsightTile({ insight, badgeNumber }: InsightTileProps): ReactEl
         )}
       </View>
       <View className="grow justify-between gap-1 p-2.5">
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={titleLineCount}>
           {insight.title}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>

@@ -47,7 +47,7 @@ export function PlaceCard({ placeName, lat, lng, category, city }: PlaceCardProp
         </View>
         <View className="items-center gap-0.5">
           <Icon name="navigate-outline" tone="primary" />
-          <Text variant="badge" tone="primary">
+          <Text variant="badge" tone="primary" isCompact>
             Open in Maps
           </Text>
         </View>

@@ -39,6 +39,7 @@ export function Avatar({ user, size = 40, className = '' }: AvatarProps): ReactE
       variant="thumbnail"
       className={`rounded-full ${className}`}
       style={{ width: size, height: size }}
+      hasPlaceholder
       fallback={<Initial username={user.username} size={size} />}
     />
   );

@@ -30,7 +30,7 @@ export function FollowToView({ owner, onFollowed }: FollowToViewProps): ReactEle
   }, [isFollowSaved, onFollowed]);
 
   return (
-    <View className="grow items-center justify-center gap-2 px-8 py-6">
+    <View className="grow items-center justify-center gap-2 p-6">
       <Avatar user={owner} size={80} />
       <Text role="heading" variant="cardTitle" className="mt-2 text-center">
         Follow {owner.username} to see this plan
@@ -38,7 +38,9 @@ export function FollowToView({ owner, onFollowed }: FollowToViewProps): ReactEle
       <Text tone="muted" className="mb-2 max-w-80 text-center">
         It is shared with their followers, and opens as soon as you follow.
       </Text>
-      <FollowButton userId={owner.id} />
+      <View className="min-w-32">
+        <FollowButton userId={owner.id} />
+      </View>
     </View>
   );
 }

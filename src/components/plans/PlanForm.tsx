@@ -12,6 +12,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { CityPickerSheet } from '@/components/geo/CityPickerSheet';
 import {
+  Artwork,
   Banner,
   Button,
   ConfirmDialog,
@@ -69,6 +70,11 @@ export function PlanForm({
       }
       footer={<Button label={submitLabel} isLoading={isSaving} onPress={() => void submitForm()} />}
     >
+      <Artwork
+        seed={city?.id ?? title}
+        countryCode={city?.countryCode}
+        className="aspect-[3] rounded-2xl"
+      />
       <SelectField
         label="City"
         icon="location-outline"

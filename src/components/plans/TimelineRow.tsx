@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { Icon, Text } from '@/components/ui';
+import { Icon, NumberDisc, Text } from '@/components/ui';
 
 import { StopCard } from './StopCard';
 import { useRowDrag, type ListDrag } from './useRowDrag';
@@ -56,13 +56,7 @@ export function TimelineRow({
   return (
     <Animated.View testID={`stop-${item.id}`} style={rowStyle} onLayout={recordLayout}>
       <View className="flex-row items-center gap-3">
-        {item.day !== null && (
-          <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-primary px-1">
-            <Text variant="badge" tone="onPrimary">
-              {index + 1}
-            </Text>
-          </View>
-        )}
+        {item.day !== null && <NumberDisc value={index + 1} />}
         <Animated.View style={[{ flex: 1 }, cardStyle]}>
           <StopCard item={item} trailing={handle} onPress={onPress} />
         </Animated.View>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/media/Avatar';
 import { Text, Touchable } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 
 import { FollowButton } from './FollowButton';
 
@@ -17,11 +18,12 @@ interface TravelerRowProps {
 export function TravelerRow({ user, action }: TravelerRowProps): ReactElement {
   const navigation = useNavigation();
   const { id, username, homeCountry, bio } = user;
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row items-center gap-3 px-4">
+    <View className={`px-4 ${isLargeText ? 'pb-3' : 'flex-row items-center gap-3'}`}>
       <Touchable
         aria-label={`View ${username}'s profile`}
-        className="flex-1 flex-row items-center gap-3 py-2.5"
+        className="shrink grow flex-row items-center gap-3 py-2.5"
         onPress={() => navigation.navigate('UserProfile', { userId: id })}
       >
         <Avatar user={user} size={48} />

@@ -23,7 +23,7 @@ export function PeriodSummary({ stats, year, metric, hasMap }: PeriodSummaryProp
   const days = getStatFigure(stats.totals, 'dayCount', distanceUnit);
   const distance = getStatFigure(stats.totals, 'distanceKm', distanceUnit);
   return (
-    <View className="gap-3 px-4 py-2">
+    <View className="gap-3 px-4 py-3">
       <Text role="heading" variant="hero">
         {`${total.value} ${total.label}${year ? ` in ${year}` : ''}`}
       </Text>

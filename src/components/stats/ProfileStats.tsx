@@ -28,10 +28,10 @@ import { useIsUpdatingStats } from '@/hooks/stats/useIsUpdatingStats';
 import { useStats } from '@/hooks/stats/useStats';
 
 const TILES = [
-  { list: 'countries', label: 'Countries', total: 'countryCount' },
-  { list: 'cities', label: 'Cities', total: 'cityCount' },
-  { list: 'trips', label: 'Trips', total: 'tripCount' },
-  { list: 'photos', label: 'Photos', total: 'photoCount' },
+  { list: 'countries', singular: 'Country', plural: 'Countries', total: 'countryCount' },
+  { list: 'cities', singular: 'City', plural: 'Cities', total: 'cityCount' },
+  { list: 'trips', singular: 'Trip', plural: 'Trips', total: 'tripCount' },
+  { list: 'photos', singular: 'Photo', plural: 'Photos', total: 'photoCount' },
 ] as const;
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -66,7 +66,7 @@ function UpdatingBadge({ userId }: { userId: string }): ReactElement | null {
   return (
     <View className="pointer-events-none absolute left-2.5 top-2.5 flex-row items-center gap-2 rounded-full bg-surface py-1 pl-1.5 pr-2.5">
       <Spinner label="Updating" />
-      <Text variant="badge" aria-live="polite">
+      <Text isCompact variant="badge" aria-live="polite">
         Updating your stats…
       </Text>
     </View>
@@ -87,7 +87,9 @@ function OverviewCard({ userId, stats }: SectionProps): ReactElement {
       <WorldOverview countryCodes={countryCodes} cities={stats.cities} />
       {sharePercent > 0 && (
         <View className="absolute bottom-2.5 left-2.5 rounded-full bg-surface px-2.5 py-1">
-          <Text variant="badge">{shareText}</Text>
+          <Text isCompact variant="badge">
+            {shareText}
+          </Text>
         </View>
       )}
       <ExpandMark />
@@ -127,11 +129,11 @@ export function ProfileStats({ userId }: { userId: string }): ReactElement {
           <OverviewCard userId={userId} stats={stats} />
           <UpdatingBadge userId={userId} />
           <View className="flex-row gap-2">
-            {TILES.map(({ list, label, total }) => (
+            {TILES.map(({ list, singular, plural, total }) => (
               <StatTile
                 key={list}
                 value={stats.totals[total]}
-                label={label}
+                label={stats.totals[total] === 1 ? singular : plural}
                 onPress={() => navigation.navigate('StatsDetail', { userId, list })}
               />
             ))}

@@ -29,10 +29,12 @@ function FrameCard({ trip, frame }: { trip: Trip; frame: ReplayFrame }): ReactEl
         mediaId={photo?.mediaId ?? null}
         variant="display"
         className="absolute inset-0"
+        hasPlaceholder
         fallback={<Artwork seed={city.id} countryCode={countryCode} className="h-full w-full" />}
       />
-      <MediaScrim />
+
       <View className="px-4 pb-3.5">
+        <MediaScrim />
         <Text variant="title" tone="onMedia" numberOfLines={1}>
           {(photo && getPhotoPlaceName(photo)) ?? city.name}
         </Text>

@@ -5,22 +5,12 @@ import { Keyboard, View } from 'react-native';
 import { CityPickerSheet } from '@/components/geo/CityPickerSheet';
 import { RouteSketch } from '@/components/geo/RouteSketch';
 import { WorldOverview } from '@/components/geo/WorldOverview';
-import { Button, Field, IconButton, ListRow, showToast, Text } from '@/components/ui';
+import { Button, Field, IconButton, ListRow, NumberDisc, showToast } from '@/components/ui';
 
 interface RouteFieldProps {
   cities: CitySummary[];
   onChange: (cities: CitySummary[]) => void;
   error?: string;
-}
-
-function StopNumber({ number }: { number: number }): ReactElement {
-  return (
-    <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primary">
-      <Text variant="badge" tone="onPrimary">
-        {number}
-      </Text>
-    </View>
-  );
 }
 
 /** The cities of a trip in visiting order, under a sketch of the route. */
@@ -56,7 +46,7 @@ export function RouteField({ cities, onChange, error }: RouteFieldProps): ReactE
           <ListRow
             key={`${index}-${id}`}
             isPadded={false}
-            leading={<StopNumber number={index + 1} />}
+            leading={<NumberDisc value={index + 1} />}
             title={name}
             subtitle={`${getCountryFlag(countryCode)} ${getCountryName(countryCode)}`}
             trailing={

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { splitIntoChunks, type Trip } from '@wayleaf/domain';
+import { type Trip } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PhotoCell } from '@/components/trips/PhotoCell';
 import { PhotoGridRow, PhotoGridSkeleton } from '@/components/trips/PhotoGridRow';
-import { PHOTO_COLUMN_COUNT } from '@/components/trips/photoRows';
+import { PHOTO_COLUMN_COUNT, splitIntoRows } from '@/components/trips/photoRows';
 import { TripCard } from '@/components/trips/TripCard';
 import { formatTripFacts, prefixFlags } from '@/components/trips/tripText';
 import { ListRow, PagedList, QueryState, Skeleton } from '@/components/ui';
@@ -53,12 +53,12 @@ function TripAlbum({ trip }: { trip: Trip }): ReactElement {
         empty={null}
       >
         {(photos) =>
-          splitIntoChunks(photos, PHOTO_COLUMN_COUNT).map((row) => (
+          splitIntoRows(photos).map((row) => (
             <PhotoGridRow
               key={row[0].id}
               photos={row}
-              renderPhoto={(photo) => (
-                <PhotoCell photo={photo} onPress={() => openPhoto(photo.id)} />
+              renderPhoto={(photo, variant) => (
+                <PhotoCell variant={variant} photo={photo} onPress={() => openPhoto(photo.id)} />
               )}
             />
           ))

@@ -12,6 +12,8 @@ const formSchema = z.object({ caption: photoCaptionSchema });
 
 interface CaptionFormProps {
   photo: Photo;
+  /** Focuses the field when it becomes true. */
+  shouldFocus: boolean;
   onSaved: () => void;
 }
 
@@ -21,8 +23,8 @@ interface DraftProps {
 }
 
 function CaptionFields(props: CaptionFormProps & DraftProps): ReactElement {
-  const { photo, draft, onDraftChange, onSaved } = props;
-  const { control, handleSubmit, subscribe } = useForm({
+  const { photo, shouldFocus, draft, onDraftChange, onSaved } = props;
+  const { control, handleSubmit, setFocus, subscribe } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { caption: draft ?? photo.caption },
   });
@@ -38,6 +40,9 @@ function CaptionFields(props: CaptionFormProps & DraftProps): ReactElement {
       }),
     [subscribe, onDraftChange],
   );
+  useEffect(() => {
+    if (shouldFocus) setFocus('caption');
+  }, [shouldFocus, setFocus]);
 
   return (
     <>
@@ -48,7 +53,6 @@ function CaptionFields(props: CaptionFormProps & DraftProps): ReactElement {
         isLabelHidden
         placeholder="What's the story behind this photo?"
         multiline
-        autoFocus
         characterLimit={PHOTO_CAPTION_MAX_LENGTH}
       />
       <Button

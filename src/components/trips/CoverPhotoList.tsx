@@ -1,4 +1,4 @@
-import { splitIntoChunks, type Photo, type Trip } from '@wayleaf/domain';
+import type { MediaVariant, Photo, Trip } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 
 import { PagedList } from '@/components/ui';
@@ -6,7 +6,7 @@ import { useTripPhotos } from '@/hooks/trips/useTripPhotos';
 
 import { PhotoCell } from './PhotoCell';
 import { PhotoGridRow, PhotoGridSkeleton } from './PhotoGridRow';
-import { PHOTO_COLUMN_COUNT } from './photoRows';
+import { splitIntoRows } from './photoRows';
 
 interface CoverPhotoListProps {
   trip: Trip;
@@ -15,12 +15,13 @@ interface CoverPhotoListProps {
 
 export function CoverPhotoList({ trip, onSelect }: CoverPhotoListProps): ReactElement {
   const query = useTripPhotos(trip);
-  const rows = splitIntoChunks(query.data ?? [], PHOTO_COLUMN_COUNT).map((photos) => ({
+  const rows = splitIntoRows(query.data ?? []).map((photos) => ({
     id: photos[0].id,
     photos,
   }));
-  const renderPhoto = (photo: Photo): ReactElement => (
+  const renderPhoto = (photo: Photo, variant: MediaVariant): ReactElement => (
     <PhotoCell
+      variant={variant}
       photo={photo}
       isSelected={photo.id === trip.coverPhotoId}
       onPress={() => onSelect(photo)}

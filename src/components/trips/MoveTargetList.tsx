@@ -15,6 +15,7 @@ import { useTrips } from '@/hooks/trips/useTrips';
 
 import { getPhotoPlaceName } from './photoText';
 import { TripCover } from './TripCover';
+import { getVisibilityBadge } from './TripVisibilityBadge';
 
 interface MoveTargetListProps {
   photos: Photo[];
@@ -63,7 +64,12 @@ export function MoveTargetList({ photos, newTripId, onSelect }: MoveTargetListPr
               <TripCover trip={trip} variant="thumbnail" />
             </View>
           }
-          trailing={isTripPublic(trip) && <Badge label="Public" icon="earth" />}
+          trailing={
+            <Badge
+              {...getVisibilityBadge(trip)}
+              accent={isTripPublic(trip) ? 'primary' : 'neutral'}
+            />
+          }
           onPress={() => onSelect({ isNew: false, trip })}
         />
       )}

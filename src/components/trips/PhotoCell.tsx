@@ -1,4 +1,4 @@
-import type { Photo } from '@wayleaf/domain';
+import type { MediaVariant, Photo } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,14 +10,20 @@ import { getPhotoLabel } from './photoText';
 
 export interface PhotoCellProps {
   photo: Photo;
+  variant: MediaVariant;
   /** Undefined outside selection mode. */
   isSelected?: boolean;
   onPress: () => void;
   onLongPress?: () => void;
 }
 
-/** A square thumbnail that fills its parent's width. */
-export function PhotoCell({ photo, isSelected, ...handlers }: PhotoCellProps): ReactElement {
+/** A photo that fills its cell in a PhotoGridRow. */
+export function PhotoCell({
+  photo,
+  variant,
+  isSelected,
+  ...handlers
+}: PhotoCellProps): ReactElement {
   const { hasFailed } = usePhotoUpload(photo);
   const isSelectable = isSelected !== undefined;
   return (
@@ -25,12 +31,12 @@ export function PhotoCell({ photo, isSelected, ...handlers }: PhotoCellProps): R
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={isSelected}
       aria-label={`${getPhotoLabel(photo)}${hasFailed ? ', upload failed' : ''}`}
-      className="aspect-square w-full bg-primary-tint"
+      className="flex-1 bg-primary-tint"
       {...handlers}
     >
       <MediaImage
         mediaId={photo.mediaId}
-        variant="thumbnail"
+        variant={variant}
         className={`absolute ${isSelected ? 'inset-2 rounded-xl' : 'inset-0'}`}
         fallback={
           <Artwork

@@ -12,9 +12,14 @@ import { formatPhotoFacts } from './photoText';
 /** The caption, place, time and upload state under a photo in the viewer. */
 export function PhotoDetails({ photo, isOwner }: { photo: Photo; isOwner: boolean }): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
+  const [hasSheetOpened, setHasSheetOpened] = useState(false);
   const { hasFailed, canRetry } = usePhotoUpload(photo);
   const retryUploads = useRetryUploads();
-  const stopEditing = (): void => setIsEditing(false);
+
+  function stopEditing(): void {
+    setIsEditing(false);
+    setHasSheetOpened(false);
+  }
 
   return (
     <View className="gap-1 px-4 pt-3">
@@ -47,8 +52,13 @@ export function PhotoDetails({ photo, isOwner }: { photo: Photo; isOwner: boolea
           />
         )}
       </View>
-      <Sheet isOpen={isEditing} title="Photo caption" onClose={stopEditing}>
-        <CaptionForm photo={photo} onSaved={stopEditing} />
+      <Sheet
+        isOpen={isEditing}
+        title="Photo caption"
+        onOpened={() => setHasSheetOpened(true)}
+        onClose={stopEditing}
+      >
+        <CaptionForm photo={photo} shouldFocus={hasSheetOpened} onSaved={stopEditing} />
       </Sheet>
     </View>
   );

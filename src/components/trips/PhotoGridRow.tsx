@@ -1,4 +1,4 @@
-import type { Photo } from '@wayleaf/domain';
+import type { MediaVariant, Photo } from '@wayleaf/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,12 +6,15 @@ import { Skeleton } from '@/components/ui';
 
 import { PHOTO_COLUMN_COUNT } from './photoRows';
 
-function GridRow({ renderCell }: { renderCell: (index: number) => ReactNode }): ReactElement {
+/** A cell's aspect ratio, by the number of cells in its row. */
+const ASPECT_RATIOS: Record<number, number> = { 1: 16 / 9, 2: 4 / 3, 3: 1 };
+
+function GridRow({ cells }: { cells: ReactNode[] }): ReactElement {
   return (
     <View className="flex-row gap-0.5 pb-0.5">
-      {Array.from({ length: PHOTO_COLUMN_COUNT }, (_, index) => (
-        <View key={index} className="flex-1">
-          {renderCell(index)}
+      {cells.map((cell, index) => (
+        <View key={index} className="flex-1" style={{ aspectRatio: ASPECT_RATIOS[cells.length] }}>
+          {cell}
         </View>
       ))}
     </View>
@@ -20,20 +23,22 @@ function GridRow({ renderCell }: { renderCell: (index: number) => ReactNode }): 
 
 interface PhotoGridRowProps {
   photos: Photo[];
-  renderPhoto: (photo: Photo) => ReactNode;
+  renderPhoto: (photo: Photo, variant: MediaVariant) => ReactNode;
 }
 
+/** One to three photos that fill the row. A thumbnail is too small for the whole width. */
 export function PhotoGridRow({ photos, renderPhoto }: PhotoGridRowProps): ReactElement {
-  return <GridRow renderCell={(index) => index < photos.length && renderPhoto(photos[index])} />;
+  const variant = photos.length === 1 ? 'display' : 'thumbnail';
+  return <GridRow cells={photos.map((photo) => renderPhoto(photo, variant))} />;
 }
 
 export function PhotoGridSkeleton(): ReactElement {
-  const renderCell = (): ReactElement => <Skeleton shape="square" className="aspect-square" />;
+  const cells = Array(PHOTO_COLUMN_COUNT).fill(<Skeleton shape="square" className="flex-1" />);
   return (
     <>
       <Skeleton className="m-4 h-5 w-44" />
-      <GridRow renderCell={renderCell} />
-      <GridRow renderCell={renderCell} />
+      <GridRow cells={cells} />
+      <GridRow cells={cells} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Photo, Trip } from '@wayleaf/domain';
+import type { MediaVariant, Photo, Trip } from '@wayleaf/domain';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { PagedList } from '@/components/ui';
@@ -23,7 +23,7 @@ interface PhotoListProps {
   hasBanner?: boolean;
 }
 
-/** A virtualised, paged grid of thumbnails under day headings. */
+/** A virtualised, paged grid of photos under day headings. */
 export function PhotoList({ query, trip, selection, ...listProps }: PhotoListProps): ReactElement {
   const navigation = useNavigation();
   const { data: photos, hasNextPage } = query;
@@ -40,8 +40,9 @@ export function PhotoList({ query, trip, selection, ...listProps }: PhotoListPro
     else navigation.navigate('PhotoViewer', { ownerId, tripId, photoId });
   }
 
-  const renderPhoto = (photo: Photo): ReactElement => (
+  const renderPhoto = (photo: Photo, variant: MediaVariant): ReactElement => (
     <PhotoCell
+      variant={variant}
       photo={photo}
       isSelected={selection?.isActive ? selection.selectedIds.has(photo.id) : undefined}
       onPress={() => handlePhotoPress(photo)}

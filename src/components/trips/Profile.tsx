@@ -19,7 +19,6 @@ import {
 } from './profileRows';
 import { TripCard } from './TripCard';
 import { TripShortcuts } from './TripShortcuts';
-import { UnassignedPhotosCard } from './UnassignedPhotosCard';
 
 const TABS = [
   { value: 'trips', label: 'Trips' },
@@ -73,9 +72,8 @@ export function Profile({ user }: { user: User }): ReactElement {
             </View>
             <UnderlinedTabs options={TABS} value={tab} onChange={setTab} />
           </View>
-          {isOwner && isTripsTab && <UnassignedPhotosCard />}
           {isOwner && isTripsTab && !!trips.data?.length && (
-            <TripShortcuts className="-mb-2 px-4 pt-2" />
+            <TripShortcuts className="-mb-1 pt-2" />
           )}
         </>
       }

@@ -29,7 +29,7 @@ export function NoTrips({ user, isOwner }: ProfileEmptyStateProps): ReactElement
       message="Pick your travel photos. We sort them into trips and fill in your map."
       action={{ label: 'Import', onPress: () => navigation.navigate('ImportPhotos') }}
     >
-      <TripShortcuts className="-mx-4 mt-1 justify-center" />
+      <TripShortcuts isWrapping className="-mx-4 mt-1 justify-center" />
     </EmptyState>
   );
 }

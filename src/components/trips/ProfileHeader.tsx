@@ -35,7 +35,7 @@ function FollowLink({ user, list }: { user: User; list: FollowListName }): React
 function OwnerActions({ hasIcons }: { hasIcons: boolean }): ReactElement {
   const navigation = useNavigation();
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row items-center gap-2">
       <Button
         size="medium"
         icon={hasIcons ? 'images-outline' : undefined}
@@ -63,7 +63,8 @@ function OwnerActions({ hasIcons }: { hasIcons: boolean }): ReactElement {
 
 export function ProfileHeader({ user, isOwner }: { user: User; isOwner: boolean }): ReactElement {
   const navigation = useNavigation();
-  const isCompact = useWindowDimensions().width <= COMPACT_MAX_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale <= COMPACT_MAX_WIDTH;
   const hasSmallName = isCompact || user.username.length > LONG_USERNAME_LENGTH;
   return (
     <View className="gap-3">

@@ -23,7 +23,7 @@ export function RenameTripSheet({
   onSubmit,
   onClose,
 }: RenameTripSheetProps): ReactElement {
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { title },
   });
@@ -35,6 +35,7 @@ export function RenameTripSheet({
       title="Rename trip"
       hasUnsavedChanges={formState.isDirty}
       footer={<Button label="Save name" isLoading={isSaving} onPress={submitForm} />}
+      onOpened={() => setFocus('title')}
       onClose={onClose}
     >
       <FormTextField
@@ -42,7 +43,6 @@ export function RenameTripSheet({
         name="title"
         label="Trip name"
         characterLimit={TRIP_TITLE_MAX_LENGTH}
-        autoFocus
         selectTextOnFocus
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}

@@ -94,6 +94,7 @@ export function StoryForm(props: StoryFormProps): ReactElement {
         }
         hint="If you leave, your draft is kept on this phone."
         multiline
+        shape="page"
         editable={!saving.isPending}
         characterLimit={isWholeTrip ? TRIP_STORY_MAX_LENGTH : DAY_STORY_MAX_LENGTH}
         error={errorText}

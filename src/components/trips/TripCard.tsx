@@ -27,9 +27,12 @@ export function TripCard({ trip, includeYear = true }: TripCardProps): ReactElem
       onPress={() => openTrip(trip)}
     >
       <TripCover trip={trip} variant="display" />
-      <MediaScrim />
-      <View className="items-end p-3">{isRestricted && <TripVisibilityBadge trip={trip} />}</View>
+
+      <View className="z-10 items-end p-3">
+        {isRestricted && <TripVisibilityBadge trip={trip} />}
+      </View>
       <View className="px-4 pb-3.5">
+        <MediaScrim />
         <Text variant="section" tone="onMedia" numberOfLines={2}>
           {trip.title}
         </Text>

@@ -11,6 +11,7 @@ export function TripCover({ trip, variant }: { trip: Trip; variant: MediaVariant
       mediaId={trip.coverMediaId}
       variant={variant}
       className="absolute inset-0"
+      hasPlaceholder
       fallback={
         <Artwork seed={trip.id} countryCode={trip.countryCodes.at(0)} className="h-full w-full" />
       }

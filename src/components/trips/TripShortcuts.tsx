@@ -1,20 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
 
-import { Chip } from '@/components/ui';
+import { Chip, ChipRow } from '@/components/ui';
+
+import { UnassignedPhotosChip } from './UnassignedPhotosChip';
 
 /** The ways to add trips besides picking photos. */
-export function TripShortcuts({ className = '' }: { className?: string }): ReactElement {
+export function TripShortcuts(props: ComponentProps<typeof ChipRow>): ReactElement {
   const navigation = useNavigation();
   return (
-    <View className={`flex-row flex-wrap gap-x-2 ${className}`}>
+    <ChipRow {...props}>
+      <UnassignedPhotosChip />
       <Chip
         icon="sparkles-outline"
         label="Find my trips"
         onPress={() => navigation.navigate('FindTrips')}
       />
       <Chip icon="add" label="Add a past trip" onPress={() => navigation.navigate('AddPastTrip')} />
-    </View>
+    </ChipRow>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -17,12 +18,14 @@ export function TripSkeleton(): ReactElement {
 }
 
 export function TripUnavailable(): ReactElement {
+  const navigation = useNavigation();
   return (
     <EmptyState
       icon="map-outline"
       accent="neutral"
       title="This trip isn't available"
       message="It may have been deleted or made private."
+      action={{ label: 'Go back', onPress: navigation.goBack }}
     />
   );
 }

@@ -9,8 +9,13 @@ function describeRows(photos, options) {
 }
 
 test('puts three photos in a row under their day', () => {
-  const photos = [...'abcd'].map((id) => createPhoto(id, '2026-05-01'));
-  expect(describeRows(photos)).toEqual(['2026-05-01', 'abc', 'd']);
+  const photos = [...'abcde'].map((id) => createPhoto(id, '2026-05-01'));
+  expect(describeRows(photos)).toEqual(['2026-05-01', 'abc', 'de']);
+});
+
+test('ends a day with two rows of two instead of a single photo', () => {
+  const photos = [...'abcdefg'].map((id) => createPhoto(id, '2026-05-01'));
+  expect(describeRows(photos)).toEqual(['2026-05-01', 'abc', 'de', 'fg']);
 });
 
 test('gives a day one heading when a flight crosses the date line', () => {

@@ -27,6 +27,16 @@ interface RowOptions {
   hasNextPage: boolean;
 }
 
+/** Splits into rows of three, ending with two rows of two where one photo would be left over. */
+export function splitIntoRows(photos: Photo[]): Photo[][] {
+  const hasLeftoverPhoto = photos.length > 1 && photos.length % PHOTO_COLUMN_COUNT === 1;
+  if (!hasLeftoverPhoto) return splitIntoChunks(photos, PHOTO_COLUMN_COUNT);
+  return [
+    ...splitIntoChunks(photos.slice(0, -4), PHOTO_COLUMN_COUNT),
+    ...splitIntoChunks(photos.slice(-4), 2),
+  ];
+}
+
 /** Flattens the loaded photos into the rows of a virtualised list: a heading, then its photos. */
 export function buildPhotoRows(
   photos: Photo[],
@@ -48,7 +58,7 @@ export function buildPhotoRows(
       const placeNames = listUnique(dayPhotos.flatMap((photo) => getPhotoPlaceName(photo) ?? []));
       return [
         { type: 'day', id: `day:${date}`, day: { date, placeNames, photos: dayPhotos } },
-        ...splitIntoChunks(dayPhotos, PHOTO_COLUMN_COUNT).map((rowPhotos): PhotoRow => ({
+        ...splitIntoRows(dayPhotos).map((rowPhotos): PhotoRow => ({
           type: 'photos',
           id: rowPhotos[0].id,
           photos: rowPhotos,

@@ -31,7 +31,7 @@ function Pill({
         style={{ backgroundColor: tint }}
       >
         {icon && <Icon name={icon} size={12} color={color} />}
-        <Text variant="badge" color={color} numberOfLines={1} className="shrink">
+        <Text variant="badge" color={color} numberOfLines={1} isCompact className="shrink">
           {label}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useAccentColors } from '@/hooks/ui/useAccentColors';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 
 import type { LabeledAction } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -32,12 +33,13 @@ export function Banner({
   className = '',
 }: BannerProps): ReactElement {
   const { color, tint } = useAccentColors(accent);
+  const isLargeText = useIsLargeText();
   const isAlert = accent === 'warning' || accent === 'danger';
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('\n') : null);
   return (
     <View
       aria-live="polite"
-      className={`min-h-11 flex-row items-center gap-2.5 ${isFullWidth ? 'px-4' : 'rounded-xl px-3.5 py-1'} ${className}`}
+      className={`min-h-11 flex-row items-center gap-x-2.5 ${isLargeText ? 'flex-wrap' : ''} ${isFullWidth ? 'px-4' : 'rounded-xl px-3.5 py-1'} ${className}`}
       style={{ backgroundColor: tint }}
     >
       {leading}
@@ -56,7 +58,7 @@ export function Banner({
       </View>
       {action && (
         <Touchable
-          className="min-h-11 min-w-11 max-w-[40%] items-end justify-center"
+          className={`min-h-11 min-w-11 items-end justify-center ${isLargeText ? 'w-full' : 'max-w-[40%]'}`}
           onPress={() => action.onPress()}
         >
           <Text variant="label" weight="bold" color={color} className="text-right">

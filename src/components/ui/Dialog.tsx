@@ -27,7 +27,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
           className="bg-scrim"
           contentContainerClassName="grow items-center justify-center px-4 py-16"
         >
-          <View className="w-full max-w-[360px] gap-2 rounded-[20px] bg-surface p-5">
+          <View className="w-full max-w-[360px] gap-2 rounded-[20px] border border-border bg-surface p-5">
             <Text role="heading" variant="section">
               {title}
             </Text>

@@ -27,7 +27,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className={`grow items-center justify-center gap-2 px-8 py-6 ${className}`}>
+    <View className={`grow items-center justify-center gap-2 p-6 ${className}`}>
       <IconDisc icon={icon} accent={accent} size="large" className="mb-1" />
       <Text role="heading" variant="cardTitle" className="text-center">
         {title}
@@ -35,7 +35,7 @@ export function EmptyState({
       <Text tone="muted" className="max-w-80 text-center">
         {message}
       </Text>
-      {action && <Button size="medium" className="mt-2 min-w-32" {...action} />}
+      {action && <Button size="medium" className="mt-2 min-w-32 px-5" {...action} />}
       {children}
     </View>
   );

@@ -37,20 +37,18 @@ export function HeroHeader({
       <View className="absolute inset-0">{cover}</View>
       <MediaScrim edge="top" />
       {!!title && (
-        <>
+        <View className="gap-1 p-4">
           <MediaScrim />
-          <View className="gap-1 p-4">
-            {badge}
-            <Text role="heading" variant="hero" tone="onMedia" numberOfLines={3}>
-              {title}
+          {badge}
+          <Text role="heading" variant="hero" tone="onMedia" numberOfLines={3}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="secondary" tone="onMedia">
+              {subtitle}
             </Text>
-            {!!subtitle && (
-              <Text variant="secondary" tone="onMedia">
-                {subtitle}
-              </Text>
-            )}
-          </View>
-        </>
+          )}
+        </View>
       )}
     </View>
   );

@@ -44,7 +44,7 @@ export function HeroScreen({
         {isCollapsed && isFocused && <ThemedStatusBar />}
         <BackButton variant="overlay" />
         {isCollapsed && (
-          <Text variant="cardTitle" numberOfLines={1} className="flex-1 text-center">
+          <Text variant="cardTitle" numberOfLines={1} isCompact className="flex-1 text-center">
             {title}
           </Text>
         )}

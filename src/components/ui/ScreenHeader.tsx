@@ -30,7 +30,7 @@ export function ScreenHeader({
     <View className="bg-surface" style={{ paddingTop: top }}>
       {variant === 'large' ? (
         <View className="min-h-14 flex-row items-center gap-2 pl-4 pr-3">
-          <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
+          <Text role="heading" variant="title" numberOfLines={1} isCompact className="flex-1">
             {title}
           </Text>
           <View className="flex-row items-center">{actions}</View>
@@ -44,7 +44,7 @@ export function ScreenHeader({
               <BackButton icon={leading} onPress={onLeadingPress} />
             )}
           </View>
-          <Text role="heading" variant="cardTitle" numberOfLines={1} className="shrink">
+          <Text role="heading" variant="cardTitle" numberOfLines={1} isCompact className="shrink">
             {title}
           </Text>
           <View className="min-w-11 grow flex-row items-center justify-end">

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+
 import { Button, type LabeledAction } from './Button';
 import { Text } from './Text';
 
@@ -17,9 +19,10 @@ export function SectionHeader({
   action,
   className = '',
 }: SectionHeaderProps): ReactElement {
+  const directionClasses = useIsLargeText() ? 'items-start' : 'flex-row items-center gap-2';
   return (
-    <View className={`flex-row items-center gap-2 ${className}`}>
-      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+    <View className={`${directionClasses} ${className}`}>
+      <View className="shrink grow flex-row flex-wrap items-baseline gap-x-2">
         <Text role="heading" variant="section" className="shrink">
           {title}
         </Text>

@@ -26,7 +26,14 @@ export function SegmentedControl<Value extends string>({
             <View
               className={`grow justify-center rounded-[10px] px-1 ${isSelected ? 'bg-raised' : ''}`}
             >
-              <Text variant="label" tone={isSelected ? 'default' : 'muted'} className="text-center">
+              <Text
+                isCompact
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                variant="label"
+                tone={isSelected ? 'default' : 'muted'}
+                className="text-center"
+              >
                 {option.label}
               </Text>
             </View>

@@ -43,7 +43,7 @@ function OpenSheet({
 
   const header = (
     <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5">
-      <Text role="heading" variant="cardTitle" numberOfLines={2} className="flex-1">
+      <Text role="heading" variant="cardTitle" numberOfLines={2} isCompact className="flex-1">
         {title}
       </Text>
       <IconButton icon="close" label="Close" onPress={requestClose} />

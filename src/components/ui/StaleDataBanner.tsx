@@ -8,6 +8,7 @@ import { OfflineBanner } from './OfflineBanner';
 interface StaleDataBannerProps {
   error: unknown;
   onRetry: () => void;
+  errorTitle?: string;
   offlineMessage?: string;
 }
 
@@ -15,6 +16,7 @@ interface StaleDataBannerProps {
 export function StaleDataBanner({
   error,
   onRetry,
+  errorTitle = "Couldn't refresh.",
   offlineMessage,
 }: StaleDataBannerProps): ReactElement {
   if (!error || isOfflineError(error)) {
@@ -24,7 +26,7 @@ export function StaleDataBanner({
     <Banner
       isFullWidth
       icon="alert-circle-outline"
-      title="Couldn't refresh."
+      title={errorTitle}
       action={{ label: 'Retry', onPress: onRetry }}
     />
   );

@@ -26,11 +26,19 @@ export function StatTile({ value, label, onPress }: StatTileProps): ReactElement
         variant={valueText.length > 5 ? 'headline' : 'section'}
         weight="bold"
         numberOfLines={1}
+        isCompact
         adjustsFontSizeToFit
       >
         {valueText}
       </Text>
-      <Text variant="badge" weight="regular" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="badge"
+        weight="regular"
+        tone="muted"
+        numberOfLines={1}
+        isCompact
+        adjustsFontSizeToFit
+      >
         {label}
       </Text>
     </Card>

@@ -10,6 +10,8 @@ export interface TextProps extends NativeTextProps {
   weight?: keyof typeof FONT_FAMILIES;
   /** Overrides `tone`, for accent and poster colours. */
   color?: string;
+  /** Limits the phone's text size to 130%, for a bar, tab or tile whose width cannot grow. */
+  isCompact?: boolean;
 }
 
 export function Text({
@@ -17,6 +19,7 @@ export function Text({
   tone,
   weight,
   color,
+  isCompact = false,
   style,
   ...props
 }: TextProps): ReactElement {
@@ -25,7 +28,7 @@ export function Text({
   const fontFamily = weight ? FONT_FAMILIES[weight] : textStyle.fontFamily;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isCompact ? 1.3 : 2}
       style={[{ ...textStyle, fontFamily, color: color ?? toneColor }, style]}
       {...props}
     />

@@ -15,7 +15,8 @@ export interface TextFieldProps extends BaseInputProps, FieldProps {
   trailing?: ReactNode;
   isPassword?: boolean;
   isValid?: boolean;
-  shape?: 'box' | 'pill';
+  /** `page` is a tall multiline box, for a screen's only field. */
+  shape?: 'box' | 'pill' | 'page';
 }
 
 const PASSWORD_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -48,7 +49,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const validBorder = isFocused || isValid ? 'border-primary' : 'border-border-strong';
-  const isTextArea = inputProps.multiline && shape === 'box';
+  const isTextArea = inputProps.multiline && shape !== 'pill';
+  const textAreaHeight = shape === 'page' ? 'max-h-80 min-h-60' : 'max-h-56 min-h-28';
   const counter = characterLimit !== undefined && (
     <CharacterCounter text={inputProps.value ?? ''} limit={characterLimit} />
   );
@@ -63,7 +65,7 @@ export function TextField({
           aria-label={label}
           secureTextEntry={isPassword && !isRevealed}
           textAlignVertical={isTextArea ? 'top' : 'center'}
-          className={`min-w-0 flex-1 px-0 py-3 ${isTextArea ? 'max-h-56 min-h-28' : 'max-h-32 min-h-12'}`}
+          className={`min-w-0 flex-1 px-0 py-3 ${isTextArea ? textAreaHeight : 'max-h-32 min-h-12'}`}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -17,6 +17,8 @@ export function UnderlinedTabs<Value extends string>({
   onChange,
   className = '',
 }: TabsProps<Value>): ReactElement {
+  // Equal widths would be too narrow for the longest of three or more labels.
+  const widthClass = options.length > 2 ? 'flex-auto' : 'flex-1';
   return (
     <View role="tablist" className={`flex-row border-b border-border bg-surface ${className}`}>
       {options.map((option) => {
@@ -26,10 +28,17 @@ export function UnderlinedTabs<Value extends string>({
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            className="min-h-11 flex-1 items-center justify-center px-1 py-2"
+            className={`min-h-11 items-center justify-center px-1 py-2 ${widthClass}`}
             onPress={() => onChange(option.value)}
           >
-            <Text weight="semibold" tone={isSelected ? 'primary' : 'muted'} className="text-center">
+            <Text
+              isCompact
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              weight="semibold"
+              tone={isSelected ? 'primary' : 'muted'}
+              className="text-center"
+            >
               {option.label}
             </Text>
             {isSelected && (

@@ -32,6 +32,7 @@ export { ListCard } from './ListCard';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { MediaScrim } from './MediaScrim';
+export { NumberDisc } from './NumberDisc';
 export { OfflineBanner } from './OfflineBanner';
 export { PagedList } from './PagedList';
 export { PagedListFooter } from './PagedListFooter';

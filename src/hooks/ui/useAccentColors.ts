@@ -12,7 +12,7 @@ export function useAccentColors(accent: Accent): AccentColors {
   return {
     ...CATEGORY_COLORS[scheme],
     primary: { color: colors.primary, tint: colors.primaryTint },
-    neutral: { color: colors.body, tint: colors.fill },
+    neutral: { color: colors.body, tint: colors.track },
     warning: { color: colors.warning, tint: colors.warningTint },
     danger: { color: colors.danger, tint: colors.dangerTint },
   }[accent];

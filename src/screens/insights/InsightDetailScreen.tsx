@@ -38,6 +38,7 @@ export function InsightDetailScreen({
           empty={
             <EmptyState
               icon="eye-off-outline"
+              accent="neutral"
               title="This insight isn't available"
               message={
                 data

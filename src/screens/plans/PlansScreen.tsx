@@ -71,7 +71,14 @@ export function PlansScreen(): ReactElement {
         variant="large"
         title="Plans"
         actions={
-          <Button variant="tinted" size="medium" icon="add" label="New plan" onPress={openForm} />
+          <Button
+            variant="tinted"
+            size="medium"
+            icon="add"
+            label="New plan"
+            className="mr-1"
+            onPress={openForm}
+          />
         }
       />
       <PagedList

@@ -67,6 +67,7 @@ export function StatsDetailScreen({ navigation, route }: ScreenProps<'StatsDetai
       >
         <UnderlinedTabs
           options={TABS}
+          className="px-1"
           value={list}
           onChange={(nextList) => navigation.setParams({ list: nextList })}
         />
@@ -81,7 +82,7 @@ export function StatsDetailScreen({ navigation, route }: ScreenProps<'StatsDetai
                 years={listStatsYears(allStats)}
                 year={year}
                 onChange={setYear}
-                className="py-1.5"
+                className="pt-1.5"
               />
               <List
                 key={year}

@@ -1,12 +1,24 @@
 import { WHOLE_TRIP, type StoryDraft } from '@wayleaf/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { StoryForm } from '@/components/trips/StoryForm';
 import { TripUnavailable } from '@/components/trips/TripStates';
-import { QueryState, Screen, ScreenHeader } from '@/components/ui';
+import { QueryState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
 import { useStoredValue } from '@/hooks/common/useStoredValue';
 import { useTrip } from '@/hooks/trips/useTrip';
 import type { ScreenProps } from '@/navigation/types';
+
+function StorySkeleton(): ReactElement {
+  return (
+    <View className="gap-2 p-4">
+      <Skeleton className="h-5 w-24" />
+      <Skeleton shape="card" className="h-12" />
+      <Skeleton className="mt-2 h-5 w-16" />
+      <Skeleton shape="card" className="h-60" />
+    </View>
+  );
+}
 
 export function TripStoryScreen({ route }: ScreenProps<'TripStory'>): ReactElement {
   const { tripId, date } = route.params;
@@ -26,7 +38,7 @@ export function TripStoryScreen({ route }: ScreenProps<'TripStory'>): ReactEleme
   return (
     <Screen background="surface">
       <ScreenHeader title="Story" leading="close" />
-      <QueryState query={query} empty={<TripUnavailable />}>
+      <QueryState query={query} skeleton={<StorySkeleton />} empty={<TripUnavailable />}>
         {() => null}
       </QueryState>
     </Screen>

@@ -28,7 +28,7 @@ function ProfileSkeleton(): ReactElement {
   );
 }
 
-export function UserProfileScreen({ route }: ScreenProps<'UserProfile'>): ReactElement {
+export function UserProfileScreen({ route, navigation }: ScreenProps<'UserProfile'>): ReactElement {
   const { userId } = route.params;
   const { uid } = useAccount();
   const query = useUser(userId);
@@ -57,6 +57,10 @@ export function UserProfileScreen({ route }: ScreenProps<'UserProfile'>): ReactE
                 ? 'Its trips and insights are hidden.'
                 : 'The account may have been deleted.'
             }
+            action={{
+              label: 'Find travelers',
+              onPress: () => navigation.navigate('FindTravelers'),
+            }}
           />
         }
       >
