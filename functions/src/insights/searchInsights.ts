@@ -1,33 +1,40 @@
 import {
   INSIGHT_SEARCH_MAX_RESULTS,
   listUniqueById,
-  normalizePlaceName,
   searchInsightsContract,
 } from '@wayleaf/domain';
 
 import { defineCallable } from '../common/defineCallable';
-import { findCityByName } from '../geo/cities';
 import { takeUnblockedInsights } from '../search/blockedAuthors';
-import { createInsightIndex } from '../search/insightIndex';
+import { createInsightIndex, type InsightIndex } from '../search/insightIndex';
 import { retrieveEntries } from '../search/retrieval';
 import type { SearchEntry } from '../search/searchEntries';
 import { UNIVERSAL_TERM } from '../search/terms';
+import { isContentWord, splitWords } from '../search/words';
 
 const globalIndex = createInsightIndex(null);
 
-/** Insights carry only their city's English name, so "lisboa" also lists those in Lisbon. */
-async function findEntries(text: string): Promise<SearchEntry[]> {
+async function searchIndex(index: InsightIndex, text: string): Promise<SearchEntry[]> {
   const { parseSearchQuery } = await import('../search/searchQuery');
   const query = parseSearchQuery(text);
-  const city = query.every(({ type }) => type === 'name') ? await findCityByName(text) : null;
-  const isAlternateName = city && normalizePlaceName(city.name) !== normalizePlaceName(text);
-  const [hits, cityEntries] = await Promise.all([
-    retrieveEntries(globalIndex, query, INSIGHT_SEARCH_MAX_RESULTS),
-    isAlternateName
-      ? createInsightIndex(city.id).fetchEntries(UNIVERSAL_TERM, INSIGHT_SEARCH_MAX_RESULTS)
-      : [],
+  const hits = await retrieveEntries(index, query, INSIGHT_SEARCH_MAX_RESULTS);
+  return hits.map(({ item }) => item);
+}
+
+/** Matches in a named city come first. The name may also be part of a title, so all others follow. */
+async function findEntries(text: string): Promise<SearchEntry[]> {
+  const { findCityScope } = await import('../search/cityScope');
+  const scope = await findCityScope(text);
+  if (!scope) return searchIndex(globalIndex, text);
+
+  const cityIndex = createInsightIndex(scope.city.id);
+  const entryLists = await Promise.all([
+    splitWords(scope.remainingText).some(isContentWord)
+      ? searchIndex(cityIndex, scope.remainingText)
+      : cityIndex.fetchEntries(UNIVERSAL_TERM, INSIGHT_SEARCH_MAX_RESULTS),
+    searchIndex(globalIndex, text),
   ]);
-  return listUniqueById([...hits.map(({ item }) => item), ...cityEntries]);
+  return listUniqueById(entryLists.flat());
 }
 
 export const searchInsights = defineCallable(searchInsightsContract, async ({ query }, user) => {
