@@ -107,3 +107,21 @@ test('opens a saved guide after an offline restart', async () => {
 
   expect(await screen.findByText('Police 110 · Ambulance and fire 119')).toBeOnTheScreen();
 });
+
+test("lists the city's insights as local tips, highest rank first", async () => {
+  const city = { id: '1857910', name: 'Kyoto', countryCode: 'JP', lat: 35.02, lng: 135.75 };
+  const author = await createTestUser();
+  const newer = await seedInsight(author, { city, title: `Newer ${author.id}` });
+  const higherRanked = await seedInsight(author, {
+    city,
+    title: `Higher ranked ${author.id}`,
+    createdAt: newer.createdAt - 1000,
+    rankScore: newer.rankScore + 1e-6,
+  });
+  await seedInsight(author, { title: `In Lisbon ${author.id}` });
+
+  await openGuide(city.id);
+
+  const tips = await screen.findAllByText(new RegExp(author.id));
+  expect(tips.map(({ props }) => props.children)).toEqual([higherRanked.title, newer.title]);
+});

@@ -2,37 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { findDocuments } from '../support/database';
 import { seedExhaustedQuota } from '../support/fixtures/assistant';
-import { fillField, navigate, press, renderApp, setOnline } from '../support/renderApp';
-import { createTestUser } from '../support/users';
-
-/** No other test or seed has insights here, so the stops are the guide's ten sights. */
-const SEOUL = { id: '1835848', name: 'Seoul', countryCode: 'KR', lat: 37.57, lng: 126.98 };
-
-async function openAssistant(city = SEOUL) {
-  const user = await createTestUser({ interests: ['food'] });
-  await renderApp({ user });
-  await navigate('Assistant', { city });
-  await screen.findByText(/^What would you like to know/);
-  return user;
-}
-
-async function sendQuestion(text) {
-  await fillField('Your question', text);
-  await press('Send');
-}
-
-const getField = () => screen.getByLabelText('Your question');
-
-test("acceptance check 10: a question asked offline shows You're offline and is preserved", async () => {
-  await openAssistant();
-  await setOnline(false);
-
-  await sendQuestion('Which plug do I need?');
-
-  await screen.findByText('Your question is kept until you reconnect.');
-  expect(screen.getByText("You're offline")).toBeOnTheScreen();
-  expect(getField()).toHaveDisplayValue('Which plug do I need?');
-});
+import { getQuestionField, openAssistant, sendQuestion, SEOUL } from '../support/flows/assistant';
+import { press } from '../support/renderApp';
 
 test('keeps the question when it cannot be answered', async () => {
   await openAssistant({ ...SEOUL, id: 'unknown' });
@@ -40,7 +11,7 @@ test('keeps the question when it cannot be answered', async () => {
   await sendQuestion('Should I tip?');
 
   expect(await screen.findByText("Couldn't answer, try again")).toBeOnTheScreen();
-  expect(getField()).toHaveDisplayValue('Should I tip?');
+  expect(getQuestionField()).toHaveDisplayValue('Should I tip?');
 });
 
 test('shows the daily limit with its reset time', async () => {
@@ -87,4 +58,15 @@ test('saves an itinerary that ran out of stops as a plan', async () => {
   expect(await findDocuments('plans', { ownerId: user.id })).toMatchObject([
     { cityId: SEOUL.id, days: 3 },
   ]);
+});
+
+test('answers about the city that is chosen in the selector', async () => {
+  await openAssistant();
+
+  await press('City, Seoul');
+  await press(/^Tokyo.*Japan$/);
+  await sendQuestion('What is the emergency number?');
+
+  expect(await screen.findByText(/Police: 110/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'City, Tokyo' })).toBeOnTheScreen();
 });

@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listDayItems } from '@wayleaf/domain';
-import { collection, doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { navigationRef } from '@/navigation/navigationRef';
@@ -11,8 +10,8 @@ import { createTestId, findDocuments, removeDocument } from '../support/database
 import { LISBON } from '../support/fixtures/cities';
 import { seedInsight } from '../support/fixtures/insights';
 import { seedPlan } from '../support/fixtures/plans';
-import { seedFollow } from '../support/fixtures/social';
 import { seedTrip } from '../support/fixtures/trips';
+import { openOwnPlan, STOPS } from '../support/flows/plans';
 import {
   fillField,
   LINK_ORIGIN,
@@ -23,12 +22,6 @@ import {
 } from '../support/renderApp';
 import { createTestUser } from '../support/users';
 import { waitUntil } from '../support/waitUntil';
-
-const STOPS = [
-  { placeName: 'West', lng: -9.15 },
-  { placeName: 'East', lng: -9.11 },
-  { placeName: 'Middle', lng: -9.13 },
-];
 
 const listShownStops = () =>
   screen.getAllByText(/^(West|Middle|East)$/).map((text) => text.props.children);
@@ -41,69 +34,7 @@ function waitForStoredStops(plan, names) {
   });
 }
 
-async function openOwnPlan(fields = {}, stops = STOPS) {
-  const user = await createTestUser();
-  const plan = await seedPlan(user.id, fields, stops);
-  const app = await renderApp({ user });
-  await navigate('PlanDetail', { planId: plan.id });
-  await screen.findByText(stops[0].placeName);
-  return { ...app, user, plan };
-}
-
 afterEach(() => jest.restoreAllMocks());
-
-test('acceptance check 8: an insight saved to day 2 appears under day 2 and on the map', async () => {
-  const [user, author] = await Promise.all([createTestUser(), createTestUser()]);
-  const [insight, plan] = await Promise.all([seedInsight(author), seedPlan(user.id, {}, [{}])]);
-  await renderApp({ user });
-  await navigate('InsightDetail', { insightId: insight.id });
-
-  await press('Save to plan');
-  await press('Day 2', 'radio');
-  await press('Save');
-  await screen.findByRole('button', { name: 'Saved to plan' });
-
-  await navigate('PlanDetail', { planId: plan.id });
-  await press('Day 2', 'radio');
-  expect(await screen.findByRole('button', { name: /^Jardim Coffee Room/ })).toBeOnTheScreen();
-  await press('Map', 'tab');
-  expect(await screen.findByLabelText('Stop 1: Jardim Coffee Room')).toBeOnTheScreen();
-});
-
-test('acceptance check 9: a follower opens the link read-only until it is revoked', async () => {
-  const { user: owner, plan, device, backend: ownerBackend } = await openOwnPlan();
-  const viewer = await createTestUser();
-  await seedFollow(viewer.id, owner.id);
-  await press('Share plan');
-  await press(/^Shared/, 'radio');
-  await screen.findByText(/plans\/shared/);
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Send link' })).toBeEnabled());
-  await press('Send link');
-  const [{ url: link }] = device.sharing.shareLink.mock.lastCall;
-  screen.unmount();
-
-  const { backend } = await renderApp({ user: viewer, link });
-  await press(/^West/);
-  await screen.findByRole('button', { name: 'Open in Maps' });
-  expect(screen.queryByRole('button', { name: /^(Add a|Remove|Move|Shorten)/ })).toBeNull();
-  screen.unmount();
-
-  await renderApp({ backend: ownerBackend });
-  await navigate('PlanDetail', { planId: plan.id });
-  await press('Share plan');
-  await press('Revoke link');
-  await screen.findByText('Link revoked. The plan is private.');
-  screen.unmount();
-
-  await renderApp({ backend, link });
-  expect(await screen.findByText('Link no longer valid')).toBeOnTheScreen();
-  const planReference = doc(backend.firestore, 'plans', plan.id);
-  const refusal = { code: 'permission-denied' };
-  await expect(getDocFromServer(planReference)).rejects.toMatchObject(refusal);
-  await expect(getDocsFromServer(collection(planReference, 'items'))).rejects.toMatchObject(
-    refusal,
-  );
-});
 
 test('a visitor follows the owner to open a link, and copies the plan', async () => {
   const [owner, viewer] = await Promise.all([createTestUser(), createTestUser()]);
@@ -169,6 +100,19 @@ test('a stop can be reordered without dragging', async () => {
   await press('Move later');
 
   await waitForStoredStops(plan, ['East', 'West', 'Middle']);
+});
+
+test('reordered stops keep their order after a restart', async () => {
+  const { backend, plan } = await openOwnPlan();
+  await press(/^West/);
+  await press('Move later');
+  await waitForStoredStops(plan, ['East', 'West', 'Middle']);
+  screen.unmount();
+
+  await renderApp({ backend });
+  await navigate('PlanDetail', { planId: plan.id });
+
+  await waitForShownStops(['East', 'West', 'Middle']);
 });
 
 test('an opened plan shows its tips and route after an offline restart', async () => {

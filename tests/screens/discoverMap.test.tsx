@@ -1,71 +1,31 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createRegion, getCountryRegion } from '@wayleaf/domain';
 
-import { removeDocument } from '../support/database';
 import { createTestDevice } from '../support/device';
-import { seedInsight } from '../support/fixtures/insights';
+import { removeInsights } from '../support/fixtures/insights';
 import { seedBlock } from '../support/fixtures/social';
+import {
+  EAST,
+  EAST_CAFE_PIN,
+  openMap,
+  seedMapInsights,
+  waitForPins,
+  WEST,
+  WEST_CAFE_PIN,
+  WEST_CITY,
+  WEST_GALLERY_PIN,
+} from '../support/flows/discoverMap';
 import { fillField, navigate, press, renderApp, setOnline } from '../support/renderApp';
 import { createTestUser } from '../support/users';
-
-// A random spot in the Southern Ocean, where no other test run has insights.
-const WEST = { lat: -50 - Math.random() * 10, lng: -170 + Math.random() * 80 };
-const EAST = { lat: WEST.lat, lng: WEST.lng + 1 };
-const WEST_CITY = { id: 'west', name: 'Westhaven', countryCode: 'NZ', ...WEST };
-const WEST_CAFE_PIN = 'West cafe, Cafes';
-const WEST_GALLERY_PIN = 'West gallery, Art';
-const EAST_CAFE_PIN = 'East cafe, Cafes';
 
 let author;
 let insights;
 
 beforeAll(async () => {
   author = await createTestUser();
-  insights = await Promise.all(
-    [
-      { ...WEST, placeName: 'West cafe', title: 'Coffee with a view' },
-      { ...WEST, lat: WEST.lat + 0.04, placeName: 'West gallery', category: 'art' },
-      { ...EAST, placeName: 'East cafe' },
-    ].map((fields) => seedInsight(author, { createdAt: 0, ...fields })),
-  );
+  insights = await seedMapInsights(author);
 });
-afterAll(() => Promise.all(insights.map(({ id }) => removeDocument(`insights/${id}`))));
-
-async function openMap({ city, permission = 'undetermined', user, device = createTestDevice() }) {
-  device.location.setPermission(permission);
-  device.location.setCoordinate(EAST);
-  const app = await renderApp({
-    user: user ?? (await createTestUser({ homeCountry: 'IE' })),
-    device,
-  });
-  await navigate('DiscoverMap', { city });
-  await screen.findByLabelText('Map of insights');
-  return app;
-}
-
-function waitForPins({ map }, expectedLabels) {
-  return waitFor(() =>
-    expect(
-      map
-        .getProps()
-        .markers.map((marker) => marker.accessibilityLabel)
-        .sort(),
-    ).toEqual(expectedLabels),
-  );
-}
-
-test('acceptance check 6: after panning, "Search here" refreshes the pins to the viewport', async () => {
-  const { device } = await openMap({ city: WEST_CITY });
-  await waitForPins(device, [WEST_CAFE_PIN, WEST_GALLERY_PIN]);
-  expect(screen.queryByText('Search here')).toBeNull();
-
-  // The western pins stay close enough to be drawn, so only the search can remove them.
-  await device.map.moveToRegion(createRegion(EAST, 0.9));
-  await press('Search here');
-
-  await waitForPins(device, [EAST_CAFE_PIN]);
-  expect(screen.queryByText('Search here')).toBeNull();
-});
+afterAll(() => removeInsights(insights));
 
 test('a category chip filters the pins', async () => {
   const { device } = await openMap({ city: WEST_CITY });

@@ -1,14 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getBlockPath, getFollowPath, reportContentContract } from '@wayleaf/domain';
+import { getBlockPath, getFollowPath } from '@wayleaf/domain';
 
-import { callFunction } from '@/services/common/callFunction';
 import * as follows from '@/services/social/follows';
 
-import { createTestBackend } from '../support/backend';
 import { createTestId, readDocument, removeDocument } from '../support/database';
-import { seedInsight } from '../support/fixtures/insights';
+import { seedInsight, seedTopInsights } from '../support/fixtures/insights';
 import { removeModerationRecords, seedBlock, seedFollow } from '../support/fixtures/social';
 import { seedTrip } from '../support/fixtures/trips';
+import {
+  openReportQueue,
+  reportInsightAsNewUser,
+  waitForRemoval,
+} from '../support/flows/moderation';
 import {
   fillField,
   LINK_ORIGIN,
@@ -25,48 +28,16 @@ let insight;
 
 beforeEach(async () => {
   [author, reader] = await Promise.all([createTestUser(), createTestUser()]);
-  // The score puts the insight first in the feed.
-  insight = await seedInsight(author, { title: createTestId(), rankScore: Date.now() });
+  [insight] = await seedTopInsights(author, [{}]);
 });
 afterEach(() =>
   Promise.all([removeDocument(`insights/${insight.id}`), removeModerationRecords(author.id)]),
 );
 
-const waitForRemoval = (text) =>
-  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
-
-async function reportInsightAsNewUser() {
-  const backend = await createTestBackend(await createTestUser());
-  const request = { targetType: 'insight', targetId: insight.id, reason: 'spam' };
-  await callFunction(backend, reportContentContract, request);
-}
-
-async function openReportQueue() {
-  await renderApp({ user: await createTestUser({ role: 'moderator' }) });
-  await navigate('Reports');
-}
-
-test('acceptance check 11: three reports move an insight from the feed to the moderator queue', async () => {
-  await Promise.all([reportInsightAsNewUser(), reportInsightAsNewUser()]);
-  await renderApp({ user: reader });
-  await navigate('Tabs', { screen: 'Discover' });
-  await press(`Options for ${insight.title}`);
-  await press('Report');
-  await press('Offensive', 'radio');
-  await press('Send report');
-  await screen.findByText('Thanks. Your report was sent.');
-  await waitForRemoval(insight.title);
-
-  screen.unmount();
-  await openReportQueue();
-  expect(await screen.findByText(insight.title)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: `Restore: ${insight.title}` })).toBeOnTheScreen();
-});
-
 test('a moderator hides an insight from the live queue and restores it later', async () => {
   await openReportQueue();
   await screen.findByRole('tab', { name: 'Open' });
-  await reportInsightAsNewUser();
+  await reportInsightAsNewUser(insight);
   await press(`Hide: ${insight.title}`);
   await screen.findByText('Hidden from travelers');
   await waitForRemoval(insight.title);
@@ -90,6 +61,17 @@ test('a traveler found by username and followed fills the Following tab', async 
 
   expect(await screen.findByText('Trams and tiles')).toBeOnTheScreen();
   expect(screen.getByText(insight.title)).toBeOnTheScreen();
+});
+
+test("Follow on an insight's detail screen follows its author", async () => {
+  await renderApp({ user: reader, link: `${LINK_ORIGIN}/insights/${insight.id}` });
+
+  await press('Follow');
+
+  await waitFor(async () =>
+    expect(await readDocument(getFollowPath(reader.id, author.id))).not.toBeNull(),
+  );
+  expect(screen.getByRole('button', { name: 'Following' })).toBeOnTheScreen();
 });
 
 test('20 rapid toggles end in the state of the last one', async () => {

@@ -1,11 +1,12 @@
 import { groupIntoJourneys } from '@wayleaf/domain';
 
-import { generateLibrary } from '../../../dev/standIns/generatedLibrary';
-import { createMemoryPhotoLibrary } from '../../../dev/standIns/memoryPhotoLibrary';
-import { createTestBackend } from '../../../tests/support/backend';
-import { createTestId, writeDocument } from '../../../tests/support/database';
-import { createTestUser } from '../../../tests/support/users';
-import { createScanRecord, listDatedAssets, scanLibrary } from './libraryScan';
+import { createScanRecord, listDatedAssets, scanLibrary } from '@/services/photoImport/libraryScan';
+
+import { generateLibrary } from '../../dev/standIns/generatedLibrary';
+import { createMemoryPhotoLibrary } from '../../dev/standIns/memoryPhotoLibrary';
+import { createTestBackend } from '../support/backend';
+import { createTestId, writeDocument } from '../support/database';
+import { createTestUser } from '../support/users';
 
 const NEW_RECORD = createScanRecord('GB');
 
