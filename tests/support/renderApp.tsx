@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 
@@ -12,7 +13,11 @@ import { setNetworkState } from './netInfo';
 
 export const LINK_ORIGIN = 'https://wayleaf.test';
 
-beforeEach(() => setNetworkState());
+beforeEach(() => {
+  setNetworkState();
+  // `onlineManager` follows the network state only while the app is mounted.
+  onlineManager.setOnline(true);
+});
 
 /**
  * Mounts the whole app against the emulators, signed in as `user` when one is given, optionally
