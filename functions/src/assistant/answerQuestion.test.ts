@@ -62,6 +62,10 @@ test.each([
   ['time in London', 'timeZone'],
   ['Plan a 2 day trip', 'itinerary'],
   ['Plan a day trip', 'recommendation'],
+  ['Tell me about Lisbon', 'recommendation'],
+  ['Tell me about Belém Tower', 'recommendation'],
+  ['What is Jerónimos Monastery?', 'recommendation'],
+  ['Tell me about Napoleon', 'unsupported'],
   ['?!', 'unsupported'],
   ['constructor', 'unsupported'],
 ])('classifies "%s" as %s', async (text, topic) => {

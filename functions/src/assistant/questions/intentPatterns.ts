@@ -11,7 +11,7 @@ export const OPEN_REQUEST_PATTERN = compilePatterns(`
   where (?:\\w+ ){0,4}(?:go|travel|visit|vacation|head|spend|explore)(?: to| next| in| on| for| this| my| if| today| tonight|$),
   tourists?, touristy, tourism, attractions?, sights, sightseeing, si(?:te|ght) seeing,
   landmarks?, must see, worth (?:seeing|visiting|doing|a visit|checking out), destinations?,
-  (?:known|famous) for$, (?:cant|shouldnt|not) (?:i |we )?miss, (?:my|our) next (?:trip|holiday), (?:go|travel) on holiday,
+  ^tell (?:me|us) about$, (?:known|famous) for$, (?:cant|shouldnt|not) (?:i |we )?miss, (?:my|our) next (?:trip|holiday), (?:go|travel) on holiday,
   spend (?:an?|the|my|our) (?:morning|afternoon|evening|day),
   (?:fun|popular|best|good|some|any|what|which|outdoor) activities, entertainment, (?:for|on) (?:a |my |our )?(?:next |summer |family )?vacation, vacation (?:spots?|ideas?|suggestions?|recommendations?), (?:to|i|we) vacation,
   getaway, day trips?, ${WE} (?:are |am )?(?:bored|visiting), im (?:bored|visiting),

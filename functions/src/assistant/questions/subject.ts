@@ -5,6 +5,8 @@ import { createWordSet, stemWord } from '../../search/words';
 import { QUESTION_PATTERN, SUGGESTION_PATTERN } from './intentPatterns';
 import { compilePatterns } from './patterns';
 
+const NAME_LOOKUP_PATTERN =
+  /^(?:tell (?:me|us) (?:more )?about|what is|whats) (?:the )?(?<subject>\w+(?: \w+){0,3})$/;
 const FOOD_CONCEPT_IDS = ['food', 'drinks'];
 /** Asking for the best of these is about a destination, which the best book or song is not. */
 const OUTING_CONCEPT_IDS = [
@@ -95,6 +97,12 @@ export function mayContainName(text: string): boolean {
   if (hasOtherVerb(text, [])) return false;
   const isFragment = !QUESTION_PATTERN.test(text) && !STATEMENT_PATTERN.test(text);
   return isFragment || SUGGESTION_PATTERN.test(text) || !text.split(' ').every(isKnownWord);
+}
+
+/** Whether `text` asks about a proper name and nothing else, as in "tell me about Belém Tower". */
+export function isNameLookup(text: string): boolean {
+  const subject = NAME_LOOKUP_PATTERN.exec(text)?.groups?.subject;
+  return subject !== undefined && !subject.split(' ').every(isKnownWord);
 }
 
 /** Whether the travel words in `text` are incidental. `matches` must not be empty. */

@@ -13,7 +13,13 @@ import {
   SUGGESTION_PATTERN,
 } from './intentPatterns';
 import { compilePatterns, containsPhrase } from './patterns';
-import { hasOtherSubject, isAboutOuting, isStatementAboutFood, mayContainName } from './subject';
+import {
+  hasOtherSubject,
+  isAboutOuting,
+  isNameLookup,
+  isStatementAboutFood,
+  mayContainName,
+} from './subject';
 
 /** `possible` is settled by search: it is a request only if travelers wrote about exactly that. */
 export type TravelIntent = 'clear' | 'possible' | 'none';
@@ -99,6 +105,7 @@ export function assessTravelIntent(
     unmatchedCount <= MAX_DESTINATION_EXTRA_WORDS &&
     (hasRequestPhrasing || isAboutOuting(matches) || FIRST_PERSON_PATTERN.test(text));
   if (isAboutDestination) return 'clear';
+  if (isNameLookup(searchText) && !hasRequestPhrasing) return 'possible';
 
   if (isStatementAboutFood(text, matches) && !hasDestination && !isLocated) return 'none';
   const isAnchored = hasDestination || hasNeed || isLocated;
