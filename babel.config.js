@@ -1,6 +1,12 @@
+// Both presets add this plugin without options. This instance runs before theirs.
+const WORKLETS_PLUGIN = [
+  'react-native-worklets/plugin',
+  { extraPlugins: [require.resolve('./scripts/babel/shortenLocalNames')] },
+];
+
 // The assumptions and the plugin reduce the size of the Hermes bundle. See docs/performance.md.
 module.exports = (api) => {
-  api.cache(true);
+  const isTest = api.env('test');
   return {
     assumptions: {
       // A re-export is an assignment, not a getter, so it must not be part of an import cycle.
@@ -8,12 +14,7 @@ module.exports = (api) => {
       enumerableModuleMeta: true,
     },
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-    plugins: [
-      // Both presets add this plugin without options. This instance runs before theirs.
-      [
-        'react-native-worklets/plugin',
-        { extraPlugins: [require.resolve('./scripts/babel/shortenLocalNames')] },
-      ],
-    ],
+    // The plugin mutates its options, which are part of Jest's cache key, so no file would be reused.
+    plugins: isTest ? [] : [WORKLETS_PLUGIN],
   };
 };

@@ -9,7 +9,7 @@ interface Worklet {
 
 /** Compiles `source`, which declares the function `worklet`, with the project's Babel config. */
 function compileWorklet(source: string): Worklet {
-  const result = transformSync(source, { filename: __filename });
+  const result = transformSync(source, { filename: __filename, envName: 'production' });
   return runInNewContext(`${result?.code}; worklet`, { global: { Error } });
 }
 
