@@ -9,6 +9,7 @@ const MUNICH = { cityId: '2867714', lat: 48.137, lng: 11.575 };
 
 const request = buildPublishRequest({
   ...MUNICH,
+  placeName: 'Viktualienmarkt',
   body: 'Ask for an espresso after the long walk.',
 });
 const lisbonRequest = buildPublishRequest({ title: 'Espresso', placeName: 'Espresso bar' });
@@ -29,6 +30,12 @@ test.each(['munich', ' München ', 'munchen'])('"%s" finds an insight in Munich'
   const { insights } = await runCallable(searchInsights, user, { query });
 
   expect(insights.map(({ id }) => id)).toContain(request.insightId);
+});
+
+test('the start of a place name finds its insight', async () => {
+  const { insights } = await runCallable(searchInsights, user, { query: 'Viktua' });
+
+  expect(insights[0].id).toBe(request.insightId);
 });
 
 test("a named city's match precedes a closer match elsewhere", async () => {

@@ -22,7 +22,7 @@ async function searchIndex(index: InsightIndex, text: string): Promise<SearchEnt
 }
 
 /** Matches in a named city come first. The name may also be part of a title, so all others follow. */
-async function findEntries(text: string): Promise<SearchEntry[]> {
+async function findMatches(text: string): Promise<SearchEntry[]> {
   const { findCityScope } = await import('../search/cityScope');
   const scope = await findCityScope(text);
   if (!scope) return searchIndex(globalIndex, text);
@@ -35,6 +35,16 @@ async function findEntries(text: string): Promise<SearchEntry[]> {
     searchIndex(globalIndex, text),
   ]);
   return listUniqueById(entryLists.flat());
+}
+
+/** Results appear while the user types, so the text may end in the middle of a place's name. */
+async function findEntries(text: string): Promise<SearchEntry[]> {
+  const { findPlaceCompletions } = await import('../search/placeCompletion');
+  const [matches, { entries, isPreferred }] = await Promise.all([
+    findMatches(text),
+    findPlaceCompletions(globalIndex, text, INSIGHT_SEARCH_MAX_RESULTS),
+  ]);
+  return listUniqueById(isPreferred ? [...entries, ...matches] : [...matches, ...entries]);
 }
 
 export const searchInsights = defineCallable(searchInsightsContract, async ({ query }, user) => {

@@ -5,6 +5,7 @@ import {
   isConceptTerm,
   listFuzzyTerms,
   listPairs,
+  listPrefixTerms,
   toConceptTerm,
   toPairTerm,
   UNIVERSAL_TERM,
@@ -102,7 +103,11 @@ export function computeTermScores(
     toPairTerm(first, second),
     frequency,
   ]);
-  const terms: WeightedTerm[] = [[UNIVERSAL_TERM, 0], ...frequencies, ...pairs];
+  const prefixes = listPrefixTerms(splitWords(insight.placeName)).map((term): WeightedTerm => [
+    term,
+    0,
+  ]);
+  const terms: WeightedTerm[] = [[UNIVERSAL_TERM, 0], ...frequencies, ...pairs, ...prefixes];
   return Object.fromEntries(
     terms.map(([term, frequency]) => [
       term,

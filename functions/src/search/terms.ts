@@ -5,6 +5,7 @@ export const UNIVERSAL_TERM = '#';
 
 const MIN_FUZZY_WORD_LENGTH = 5;
 const MAX_FUZZY_WORD_LENGTH = 14;
+const PREFIX_LENGTH = 4;
 
 export function toConceptTerm(conceptId: string): string {
   return `#${conceptId}`;
@@ -24,6 +25,14 @@ export function listPairs<Item>(items: Item[]): [Item, Item][] {
   return items.flatMap((second, index) =>
     items.slice(0, index).map((first): [Item, Item] => [first, second]),
   );
+}
+
+/** The first `PREFIX_LENGTH` letters of each word that has as many. */
+export function listPrefixTerms(words: string[]): string[] {
+  return words
+    .map((word) => [...word])
+    .filter((letters) => letters.length >= PREFIX_LENGTH)
+    .map((letters) => `^${letters.slice(0, PREFIX_LENGTH).join('')}`);
 }
 
 /** The word and its one-letter deletions. Two words one typing error apart share such a term. */
