@@ -188,7 +188,8 @@ export function ProposalCard({ draft, proposal }: ProposalCardProps): ReactEleme
                   label: 'Split trip',
                   icon: 'cut-outline' as const,
                   description: 'Choose the photo that starts the next trip',
-                  onPress: openPhotos,
+                  onPress: () =>
+                    navigation.navigate('ProposalPhotos', { proposalId: id, isSplitting: true }),
                 },
               ]
             : []),

@@ -14,7 +14,7 @@ export type PhotoImportParams = {
   FindTrips: undefined;
   ReviewImport: { origin: ImportOrigin };
   CompletePhotos: { field: MissingField };
-  ProposalPhotos: { proposalId: number };
+  ProposalPhotos: { proposalId: number; isSplitting?: boolean };
 };
 
 export const photoImportRoutes: RouteTable<PhotoImportParams> = {

@@ -34,9 +34,12 @@ function toSections(photos: readonly CompletePhoto[]): PhotoSection[] {
 function ProposalEditor({
   draft,
   proposalId,
+  selectionHint,
 }: {
   draft: ImportDraft;
   proposalId: number;
+  /** Shown while no photo is selected. */
+  selectionHint: string;
 }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -61,9 +64,7 @@ function ProposalEditor({
       <SelectablePhotoGrid sections={toSections(photos)} selection={selection} />
       <BottomBar>
         <Text variant="caption" tone="muted" className="text-center">
-          {hasSelection
-            ? `${formatQuantity(photoIds.length, 'photo')} selected`
-            : 'Select the photos to change'}
+          {hasSelection ? `${formatQuantity(photoIds.length, 'photo')} selected` : selectionHint}
         </Text>
         <View className="flex-row gap-2">
           <Button
@@ -109,9 +110,15 @@ function ProposalEditor({
 }
 
 export function ProposalPhotosScreen({ route }: ScreenProps<'ProposalPhotos'>): ReactElement {
+  const { proposalId, isSplitting } = route.params;
+  const selectionHint = isSplitting
+    ? 'Select the photo that starts the next trip'
+    : 'Select the photos to change';
   return (
-    <DraftScreen title="Edit photos">
-      {(draft) => <ProposalEditor draft={draft} proposalId={route.params.proposalId} />}
+    <DraftScreen title={isSplitting ? 'Split trip' : 'Edit photos'}>
+      {(draft) => (
+        <ProposalEditor draft={draft} proposalId={proposalId} selectionHint={selectionHint} />
+      )}
     </DraftScreen>
   );
 }
