@@ -52,7 +52,7 @@ export function ImportOfferScreen({ homeCountry, onChoose }: ImportOfferScreenPr
       <OnboardingProgress stepNumber={2} />
       <FormIntroduction
         title="Fill in your map"
-        message="Home is on it. Your photos can add the rest."
+        message="Start from home. Your photos show where you've been."
       />
       <View className="rounded-2xl bg-map-overview px-2 py-6">
         <WorldOverview countryCodes={[homeCountry]} cities={[getCountryRegion(homeCountry)]} />
