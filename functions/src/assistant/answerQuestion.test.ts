@@ -137,6 +137,20 @@ test('says that it found nothing and offers other questions', async () => {
   });
 });
 
+test('does not suggest the question that it could not answer', async () => {
+  const { suggestions } = await askInMemory(
+    'what should i see in Sligo',
+    createMemoryIndex([]),
+    null,
+  );
+
+  expect(suggestions).toEqual([
+    'Should I tip?',
+    'How do I get in from the airport?',
+    'Where can I eat well?',
+  ]);
+});
+
 test('says that it does not know a named place', async () => {
   const { text } = await askInTurn('Do I need a visa for Wakanda?');
 

@@ -1,4 +1,5 @@
 import {
+  normalizePlaceName,
   SUGGESTED_QUESTIONS,
   toCitySummary,
   type AssistantTopic,
@@ -92,9 +93,12 @@ function introduceOffer(topic: AssistantTopic, { question, guide }: AnswerSource
 }
 
 function composeEmptyAnswer(topic: AssistantTopic, sources: AnswerSources): Answer {
+  const otherQuestions = SUGGESTED_QUESTIONS.filter(
+    (suggestion) => !sources.question.correctedText.startsWith(normalizePlaceName(suggestion)),
+  );
   return {
     text: `${introduceOffer(topic, sources)} ${OFFER_TEXT}`,
-    suggestions: SUGGESTED_QUESTIONS.slice(0, SUGGESTION_COUNT),
+    suggestions: otherQuestions.slice(0, SUGGESTION_COUNT),
   };
 }
 
