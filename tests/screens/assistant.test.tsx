@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { findDocuments } from '../support/database';
 import { seedExhaustedQuota } from '../support/fixtures/assistant';
 import { getQuestionField, openAssistant, sendQuestion, SEOUL } from '../support/flows/assistant';
-import { press } from '../support/renderApp';
+import { navigate, press } from '../support/renderApp';
 
 test('keeps the question when it cannot be answered', async () => {
   await openAssistant({ ...SEOUL, id: 'unknown' });
@@ -69,4 +69,15 @@ test('answers about the city that is chosen in the selector', async () => {
 
   expect(await screen.findByText(/Police: 110/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'City, Tokyo' })).toBeOnTheScreen();
+});
+
+test('reopens on the city of the last question', async () => {
+  await openAssistant();
+  await sendQuestion('Which plug do I need?');
+  await screen.findByText(/Sockets take type/);
+  await press('Back');
+
+  await navigate('Assistant');
+
+  expect(await screen.findByRole('button', { name: 'City, Seoul' })).toBeOnTheScreen();
 });

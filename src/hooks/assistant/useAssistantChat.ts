@@ -19,7 +19,7 @@ export interface AssistantChat {
   retryQuestion: () => void;
 }
 
-export function useAssistantChat(cityId: string): AssistantChat {
+export function useAssistantChat(cityId: string, onAsk: () => void): AssistantChat {
   const { backend } = useDependencies();
   const { uid } = useAccount();
   const queryClient = useQueryClient();
@@ -32,6 +32,7 @@ export function useAssistantChat(cityId: string): AssistantChat {
 
   function askQuestion(text: string): void {
     if (isPending) return;
+    onAsk();
     // A question that timed out may have been answered, so its id is reused and it counts once.
     const isRetry = error && variables?.text === text && variables.cityId === cityId;
     if (text === draft) setDraft('');

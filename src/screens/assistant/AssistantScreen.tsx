@@ -16,7 +16,8 @@ export function AssistantScreen({ route }: ScreenProps<'Assistant'>): ReactEleme
   const { city, selectCity, suggestions } = useAssistantCity(route.params?.city);
   const [isPickingCity, setIsPickingCity] = useState(false);
   const history = useChatHistory();
-  const chat = useAssistantChat(city.id);
+  // Asking stores the city, so the conversation reopens on it even if it was only the default.
+  const chat = useAssistantChat(city.id, () => selectCity(city));
   const { pendingRequest, askQuestion } = chat;
 
   return (
