@@ -5,7 +5,7 @@ import { LOOPBACK_HOST, PORTS } from '../dev/environment';
 import type { CaughtMessage } from '../dev/fakes/mailCatcher';
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/testLogins';
 import { seedBackend, startBackend } from './localBackend/backend';
-import { startExpo } from './localBackend/expo';
+import { startExpo, waitForExpo } from './localBackend/expo';
 import { assertPortFree } from './localBackend/prerequisites';
 import { CommandError, runCommand } from './localBackend/runCommand';
 
@@ -46,6 +46,7 @@ runCommand(async () => {
   await assertPortFree('expo', PORTS.expo);
   await startBackend({ host, onMail: printMail });
   await seedBackend();
-  printInstructions(host);
-  await once(startExpo(host), 'exit');
+  const expoExit = once(startExpo(host), 'exit');
+  await Promise.race([expoExit, waitForExpo(host).then(() => printInstructions(host))]);
+  await expoExit;
 });

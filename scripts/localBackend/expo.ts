@@ -1,9 +1,11 @@
 import type { ChildProcess } from 'node:child_process';
 
 import { LOOPBACK_HOST, PORTS } from '../../dev/environment';
+import { waitUntil } from '../../tests/support/waitUntil';
 import { startProcess } from './processes';
 import { CommandError, failCommand } from './runCommand';
 
+const START_TIMEOUT_MS = 120_000;
 const EXPO_ARGUMENTS = ['start', 'dev', '--go', `--port=${PORTS.expo}`];
 
 // Expo listens on "localhost", which Node otherwise resolves to the IPv6 address alone.
@@ -15,6 +17,11 @@ export function startExpo(host: string): ChildProcess {
   return startProcess('expo', [...EXPO_ARGUMENTS, hostFlag], {
     env: { ...EXPO_ENVIRONMENT, REACT_NATIVE_PACKAGER_HOSTNAME: host },
   });
+}
+
+/** Resolves when Expo answers requests at `host`. */
+export function waitForExpo(host: string): Promise<unknown> {
+  return waitUntil(() => fetch(`http://${host}:${PORTS.expo}/status`), START_TIMEOUT_MS);
 }
 
 /** Serves the browser preview without a terminal interface or file watching. */

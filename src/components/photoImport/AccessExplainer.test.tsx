@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -16,7 +17,9 @@ test("denied access offers a button that opens the system's settings", async () 
     <DependenciesContext value={{ device: { photoLibrary } }}>
       <QueryClientProvider client={queryClient}>
         <UiProvider>
-          <AccessExplainer access="denied" onPickFiles={jest.fn()} />
+          <NavigationContainer>
+            <AccessExplainer access="denied" onPickFiles={jest.fn()} />
+          </NavigationContainer>
         </UiProvider>
       </QueryClientProvider>
     </DependenciesContext>,
