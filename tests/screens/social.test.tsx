@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getBlockPath, getFollowPath } from '@wayleaf/domain';
 
+import { AppError } from '@/services/common/errors';
+import * as savedItems from '@/services/plans/savedItems';
 import * as follows from '@/services/social/follows';
 
 import { createTestId, readDocument, removeDocument } from '../support/database';
 import { seedInsight, seedTopInsights } from '../support/fixtures/insights';
+import { seedPlan } from '../support/fixtures/plans';
 import { removeModerationRecords, seedBlock, seedFollow } from '../support/fixtures/social';
 import { seedTrip } from '../support/fixtures/trips';
 import {
@@ -72,6 +75,35 @@ test("Follow on an insight's detail screen follows its author", async () => {
     expect(await readDocument(getFollowPath(reader.id, author.id))).not.toBeNull(),
   );
   expect(screen.getByRole('button', { name: 'Following' })).toBeOnTheScreen();
+});
+
+describe("after a timeout of an insight's first read", () => {
+  const timeoutError = new AppError('timeout', 'The request timed out.');
+
+  test('Follow is not offered for a followed author', async () => {
+    await seedFollow(reader.id, author.id);
+    const fetchIsFollowing = jest
+      .spyOn(follows, 'fetchIsFollowing')
+      .mockRejectedValueOnce(timeoutError);
+    await renderApp({ user: reader, link: `${LINK_ORIGIN}/insights/${insight.id}` });
+    await waitFor(() => expect(fetchIsFollowing).toHaveBeenCalled());
+
+    const button = await screen.findByRole('button', { name: /^Follow(ing)?$/ });
+
+    expect(button).toHaveAccessibleName('Following');
+  });
+
+  test('the saved state is read again', async () => {
+    await seedPlan(reader.id, {}, [{ insightId: insight.id }]);
+    const fetchSavedItems = jest
+      .spyOn(savedItems, 'fetchSavedItems')
+      .mockRejectedValueOnce(timeoutError);
+
+    await renderApp({ user: reader, link: `${LINK_ORIGIN}/insights/${insight.id}` });
+
+    await waitFor(() => expect(fetchSavedItems).toHaveBeenCalledTimes(2));
+    expect(await screen.findByRole('button', { name: 'Saved to plan' })).toBeOnTheScreen();
+  });
 });
 
 test('20 rapid toggles end in the state of the last one', async () => {

@@ -17,7 +17,7 @@ function FollowToggleButton({
   userId,
   username,
   size = 'medium',
-}: FollowButtonProps): ReactElement {
+}: FollowButtonProps): ReactElement | null {
   const { isFollowing, isLoading, toggleFollow } = useFollow(userId);
   const isSmall = size === 'small';
   const widthClass = isSmall ? 'min-w-[94px]' : '';
@@ -28,6 +28,7 @@ function FollowToggleButton({
       </View>
     );
   }
+  if (isFollowing === undefined) return null;
 
   const label = isFollowing ? 'Following' : 'Follow';
   const followVariant = isSmall ? 'tinted' : 'primary';

@@ -4,6 +4,7 @@ import { getPlaceKey, type PlanItem, type PlanPlace } from '@wayleaf/domain';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { STALE_TIME_MS } from '@/services/common/queryKeys';
+import { getRecoveryInterval } from '@/services/common/refetchInterval';
 import { fetchSavedItems } from '@/services/plans/savedItems';
 
 import { getSavedItemsQueryKey, listCachedPlans } from './planQueries';
@@ -24,9 +25,10 @@ export function useSavedItems(place: PlanPlace): SavedState {
     queryKey: getSavedItemsQueryKey(placeKey),
     queryFn: () => fetchSavedItems(backend, placeKey),
     staleTime: STALE_TIME_MS.long,
+    refetchInterval: getRecoveryInterval,
   });
   if (data) return { isSaved: data.length > 0, savedItems: data };
-  // While loading and offline, the mirrored plans tell which insights they link.
+  // Until a read succeeds, the mirrored plans tell which insights they link.
   const plans = listCachedPlans(queryClient, uid);
   return { isSaved: plans.some((plan) => plan.insightIds?.includes(placeKey)), savedItems: [] };
 }

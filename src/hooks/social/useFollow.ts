@@ -3,12 +3,15 @@ import { useMutation, useMutationState, useQuery, useQueryClient } from '@tansta
 import { playHaptic, showErrorToast } from '@/components/ui';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDependencies } from '@/hooks/common/useDependencies';
+import { getRecoveryInterval } from '@/services/common/refetchInterval';
 import { createFollow, deleteFollow, fetchIsFollowing } from '@/services/social/follows';
 
 import { getFollowQueryKey, setFollowState } from './followQueries';
 
 interface FollowToggle {
-  isFollowing: boolean;
+  /** Undefined until a read has succeeded. */
+  isFollowing: boolean | undefined;
+  /** True during the first read only. */
   isLoading: boolean;
   toggleFollow: () => void;
 }
@@ -19,7 +22,11 @@ export function useFollow(followeeId: string): FollowToggle {
   const pair = { followerId: useAccount().uid, followeeId };
   const queryClient = useQueryClient();
   const queryKey = getFollowQueryKey(followeeId);
-  const saved = useQuery({ queryKey, queryFn: () => fetchIsFollowing(backend, pair) });
+  const saved = useQuery({
+    queryKey,
+    queryFn: () => fetchIsFollowing(backend, pair),
+    refetchInterval: getRecoveryInterval,
+  });
   const { mutate } = useMutation({
     mutationKey: queryKey,
     scope: { id: `follow:${followeeId}` },
@@ -40,10 +47,10 @@ export function useFollow(followeeId: string): FollowToggle {
     select: ({ state }) => state.variables as boolean,
   });
 
-  const isFollowing = pendingStates.at(-1) ?? saved.data ?? false;
+  const isFollowing = pendingStates.at(-1) ?? saved.data;
   return {
     isFollowing,
-    isLoading: saved.isPending,
+    isLoading: saved.isPending && !saved.isFetched,
     toggleFollow() {
       playHaptic('selection');
       mutate(!isFollowing);
