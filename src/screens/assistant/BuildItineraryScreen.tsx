@@ -8,6 +8,7 @@ import {
   type Category,
 } from '@wayleaf/domain';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { InterestChips } from '@/components/assistant/InterestChips';
 import {
@@ -16,6 +17,7 @@ import {
 } from '@/components/assistant/ItineraryPreview';
 import { CityPickerSheet } from '@/components/geo/CityPickerSheet';
 import {
+  Accordion,
   Button,
   Divider,
   EmptyState,
@@ -32,10 +34,14 @@ import { useDocumentId } from '@/hooks/common/useDocumentId';
 import { useCreatePlan } from '@/hooks/plans/useCreatePlan';
 import type { ScreenProps } from '@/navigation/types';
 
+/** In a shorter window, expanded fields would push the proposal out of view. */
+const MIN_HEIGHT_FOR_EXPANDED_FIELDS = 700;
+
 export function BuildItineraryScreen({
   navigation,
   route: { params },
 }: ScreenProps<'BuildItinerary'>): ReactElement {
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_EXPANDED_FIELDS;
   const user = useCurrentUser();
   const { city, selectCity, suggestions } = useAssistantCity(params?.city);
   const [isPickingCity, setIsPickingCity] = useState(false);
@@ -56,19 +62,8 @@ export function BuildItineraryScreen({
       { onSuccess: () => navigation.replace('PlanDetail', { planId }) },
     );
 
-  return (
-    <FormScreen
-      header={<ScreenHeader title="Build itinerary" />}
-      footer={
-        <Button
-          label="Save as a plan"
-          icon="bookmark-outline"
-          isDisabled={places.length === 0}
-          isLoading={createPlan.isPending}
-          onPress={savePlan}
-        />
-      }
-    >
+  const fields = (
+    <>
       <SelectField
         label="City"
         value={city.name}
@@ -84,7 +79,37 @@ export function BuildItineraryScreen({
         onChange={setDayCount}
       />
       <InterestChips value={interests} onChange={setInterests} />
-      <Divider />
+    </>
+  );
+
+  return (
+    <FormScreen
+      header={<ScreenHeader title="Build itinerary" />}
+      footer={
+        <Button
+          label="Save as a plan"
+          icon="bookmark-outline"
+          isDisabled={places.length === 0}
+          isLoading={createPlan.isPending}
+          onPress={savePlan}
+        />
+      }
+    >
+      {isShortScreen ? (
+        <Accordion
+          title={`${city.name} · ${formatQuantity(dayCount, 'day')}`}
+          preview={interests.length > 0 ? 'City, days and interests' : 'Choose an interest'}
+          icon="options"
+          isInitiallyExpanded={interests.length === 0}
+        >
+          {fields}
+        </Accordion>
+      ) : (
+        <>
+          {fields}
+          <Divider />
+        </>
+      )}
       {interests.length > 0 && (
         <QueryState
           query={proposal}
