@@ -5,6 +5,7 @@ import { Accordion, Banner, Button, showErrorToast, Text } from '@/components/ui
 import { useCurrentUser } from '@/hooks/accounts/useCurrentUser';
 import { useDependencies } from '@/hooks/common/useDependencies';
 
+import { splitEntryTopics } from './entryTopics';
 import { GuideParagraph } from './GuideParagraph';
 
 export function EntrySection({ guide }: { guide: CityGuide }): ReactElement {
@@ -22,9 +23,11 @@ export function EntrySection({ guide }: { guide: CityGuide }): ReactElement {
       {treatyStatement && (
         <Banner accent="primary" icon="checkmark-circle" message={treatyStatement} />
       )}
-      <GuideParagraph text={sections.entry} />
-      {entrySource && (
+      {entrySource ? (
         <>
+          {splitEntryTopics(sections.entry).map((topic) => (
+            <GuideParagraph key={topic.title} {...topic} />
+          ))}
           <Text variant="caption" tone="muted">
             {`Written on ${formatCalendarDate(entrySource.writtenOn)}. Rules change often, so check the official page before you book.`}
           </Text>
@@ -36,6 +39,8 @@ export function EntrySection({ guide }: { guide: CityGuide }): ReactElement {
             onPress={() => sharing.openUrl(entrySource.officialUrl).catch(showErrorToast)}
           />
         </>
+      ) : (
+        <GuideParagraph text={sections.entry} />
       )}
     </Accordion>
   );
