@@ -84,9 +84,10 @@ export async function captureScene(scene: Scene, options: CaptureOptions): Promi
       await captureImages(`${scene.name}-offline`);
     } else {
       await scene.prepare?.(preview);
-      await waitUntilLoaded(page, CONTENT_TIMEOUT_MS);
+      if (scene.expectedState !== 'loading') await waitUntilLoaded(page, CONTENT_TIMEOUT_MS);
       await waitForImages();
       await captureImages(scene.name);
+      if (scene.expectedState === 'error') return [...new Set(problems)];
       if (await page.getByText(LOAD_ERROR_TITLE).first().isVisible())
         problems.push('A request failed.');
       problems.push(...preview.errors.map((error) => `console: ${error.slice(0, 300)}`));

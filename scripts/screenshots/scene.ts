@@ -15,4 +15,6 @@ export interface Scene {
   prepare?: (preview: Preview) => Promise<unknown>;
   /** Set on one scene of a screen that loads data, to add its loading, error and offline states. */
   hasNetworkStates?: boolean;
+  /** Set when `prepare` ends in a state that would otherwise count as a problem. */
+  expectedState?: 'loading' | 'error';
 }

@@ -6,7 +6,7 @@ import type { Preview } from '../../../tests/support/preview';
 import { createTestUser } from '../../../tests/support/users';
 import { applyNetworkState } from '../networkStates';
 import { LONG_TEXT_LOGIN, type Scene } from '../scene';
-import { fillField, pressButtons, scrollToText } from '../steps';
+import { fillField, pressButtons, scrollToText, waitForText } from '../steps';
 
 async function submitSignIn(page: Page, email: string, password: string): Promise<void> {
   await fillField(page, 'Email', email);
@@ -18,6 +18,11 @@ async function signInWithStatus(page: Page, status: string): Promise<void> {
   const { id, email, password } = await createTestUser();
   await writeDocument(`users/${id}`, { status });
   await submitSignIn(page, email, password);
+}
+
+async function signInWithoutBackend(page: Page): Promise<void> {
+  await applyNetworkState(page, 'unanswered');
+  await submitSignIn(page, TEST_LOGINS.traveler.email, TEST_PASSWORD);
 }
 
 async function fillProfileSetup(page: Page): Promise<void> {
@@ -122,4 +127,24 @@ export const scenes: Scene[] = [
     prepare: ({ page }) => scrollToText(page, 'Sign out'),
   },
   { name: 'create-menu', prepare: ({ page }) => pressButtons(page, 'Create') },
+  {
+    name: 'account-loading',
+    login: null,
+    expectedState: 'loading',
+    async prepare({ page }: Preview): Promise<void> {
+      await signInWithoutBackend(page);
+      await page.getByLabel('Loading your account').waitFor();
+    },
+  },
+  {
+    ...createSignedOutScene('account-error', "That didn't load", signInWithoutBackend),
+    expectedState: 'error',
+  },
+  {
+    name: 'crash',
+    expectedState: 'error',
+    // The screen throws while rendering, because its required `tripId` is missing.
+    route: ['TripReplay'],
+    prepare: ({ page }) => waitForText(page, 'Wayleaf lost its way'),
+  },
 ];

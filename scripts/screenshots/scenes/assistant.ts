@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import type { Preview } from '../../../tests/support/preview';
 import type { Scene } from '../scene';
-import { pressButtons, scrollToText } from '../steps';
+import { pressButtons, pressControl, scrollToText } from '../steps';
 
 const LISBON = { id: '2267057', name: 'Lisbon', countryCode: 'PT', lat: 38.73, lng: -9.15 };
 const SEOUL = { id: '1835848', name: 'Seoul', countryCode: 'KR', lat: 37.57, lng: 126.98 };
@@ -62,4 +62,22 @@ export const scenes: Scene[] = [
   },
   { name: 'itinerary-empty', route: ['BuildItinerary', { city: HOBART }] },
   { name: 'no-city', login: TEST_LOGINS.newUser, route: ['Assistant'] },
+  {
+    name: 'itinerary-free-day',
+    route: ['BuildItinerary', { city: SEOUL, dayCount: 5 }],
+    async prepare({ page }: Preview): Promise<void> {
+      await pressControl(page, 'radio', 'Day 5');
+      await scrollToText(page, 'Day 5 is free');
+    },
+  },
+  {
+    name: 'itinerary-no-interests',
+    route: ['BuildItinerary', { city: LISBON }],
+    async prepare({ page }: Preview): Promise<void> {
+      const selectedInterests = page.getByRole('checkbox', { checked: true });
+      await selectedInterests.first().waitFor();
+      while ((await selectedInterests.count()) > 0) await selectedInterests.first().click();
+      await page.getByText('Choose at least one interest.').waitFor();
+    },
+  },
 ];

@@ -31,4 +31,13 @@ export const scenes: Scene[] = [
       await page.getByText('Afghanistan').waitFor();
     },
   },
+  {
+    name: 'country-picker-no-results',
+    route: ['EditProfile'],
+    async prepare({ page }: Preview): Promise<void> {
+      await pressButtons(page, /^Home country/);
+      await page.getByRole('searchbox').fill('qqqq');
+      await page.getByText('No countries found').waitFor();
+    },
+  },
 ];

@@ -33,7 +33,14 @@ export const scenes: Scene[] = [
     route: LISBON,
     async prepare({ page }: Preview): Promise<void> {
       await pressButtons(page, 'Entry requirements');
-      await pressButtons(page, 'Emergency');
+      await scrollToText(page, 'Passport');
+    },
+  },
+  {
+    name: 'city-emergency',
+    route: LISBON,
+    async prepare({ page }: Preview): Promise<void> {
+      await pressButtons(page, 'Entry requirements', 'Emergency');
       await scrollToText(page, 'Open the official page');
     },
   },

@@ -83,4 +83,9 @@ export const scenes: Scene[] = [
       await scrollDown(page, 2000);
     },
   },
+  {
+    name: 'search-no-cities',
+    route: ['Search'],
+    prepare: (preview) => searchInTab(preview, 'qqqq', 'Cities'),
+  },
 ];

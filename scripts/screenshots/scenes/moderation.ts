@@ -1,11 +1,44 @@
 import { TEST_LOGINS } from '../../../dev/testLogins';
+import { writeDocument } from '../../../tests/support/database';
+import { seedInsight } from '../../../tests/support/fixtures/insights';
+import { removeModerationRecords } from '../../../tests/support/fixtures/social';
 import type { Preview } from '../../../tests/support/preview';
+import { createTestUser } from '../../../tests/support/users';
 import type { Scene } from '../scene';
-import { pressButtons } from '../steps';
+import { pressButtons, pressControl } from '../steps';
 
 const MODERATOR = TEST_LOGINS.moderator;
 
+/** Returns the id of the restricted user. */
+async function seedRestrictions(): Promise<string> {
+  const author = await createTestUser({ status: 'suspended' });
+  const insight = await seedInsight(author, { status: 'hidden' });
+  for (const [targetType, targetId] of [
+    ['user', author.id],
+    ['insight', insight.id],
+  ]) {
+    await writeDocument(`restrictions/${targetType}_${targetId}`, {
+      targetType,
+      targetId,
+      targetOwnerId: author.id,
+      moderatorId: 'moderator',
+      createdAt: new Date(),
+    });
+  }
+  return author.id;
+}
+
 export const scenes: Scene[] = [
+  // First, so that it has read the list before `restricted-list` fills it.
+  {
+    name: 'restricted-empty',
+    login: MODERATOR,
+    route: ['Reports'],
+    async prepare({ page }: Preview): Promise<void> {
+      await page.getByRole('tab', { name: 'Restricted' }).click();
+      await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+    },
+  },
   {
     name: 'report-sheet',
     route: ['UserProfile', { userId: 'kenji' }],
@@ -22,14 +55,19 @@ export const scenes: Scene[] = [
     route: ['Reports'],
     prepare: ({ page }) => pressButtons(page, /^Suspend/),
   },
+  { name: 'not-a-moderator', route: ['Reports'] },
   {
-    name: 'restricted',
+    name: 'restricted-list',
     login: MODERATOR,
     route: ['Reports'],
     async prepare({ page }: Preview): Promise<void> {
-      await page.getByRole('tab', { name: 'Restricted' }).click();
-      await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+      const userId = await seedRestrictions();
+      await pressControl(page, 'tab', 'Restricted');
+      await page
+        .getByRole('button', { name: /^Restore/ })
+        .first()
+        .waitFor();
+      await removeModerationRecords(userId);
     },
   },
-  { name: 'not-a-moderator', route: ['Reports'] },
 ];

@@ -1,14 +1,33 @@
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import type { Preview } from '../../../tests/support/preview';
+import { applyNetworkState } from '../networkStates';
 import type { Scene } from '../scene';
-import { pressButtons } from '../steps';
+import { pressButtons, waitForText } from '../steps';
 
 const login = TEST_LOGINS.newUser;
 
-async function openWithLibrary(preview: Preview, route: string, access = 'full'): Promise<void> {
-  await preview.page.evaluate(
-    `wayleafPreview.dependencies.device.photoLibrary.loadGeneratedLibrary(2000, '${access}')`,
-  );
+const PHOTO_LIBRARY = 'wayleafPreview.dependencies.device.photoLibrary';
+
+async function loadLibrary({ page }: Preview, photoCount: number, access = 'full'): Promise<void> {
+  await page.evaluate(`${PHOTO_LIBRARY}.loadGeneratedLibrary(${photoCount}, '${access}')`);
+}
+
+/** After `resolvedCount` calls, the library's `method` never resolves. */
+async function stallLibraryReads(
+  { page }: Preview,
+  method: 'getExif' | 'getLocation',
+  resolvedCount: number,
+): Promise<void> {
+  await page.evaluate(`{
+    const readAsset = ${PHOTO_LIBRARY}.${method};
+    let callCount = 0;
+    ${PHOTO_LIBRARY}.${method} = (assetId) =>
+      callCount++ < ${resolvedCount} ? readAsset(assetId) : new Promise(() => {});
+  }`);
+}
+
+async function openWithLibrary(preview: Preview, route: string, access?: string): Promise<void> {
+  await loadLibrary(preview, 2000, access);
   await preview.navigate(route);
 }
 
@@ -78,4 +97,53 @@ export const scenes: Scene[] = [
   { name: 'find-trips-no-library', login, route: ['FindTrips'] },
   { name: 'import-no-draft', login, route: ['ReviewImport', { origin: 'profile' }] },
   createReviewScene('import-discard', /^(Back|Close)$/),
+  {
+    name: 'import-progress',
+    login,
+    async prepare(preview: Preview): Promise<void> {
+      await findTrips(preview);
+      await stallLibraryReads(preview, 'getExif', 120);
+      await pressButtons(preview.page, /^Review the next/);
+      await waitForText(preview.page, 'Reading dates and places');
+    },
+  },
+  {
+    name: 'import-failed',
+    login,
+    async prepare(preview: Preview): Promise<void> {
+      await selectLatestDay(preview);
+      await applyNetworkState(preview.page, 'unanswered');
+      await pressButtons(preview.page, /^Import \d+ photos/);
+      await waitForText(preview.page, 'Your photos are still selected.');
+    },
+    expectedState: 'error',
+  },
+  {
+    name: 'import-library-empty',
+    login,
+    async prepare(preview: Preview): Promise<void> {
+      await loadLibrary(preview, 0);
+      await preview.navigate('ImportPhotos');
+      await waitForText(preview.page, 'No photos here');
+    },
+  },
+  {
+    name: 'find-trips-progress',
+    login,
+    async prepare(preview: Preview): Promise<void> {
+      await openWithLibrary(preview, 'FindTrips');
+      await stallLibraryReads(preview, 'getLocation', 900);
+      await pressButtons(preview.page, /^Start searching/);
+      await waitForText(preview.page, /^Review the next/);
+    },
+  },
+  {
+    name: 'find-trips-empty',
+    login,
+    async prepare(preview: Preview): Promise<void> {
+      await loadLibrary(preview, 0);
+      await preview.navigate('FindTrips');
+      await waitForText(preview.page, 'No more trips to add');
+    },
+  },
 ];

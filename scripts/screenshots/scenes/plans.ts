@@ -1,5 +1,7 @@
 import { TEST_LOGINS } from '../../../dev/testLogins';
+import { createTestId } from '../../../tests/support/database';
 import { seedPlan } from '../../../tests/support/fixtures/plans';
+import { seedFollow } from '../../../tests/support/fixtures/social';
 import type { Preview } from '../../../tests/support/preview';
 import { createTestUser } from '../../../tests/support/users';
 import type { Scene } from '../scene';
@@ -116,4 +118,29 @@ export const scenes: Scene[] = [
   createOwnPlanScene('day-long-text', LONG_NAME, LONG_TEXT_STOPS),
   { name: 'form-new', route: ['PlanForm'] },
   { name: 'unavailable', route: ['PlanDetail', { planId: 'missing' }] },
+  {
+    name: 'day-without-stops',
+    login: null,
+    async prepare({ page, navigate }: Preview): Promise<void> {
+      const { id, email } = await createTestUser();
+      const plan = await seedPlan(id, { days: 2 }, [{ day: 1 }]);
+      await signIn(page, email);
+      await navigate('PlanDetail', { planId: plan.id });
+      await page.getByText('Day 2').first().click();
+      await waitForText(page, 'Nothing on day 2 yet');
+    },
+  },
+  {
+    name: 'link-empty',
+    login: null,
+    async prepare({ page, navigate }: Preview): Promise<void> {
+      const shareToken = createTestId();
+      const [owner, viewer] = await Promise.all([createTestUser(), createTestUser()]);
+      await seedPlan(owner.id, { visibility: 'shared', shareToken });
+      await seedFollow(viewer.id, owner.id);
+      await signIn(page, viewer.email);
+      await navigate('SharedPlan', { shareToken });
+      await waitForText(page, 'No places yet');
+    },
+  },
 ];

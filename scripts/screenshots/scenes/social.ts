@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { TEST_LOGINS } from '../../../dev/testLogins';
-import { seedBlock } from '../../../tests/support/fixtures/social';
+import { seedBlock, seedFollow } from '../../../tests/support/fixtures/social';
 import type { Preview } from '../../../tests/support/preview';
 import { createTestUser } from '../../../tests/support/users';
 import type { Scene } from '../scene';
@@ -82,5 +82,17 @@ export const scenes: Scene[] = [
     name: 'followed-visitors',
     route: ['CityGuide', { cityId: LISBON_ID }],
     prepare: ({ page }) => page.getByText('People you follow were here').scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'following-feed-no-posts',
+    login: null,
+    async prepare(preview: Preview): Promise<void> {
+      const [follower, followee] = await Promise.all([createTestUser(), createTestUser()]);
+      await seedFollow(follower.id, followee.id);
+      await signIn(preview.page, follower.email);
+      await preview.navigate('Tabs', { screen: 'Discover' });
+      await openFollowingTab(preview);
+      await waitForText(preview.page, 'No recent posts');
+    },
   },
 ];

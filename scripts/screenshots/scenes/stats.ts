@@ -1,7 +1,9 @@
 import { TEST_LOGINS } from '../../../dev/testLogins';
+import { seedTrip } from '../../../tests/support/fixtures/trips';
 import type { Preview } from '../../../tests/support/preview';
+import { createTestUser } from '../../../tests/support/users';
 import { LONG_TEXT_LOGIN, type Scene } from '../scene';
-import { pressButtons, pressControl } from '../steps';
+import { pressButtons, pressControl, signIn, waitForText } from '../steps';
 
 const LISBON_CITY_ID = '2267057';
 
@@ -58,4 +60,16 @@ export const scenes: Scene[] = [
     route: createListRoute('countries', 'noor'),
   },
   { name: 'replay-unavailable', route: ['TripReplay', { tripId: 'missing' }] },
+  { name: 'countries-empty-other-user', route: createListRoute('countries', 'noor') },
+  {
+    name: 'replay-no-route',
+    login: null,
+    async prepare({ page, navigate }: Preview): Promise<void> {
+      const { id, email } = await createTestUser();
+      const { trip } = await seedTrip(id, { cities: [] });
+      await signIn(page, email);
+      await navigate('TripReplay', { tripId: trip.id });
+      await waitForText(page, 'No route to replay');
+    },
+  },
 ];

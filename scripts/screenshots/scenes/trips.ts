@@ -1,5 +1,8 @@
+import path from 'node:path';
+
 import type { Page } from 'playwright-core';
 
+import { getMediaBucketUrl } from '../../../dev/environment';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { seedTrip } from '../../../tests/support/fixtures/trips';
 import type { Preview } from '../../../tests/support/preview';
@@ -7,6 +10,7 @@ import { createTestUser } from '../../../tests/support/users';
 import type { Scene } from '../scene';
 import { pressButtons, pressControl, scrollDown, signIn, waitForText } from '../steps';
 
+const PLACEHOLDER_IMAGE_PATH = path.join(__dirname, '../../../assets/icon.png');
 const TRIP_ROUTE: Scene['route'] = ['TripDetail', { tripId: 'maya-japan' }];
 const VIEWER_ROUTE: Scene['route'] = [
   'PhotoViewer',
@@ -176,5 +180,28 @@ export const scenes: Scene[] = [
     name: 'profile-no-insights',
     login: TEST_LOGINS.newUser,
     prepare: ({ page }) => pressControl(page, 'tab', 'Insights'),
+  },
+  {
+    name: 'photo-viewer-empty',
+    login: TEST_LOGINS.newUser,
+    route: ['PhotoViewer', { ownerId: 'noor', tripId: null, photoId: 'missing' }],
+    prepare: ({ page }) => waitForText(page, 'No photos left'),
+  },
+  {
+    name: 'trip-move-no-other-trips',
+    login: null,
+    async prepare({ page, navigate }: Preview): Promise<void> {
+      const { id, email } = await createTestUser();
+      const { trip } = await seedTrip(id, {}, [{}, {}]);
+      // The fixture's photos have no stored files.
+      await page.route(`${getMediaBucketUrl()}/**`, (route) =>
+        route.fulfill({ path: PLACEHOLDER_IMAGE_PATH }),
+      );
+      await signIn(page, email);
+      await navigate('TripDetail', { tripId: trip.id });
+      await selectPhotos(page);
+      await pressButtons(page, 'Move');
+      await waitForText(page, 'No other trips');
+    },
   },
 ];
