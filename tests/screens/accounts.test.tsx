@@ -8,6 +8,8 @@ import { signInWithPassword } from '@/services/accounts/signIn';
 import { createGoogleAuthorization } from '../../dev/standIns/googleIdToken';
 import { createTestBackend } from '../support/backend';
 import { createTestId, readDocument } from '../support/database';
+import { createTestDevice } from '../support/device';
+import { buildPhoto, seedPhoto } from '../support/fixtures/trips';
 import { fetchAuthEmailTypes, fetchEmailCode } from '../support/inbox';
 import { setNetworkState } from '../support/netInfo';
 import {
@@ -215,10 +217,20 @@ describe('settings', () => {
 
   it('warns before signing out while an upload is pending', async () => {
     const user = await createTestUser();
-    const mediaId = `private/${user.id}/${'a'.repeat(32)}`;
-    const upload = { photoId: 'photo-1', mediaId, name: 'a.jpg', uri: '', assetId: 'asset-1' };
+    const photo = buildPhoto(user.id, { status: 'uploading' });
+    await seedPhoto(photo);
+    const upload = {
+      photoId: photo.id,
+      mediaId: photo.mediaId,
+      name: 'a.jpg',
+      uri: '',
+      assetId: 'asset-1',
+    };
     await AsyncStorage.setItem(`account:${user.id}:uploadQueue`, JSON.stringify([upload]));
-    await renderApp({ user });
+    const device = createTestDevice();
+    // The upload stays pending, as it does while its original is downloaded from the cloud.
+    device.photoLibrary.getAssetUri = () => new Promise(() => {});
+    await renderApp({ user, device });
     await navigate('Settings');
     await press('Sign out');
     expect(await screen.findByText(/Still waiting to upload: 1 photo\./)).toBeOnTheScreen();

@@ -82,7 +82,7 @@ describe('findShortestRoute', () => {
       fc.property(createStopListArbitrary(1, 40), (stops) => {
         const indexes = findShortestRoute(stops).map((stop) => stops.indexOf(stop));
         expect(indexes[0]).toBe(0);
-        expect(indexes.toSorted((first, second) => first - second)).toEqual([...stops.keys()]);
+        expect([...indexes].sort((first, second) => first - second)).toEqual([...stops.keys()]);
       }),
       SEED,
     );
