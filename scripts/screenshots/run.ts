@@ -2,6 +2,8 @@ import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import type { Browser } from 'playwright-core';
+
 import { launchBrowser } from '../../tests/support/preview';
 import { seedBackend, startBackend } from '../localBackend/backend';
 import { startPreviewServer } from '../localBackend/expo';
@@ -13,6 +15,7 @@ import { NETWORK_STATES, type NetworkState } from './networkStates';
 import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
@@ -51,29 +54,16 @@ function listCaptures(scene: Scene): { scene: Scene; networkState?: NetworkState
   return [{ scene }, ...networkStates.map((networkState) => ({ scene, networkState }))];
 }
 
-runCommand(async () => {
-  assertInstalled('chromium');
-  if (!flags.running) {
-    await startBackend();
-    await seedBackend();
-    await startPreviewServer();
-  }
-  const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots');
-  mkdirSync(outputDirectory, { recursive: true });
-  const browser = await launchBrowser();
-  addCleanup(() => browser.close());
-
-  const allAreas = readdirSync(SCENE_DIRECTORY).map((file) => path.parse(file).name);
-  const selectors = positionals.length > 0 ? positionals : allAreas;
+/** Renders `scenes` with several workers, and returns the number of problems. */
+async function renderScenes(browser: Browser, scenes: Scene[]): Promise<number> {
   const appearances = flags.quick ? QUICK_APPEARANCES : ALL_APPEARANCES;
-  const scenes = (await Promise.all(selectors.map(loadScenes))).flat();
   // The workers share this iterator, so each capture runs once.
   const captures = scenes.flatMap(listCaptures).values();
   let problemCount = 0;
 
   async function runWorker(): Promise<void> {
     for (const { scene, networkState } of captures) {
-      const options = { browser, appearances, networkState, outputDirectory };
+      const options = { browser, appearances, networkState, outputDirectory: OUTPUT_DIRECTORY };
       const title = [scene.name, networkState].join(' ').trim();
       const runCapture = (): Promise<string[]> =>
         captureScene(scene, options).catch((error) => [String(error)]);
@@ -89,5 +79,27 @@ runCommand(async () => {
   }
 
   await Promise.all(Array.from({ length: Number(flags.workers) }, runWorker));
+  return problemCount;
+}
+
+runCommand(async () => {
+  assertInstalled('chromium');
+  const allAreas = readdirSync(SCENE_DIRECTORY).map((file) => path.parse(file).name);
+  const selectors = positionals.length > 0 ? positionals : allAreas;
+  const scenes = (await Promise.all(selectors.map(loadScenes))).flat();
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  const browser = await launchBrowser();
+  addCleanup(() => browser.close());
+
+  let problemCount = 0;
+  if (!flags.running) {
+    await startBackend();
+    await startPreviewServer();
+    const emptyScenes = scenes.filter(({ needsEmptyBackend }) => needsEmptyBackend);
+    problemCount += await renderScenes(browser, emptyScenes);
+    await seedBackend();
+  }
+  const seededScenes = scenes.filter(({ needsEmptyBackend }) => !needsEmptyBackend);
+  problemCount += await renderScenes(browser, seededScenes);
   if (problemCount > 0) throw new CommandError(`The scenes have ${problemCount} problems.`);
 });

@@ -15,6 +15,8 @@ export interface Scene {
   prepare?: (preview: Preview) => Promise<unknown>;
   /** Set on one scene of a screen that loads data, to add its loading, error and offline states. */
   hasNetworkStates?: boolean;
+  /** Rendered before the sample community is seeded, and skipped with `--running`. */
+  needsEmptyBackend?: boolean;
   /** Set when `prepare` ends in a state that would otherwise count as a problem. */
   expectedState?: 'loading' | 'error';
 }

@@ -29,16 +29,6 @@ async function seedRestrictions(): Promise<string> {
 }
 
 export const scenes: Scene[] = [
-  // First, so that it has read the list before `restricted-list` fills it.
-  {
-    name: 'restricted-empty',
-    login: MODERATOR,
-    route: ['Reports'],
-    async prepare({ page }: Preview): Promise<void> {
-      await page.getByRole('tab', { name: 'Restricted' }).click();
-      await page.getByRole('progressbar').waitFor({ state: 'hidden' });
-    },
-  },
   {
     name: 'report-sheet',
     route: ['UserProfile', { userId: 'kenji' }],

@@ -1,7 +1,11 @@
+import assert from 'node:assert';
+
 import { TEST_LOGINS } from '../../../dev/testLogins';
+import { readDocument, removeDocument } from '../../../tests/support/database';
 import { seedTrip } from '../../../tests/support/fixtures/trips';
 import type { Preview } from '../../../tests/support/preview';
 import { createTestUser } from '../../../tests/support/users';
+import { waitUntil } from '../../../tests/support/waitUntil';
 import { LONG_TEXT_LOGIN, type Scene } from '../scene';
 import { pressButtons, pressControl, signIn, waitForText } from '../steps';
 
@@ -70,6 +74,21 @@ export const scenes: Scene[] = [
       await signIn(page, email);
       await navigate('TripReplay', { tripId: trip.id });
       await waitForText(page, 'No route to replay');
+    },
+  },
+  {
+    name: 'updating',
+    login: null,
+    expectedState: 'loading',
+    async prepare({ page }: Preview): Promise<void> {
+      const { id, email } = await createTestUser();
+      await seedTrip(id);
+      // Removing the trigger's result restores the state before it has run.
+      const statsPath = `users/${id}/stats/private`;
+      await waitUntil(async () => assert(await readDocument(statsPath)));
+      await removeDocument(statsPath);
+      await signIn(page, email);
+      await waitForText(page, 'Updating your stats…');
     },
   },
 ];
