@@ -1,7 +1,6 @@
 import { HOUR_MS } from '../common';
 
 export const TRIP_GAP_MS = 72 * HOUR_MS;
-const ITEMS_PER_BUCKET = 8;
 
 interface TimedPhoto {
   takenAt: number;
@@ -11,26 +10,8 @@ interface LocatedPhoto {
   location: { countryCode: string };
 }
 
-/** Splits the time span of `items` into equal intervals, and returns the items of each. */
-function distributeByTakenAt<Item extends TimedPhoto>(items: readonly Item[]): Item[][] {
-  const start = items.reduce((min, { takenAt }) => Math.min(min, takenAt), Infinity);
-  const end = items.reduce((max, { takenAt }) => Math.max(max, takenAt), -Infinity) + 1;
-  const bucketCount = Math.ceil(items.length / ITEMS_PER_BUCKET);
-  const buckets = Array.from({ length: bucketCount }, (): Item[] => []);
-  for (const item of items) {
-    buckets[Math.floor((bucketCount * (item.takenAt - start)) / (end - start))].push(item);
-  }
-  return buckets;
-}
-
-/** A stable bucket sort: linear for evenly spread times, and n log n if they share one bucket. */
 export function sortByTakenAt<Item extends TimedPhoto>(items: readonly Item[]): Item[] {
-  const sorted: Item[] = [];
-  for (const bucket of distributeByTakenAt(items)) {
-    bucket.sort((item, other) => item.takenAt - other.takenAt);
-    for (const item of bucket) sorted.push(item);
-  }
-  return sorted;
+  return [...items].sort((item, other) => item.takenAt - other.takenAt);
 }
 
 function splitBetween<Item>(
