@@ -1,6 +1,8 @@
 import { signMediaDownloadsContract } from '@wayleaf/domain';
 import type { Page, Request } from 'playwright-core';
 
+import { waitUntil } from '../../tests/support/waitUntil';
+
 /** Longer than an image's fade, and than the gap between signing a URL and requesting it. */
 const IDLE_TIME_MS = 400;
 
@@ -18,11 +20,11 @@ export function trackImageRequests(page: Page, timeoutMs: number): () => Promise
   page.on('requestfinished', removeRequest);
   page.on('requestfailed', removeRequest);
 
-  return async () => {
-    const deadline = Date.now() + timeoutMs;
-    while (pendingRequests.size > 0 || Date.now() - lastResponseTime < IDLE_TIME_MS) {
-      if (Date.now() > deadline) throw new Error(`Images did not load within ${timeoutMs} ms.`);
-      await page.waitForTimeout(100);
+  function assertIdle(): void {
+    if (pendingRequests.size > 0 || Date.now() - lastResponseTime < IDLE_TIME_MS) {
+      throw new Error(`Images did not load within ${timeoutMs} ms.`);
     }
-  };
+  }
+
+  return () => waitUntil(assertIdle, timeoutMs);
 }
